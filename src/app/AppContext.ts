@@ -1,0 +1,20 @@
+import { type Context, createContext, use } from 'react';
+import type { Services } from '../services/Services';
+import type { Core } from './Core';
+
+export const ServicesContext = createContext<Services | null>(null);
+export const CoreContext = createContext<Core | null>(null);
+
+function useRequiredContext<Value>(context: Context<Value | null>, contextName: string): Value {
+  const value = use(context);
+  if (value === null) throw new Error(`${contextName} has no provider above this component`);
+  return value;
+}
+
+export function useServices(): Services {
+  return useRequiredContext(ServicesContext, 'ServicesContext');
+}
+
+export function useCore(): Core {
+  return useRequiredContext(CoreContext, 'CoreContext');
+}

@@ -1,0 +1,4 @@
+/** An expected failure whose `message` is written for the user and is shown unchanged. */
+export class UserError extends Error {
+  override readonly name = 'UserError';
+}

@@ -1,0 +1,16 @@
+import type { LocalDate, TimeOfDay } from './localDate';
+import type { Stop } from './stop';
+import type { Trip } from './trip';
+
+type TripDetails = Pick<Trip, 'purposeId' | 'clientName' | 'propertyAddress' | 'vehicleId'>;
+
+/** Initial values of the Manual Trip form, for a repeated trip or a missed drive. */
+export interface ManualTripPrefill extends Partial<TripDetails> {
+  start: Stop;
+  end: Stop;
+  date?: LocalDate;
+  startTime?: TimeOfDay;
+  endTime?: TimeOfDay;
+  miles?: string;
+  status?: 'business' | 'personal';
+}

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { idSchema, labelSchema } from './fieldSchemas';
+
+export const purposeSchema = z.object({
+  id: idSchema,
+  label: labelSchema,
+  builtIn: z.boolean(),
+  sort: z.int(),
+});
+
+export type Purpose = z.infer<typeof purposeSchema>;
+
+export const SHOWING_PURPOSE_ID = 'showing';
+export const SECOND_SHOWING_PURPOSE_ID = 'second-showing';
+
+export const BUILT_IN_PURPOSES: readonly Purpose[] = [
+  { id: SHOWING_PURPOSE_ID, label: 'Showing' },
+  { id: SECOND_SHOWING_PURPOSE_ID, label: 'Second Showing' },
+  { id: 'inspection', label: 'Inspection' },
+  { id: 'walk-through', label: 'Walk Through' },
+  { id: 'listing-set-up', label: 'Listing Set Up' },
+  { id: 'client-meeting', label: 'Client Meeting' },
+  { id: 'property-preview', label: 'Property Preview' },
+  { id: 'open-house', label: 'Open House' },
+  { id: 'supply-run', label: 'Supply Run' },
+  { id: 'office-meeting', label: 'Office Meeting' },
+].map((purpose, sort) => ({ ...purpose, builtIn: true, sort }));

@@ -1,0 +1,35 @@
+import type { Core } from '../app/Core';
+import type { TripChange } from '../database/Database';
+import type { Classification } from '../domain/trip';
+import { editTrips } from './editTrips';
+
+export function classifyTrips(
+  core: Core,
+  tripIds: readonly string[],
+  classification: Classification,
+): Promise<TripChange> {
+  return editTrips(core, tripIds, () => ({ status: classification }));
+}
+
+/** Restores the classification that `change` replaced. Details entered since then are kept. */
+export async function undoClassification(core: Core, change: TripChange): Promise<void> {
+  const previousFieldsById = new Map(
+    change.previousTrips.map(({ id, status, classifiedBy, isCommute }) => [
+      id,
+      { status, classifiedBy, isCommute },
+    ]),
+  );
+  await core.database.trips.replaceTrips([...previousFieldsById.keys()], (trips) =>
+    trips.map((trip) => ({ ...trip, ...previousFieldsById.get(trip.id) })),
+  );
+}
+
+/** Handles a reminder's button. It changes only a trip that is still unclassified. */
+export async function classifyFromReminder(
+  core: Core,
+  tripId: string,
+  classification: Classification,
+): Promise<void> {
+  const [trip] = await core.database.trips.findByIds([tripId]);
+  if (trip?.status === 'unclassified') await classifyTrips(core, [tripId], classification);
+}

@@ -1,0 +1,14 @@
+export type SqlValue = string | number | null;
+
+/** The subset of expo-sqlite's `SQLiteDatabase` that the app uses. */
+export interface SqliteConnection {
+  execAsync(sql: string): Promise<void>;
+  runAsync(sql: string, parameters: SqlValue[]): Promise<unknown>;
+  getAllAsync<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]>;
+  closeAsync(): Promise<void>;
+}
+
+export interface Sqlite {
+  /** Opens the app's database file, and creates it at the first launch. */
+  openConnection(): Promise<SqliteConnection>;
+}

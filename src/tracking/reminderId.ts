@@ -1,0 +1,4 @@
+/** Returns the id of the notification that asks the user to classify `tripId`. */
+export function getReminderId(tripId: string): string {
+  return `trip-${tripId}`;
+}
