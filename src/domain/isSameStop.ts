@@ -1,0 +1,17 @@
+import { computeDistanceMeters, SAME_SPOT_RADIUS_METERS } from './geo';
+import type { Stop } from './stop';
+import { getTextKey } from './textKey';
+
+/** Compares by named location, then by position, and by label only if a position is missing. */
+export function isSameStop(
+  first: Stop,
+  second: Stop,
+  radiusMeters = SAME_SPOT_RADIUS_METERS,
+): boolean {
+  if (first.locationId !== null && first.locationId === second.locationId) return true;
+  if (first.position && second.position) {
+    return computeDistanceMeters(first.position, second.position) <= radiusMeters;
+  }
+  if (first.label === null || second.label === null) return false;
+  return getTextKey(first.label) === getTextKey(second.label);
+}
