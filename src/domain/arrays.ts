@@ -21,3 +21,8 @@ export function groupItems<Item, Key>(
   }
   return groups;
 }
+
+/** Returns the `sort` value that puts a new item after all of `items`. */
+export function getNextSort(items: readonly { sort: number }[]): number {
+  return items.reduce((nextSort, item) => Math.max(nextSort, item.sort + 1), 0);
+}

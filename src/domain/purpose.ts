@@ -5,6 +5,8 @@ export const purposeSchema = z.object({
   id: idSchema,
   label: labelSchema,
   builtIn: z.boolean(),
+  /** True if the user deleted the purpose while trips had it. Pickers no longer offer it. */
+  isArchived: z.boolean(),
   sort: z.int(),
 });
 
@@ -24,4 +26,4 @@ export const BUILT_IN_PURPOSES: readonly Purpose[] = [
   { id: 'open-house', label: 'Open House' },
   { id: 'supply-run', label: 'Supply Run' },
   { id: 'office-meeting', label: 'Office Meeting' },
-].map((purpose, sort) => ({ ...purpose, builtIn: true, sort }));
+].map((purpose, sort) => ({ ...purpose, builtIn: true, isArchived: false, sort }));
