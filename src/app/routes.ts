@@ -1,14 +1,14 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { TripProblemKind } from '../domain/filingProblem';
 import type { Position } from '../domain/geo';
-import type { LocalDate } from '../domain/localDate';
+import type { DateRange, LocalDate } from '../domain/localDate';
 import type { ManualTripPrefill } from '../domain/manualTripPrefill';
 import type { BreakdownKind, ReportCriteria } from '../domain/reportCriteria';
 
 export type RootStackParamList = {
   Onboarding: undefined;
   Inbox: undefined;
-  AllTrips: undefined;
+  AllTrips: { range: DateRange } | undefined;
   /** `editedStopIndex` opens the label editor of that index in `getStops(trip)`. */
   TripDetail: { tripId: string; editedStopIndex?: number };
   ManualTrip: { prefill: ManualTripPrefill } | undefined;

@@ -1,0 +1,35 @@
+import { classifyFromReminder } from '../operations/classifyTrips';
+import type { Services } from '../services/Services';
+import { AppRuntime } from './AppRuntime';
+
+/**
+ * Defines the background handlers and starts to open the core. It is synchronous, because the
+ * platform unregisters a task that is still undefined when an event arrives for it.
+ */
+export function startRuntime(services: Services): AppRuntime {
+  const runtime = new AppRuntime(services);
+
+  services.location.defineTasks({
+    async handleFixes(fixes) {
+      const { tracker } = await runtime.getCore();
+      await tracker.handleFixes(fixes);
+    },
+    async handleGeofenceExit() {
+      const { tracker } = await runtime.getCore();
+      await tracker.handleGeofenceExit();
+    },
+  });
+
+  services.notifier.setHandlers({
+    handleOpen(tripId) {
+      runtime.setPendingTap({ tripId });
+      return Promise.resolve();
+    },
+    async handleClassify(tripId, classification) {
+      await classifyFromReminder(await runtime.getCore(), tripId, classification);
+    },
+  });
+
+  void runtime.openCore();
+  return runtime;
+}
