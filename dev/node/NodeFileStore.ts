@@ -1,5 +1,7 @@
+import { createReadStream } from 'node:fs';
 import { mkdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import type { FileStore, PickedFile } from '../../src/services/FileStore';
 
 /** A `FileStore` on the local disk. Its URIs are file paths. */
@@ -32,6 +34,10 @@ export class NodeFileStore implements FileStore {
 
   readBytes(uri: string): Promise<Uint8Array> {
     return readFile(uri);
+  }
+
+  readFirstBytes(uri: string, byteCount: number): Promise<Uint8Array> {
+    return buffer(createReadStream(uri, { end: byteCount - 1 }));
   }
 
   deleteAllFiles(): Promise<void> {

@@ -1,14 +1,18 @@
+import { copyFile, rm } from 'node:fs/promises';
 import { DatabaseSync } from 'node:sqlite';
-import type { Sqlite, SqliteConnection, SqlValue } from '../../src/services/Sqlite';
+import type { FileStore } from '../../src/services/FileStore';
+import type { SnapshotName, Sqlite, SqliteConnection, SqlValue } from '../../src/services/Sqlite';
 
 /** Real SQLite through `node:sqlite`, behind the asynchronous interface of expo-sqlite. */
 export class NodeSqlite implements Sqlite {
   readonly databasePath: string;
   /** Runs before each statement. A test throws from it to simulate a full disk or a kill. */
   onStatement: ((sql: string, parameters: SqlValue[]) => void) | null = null;
+  private readonly files: FileStore;
 
-  constructor(databasePath: string) {
+  constructor(databasePath: string, files: FileStore) {
     this.databasePath = databasePath;
+    this.files = files;
   }
 
   openConnection(): Promise<SqliteConnection> {
@@ -27,6 +31,23 @@ export class NodeSqlite implements Sqlite {
         return Promise.resolve();
       },
     });
+  }
+
+  getSnapshotPath(name: SnapshotName): string {
+    return `${this.databasePath}.${name}`;
+  }
+
+  importSnapshot(sourceUri: string, name: SnapshotName): Promise<void> {
+    return copyFile(sourceUri, this.getSnapshotPath(name));
+  }
+
+  exportSnapshot(name: SnapshotName, fileName: string): Promise<string> {
+    return this.files.moveFile(this.getSnapshotPath(name), fileName);
+  }
+
+  async deleteSnapshot(name: SnapshotName): Promise<void> {
+    await rm(this.getSnapshotPath(name), { force: true });
+    await rm(`${this.getSnapshotPath(name)}-journal`, { force: true });
   }
 
   private runStatement<Result>(

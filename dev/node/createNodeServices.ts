@@ -44,6 +44,6 @@ export function createNodeServices({
     permissions: new FakePermissions(),
     printer: new FakePrinter(files),
     sharer: new FakeSharer(),
-    sqlite: new NodeSqlite(databasePath),
+    sqlite: new NodeSqlite(databasePath, files),
   } satisfies CoreServices;
 }

@@ -95,7 +95,7 @@ export interface PointChunkRepository {
   deleteChunks(legId: string): Promise<void>;
 }
 
-export interface Database {
+export interface Repositories {
   trips: TripRepository;
   routes: RouteRepository;
   /** In `sort` order. */
@@ -110,6 +110,9 @@ export interface Database {
   spotLabels: SpotLabelRepository;
   trackerState: TrackerStateRepository;
   pointChunks: PointChunkRepository;
+}
+
+export interface Database extends Repositories {
   /** Erases the tombstones of deleted records from the database file and its WAL. */
   purgeDeletedRecords(): Promise<void>;
   close(): Promise<void>;

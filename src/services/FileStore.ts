@@ -13,6 +13,8 @@ export interface FileStore {
   /** Opens the system file picker. Resolves to null if the user cancels. */
   pickFile(): Promise<PickedFile | null>;
   readBytes(uri: string): Promise<Uint8Array>;
+  /** Reads the first `byteCount` bytes, or all of a shorter file, without loading the rest. */
+  readFirstBytes(uri: string, byteCount: number): Promise<Uint8Array>;
   /** Deletes every exported, printed and picked file. */
   deleteAllFiles(): Promise<void>;
 }

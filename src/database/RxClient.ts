@@ -1,0 +1,110 @@
+import { Mutex } from 'async-mutex';
+import {
+  createRxDatabase,
+  defaultCacheReplacementPolicyMonad,
+  type RxCollection,
+  type RxDatabase,
+  type RxStorage,
+} from 'rxdb';
+import { BehaviorSubject, EMPTY, from, type Observable, switchMap } from 'rxjs';
+import type { CryptoProvider } from '../services/CryptoProvider';
+import {
+  ALL_COLLECTIONS,
+  buildJsonSchema,
+  type CollectionDefinition,
+  type RecordDocument,
+} from './collections';
+
+/** A cached query holds its whole result, which can be a year of trips. RxDB's default is 100. */
+const MAX_CACHED_QUERY_COUNT = 8;
+
+export type Storage = RxStorage<unknown, unknown>;
+export type RecordCollection<Item> = RxCollection<RecordDocument<Item>>;
+
+async function openRxDatabase(storage: Storage, crypto: CryptoProvider): Promise<RxDatabase> {
+  const rxDatabase = await createRxDatabase({
+    name: 'mileage',
+    storage,
+    multiInstance: false,
+    eventReduce: true,
+    // The default needs `crypto.subtle`, which Hermes lacks. Only attachments are not strings.
+    hashFunction: (input) => crypto.computeSha256(input as string),
+  });
+  const cacheReplacementPolicy = defaultCacheReplacementPolicyMonad(MAX_CACHED_QUERY_COUNT, 0);
+  try {
+    await rxDatabase.addCollections(
+      Object.fromEntries(
+        ALL_COLLECTIONS.map((definition) => [
+          definition.name,
+          { schema: buildJsonSchema(definition), cacheReplacementPolicy },
+        ]),
+      ),
+    );
+  } catch (error) {
+    await rxDatabase.close();
+    throw error;
+  }
+  return rxDatabase;
+}
+
+/** Owns the RxDB instance and the write queue. Its observables outlive a bulk change. */
+export class RxClient {
+  private readonly openInstance: () => Promise<RxDatabase>;
+  private readonly writeMutex = new Mutex();
+  private readonly isSuspended = new BehaviorSubject(false);
+  private instance: Promise<RxDatabase>;
+
+  private constructor(openInstance: () => Promise<RxDatabase>) {
+    this.openInstance = openInstance;
+    this.instance = openInstance();
+  }
+
+  static async open(storage: Storage, crypto: CryptoProvider): Promise<RxClient> {
+    const client = new RxClient(() => openRxDatabase(storage, crypto));
+    await client.instance;
+    return client;
+  }
+
+  async getCollection<Item>({ name }: CollectionDefinition<Item>): Promise<RecordCollection<Item>> {
+    return (await this.instance).collections[name] as RecordCollection<Item>;
+  }
+
+  /** Subscribes to the result of `observe`, and again on the new instance after each bulk change. */
+  observeCollection<Item, Value>(
+    definition: CollectionDefinition<Item>,
+    observe: (collection: RecordCollection<Item>) => Observable<Value>,
+  ): Observable<Value> {
+    return this.isSuspended.pipe(
+      switchMap((isSuspended) =>
+        isSuspended ? EMPTY : from(this.getCollection(definition)).pipe(switchMap(observe)),
+      ),
+    );
+  }
+
+  /** Runs `task` with no other write in between. It is not reentrant. */
+  runExclusive<Result>(task: () => Promise<Result>): Promise<Result> {
+    return this.writeMutex.runExclusive(task);
+  }
+
+  /**
+   * Runs `change` with live queries suspended, then reopens RxDB with empty caches. RxDB does not
+   * see a change made in SQL, and would replay a large write of its own event by event on each live
+   * query. Call it inside `runExclusive`.
+   */
+  async applyBulkChange(change: () => Promise<void>): Promise<void> {
+    this.isSuspended.next(true);
+    try {
+      await change();
+      this.instance = this.instance.then((instance) => instance.close()).then(this.openInstance);
+      await this.instance;
+    } finally {
+      this.isSuspended.next(false);
+    }
+  }
+
+  close(): Promise<void> {
+    return this.runExclusive(async () => {
+      await (await this.instance).close();
+    });
+  }
+}

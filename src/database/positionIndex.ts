@@ -1,0 +1,43 @@
+// A grid over latitude and longitude, so that an ordinary index can find nearby positions.
+import { METERS_PER_LATITUDE_DEGREE, type Position, RADIANS_PER_DEGREE } from '../domain/geo';
+
+/** A cell is 111 m from south to north. */
+const CELLS_PER_DEGREE = 1_000;
+/** Bounds the cell count of a search near the poles, where a degree of longitude approaches 0 m. */
+const MIN_LONGITUDE_SCALE = 0.05;
+
+export const POSITION_KEY_PROPERTIES = {
+  cell: { type: 'string', maxLength: 16 },
+  lat: { type: 'number', minimum: -90, maximum: 90, multipleOf: 0.000001 },
+  lng: { type: 'number', minimum: -180, maximum: 180, multipleOf: 0.000001 },
+} as const;
+
+function getCellIndex(degrees: number): number {
+  return Math.floor(degrees * CELLS_PER_DEGREE);
+}
+
+/** Returns the indexed fields for `position`. No search matches those of a null `position`. */
+export function getPositionKeys(position: Position | null) {
+  if (!position) return { cell: '', lat: 0, lng: 0 };
+  const { lat, lng } = position;
+  return { cell: `${getCellIndex(lat)}:${getCellIndex(lng)}`, lat, lng };
+}
+
+/** Returns a selector for the square that encloses the circle of `radiusMeters` around a position. */
+export function buildAreaSelector({ lat, lng }: Position, radiusMeters: number) {
+  const latRadius = radiusMeters / METERS_PER_LATITUDE_DEGREE;
+  const lngRadius = latRadius / Math.max(Math.cos(lat * RADIANS_PER_DEGREE), MIN_LONGITUDE_SCALE);
+  const latRange = { $gte: lat - latRadius, $lte: lat + latRadius };
+  const lngRange = { $gte: lng - lngRadius, $lte: lng + lngRadius };
+  const cells: string[] = [];
+  for (let row = getCellIndex(latRange.$gte); row <= getCellIndex(latRange.$lte); row++) {
+    for (
+      let column = getCellIndex(lngRange.$gte);
+      column <= getCellIndex(lngRange.$lte);
+      column++
+    ) {
+      cells.push(`${row}:${column}`);
+    }
+  }
+  return { cell: { $in: cells }, lat: latRange, lng: lngRange };
+}

@@ -1,0 +1,11 @@
+import type { Route } from '../../domain/route';
+import type { RouteRepository } from '../Database';
+import type { RecordStore } from '../RecordStore';
+
+export function createRouteRepository(store: RecordStore<Route>): RouteRepository {
+  return {
+    findByIds: (legIds) => store.findByIds(legIds),
+    saveRoute: (route) => store.saveRecords([route]),
+    deleteRoutes: (legIds) => store.deleteRecords(legIds),
+  };
+}

@@ -1,0 +1,40 @@
+import { Mutex } from 'async-mutex';
+import {
+  computeDistanceMeters,
+  findNearest,
+  type Position,
+  SAME_SPOT_RADIUS_METERS,
+} from '../../domain/geo';
+import type { SpotLabel } from '../../domain/spotLabel';
+import type { SpotLabelRepository } from '../Database';
+import { buildAreaSelector } from '../positionIndex';
+import type { RecordStore } from '../RecordStore';
+
+export function createSpotLabelRepository(store: RecordStore<SpotLabel>): SpotLabelRepository {
+  const saveMutex = new Mutex();
+
+  async function findSpotLabels(position: Position): Promise<SpotLabel[]> {
+    const candidates = await store.findRecords({
+      selector: buildAreaSelector(position, SAME_SPOT_RADIUS_METERS),
+    });
+    return candidates.filter(
+      (candidate) => computeDistanceMeters(candidate.position, position) <= SAME_SPOT_RADIUS_METERS,
+    );
+  }
+
+  return {
+    async findLabel(position) {
+      const spotLabels = await findSpotLabels(position);
+      return findNearest(spotLabels, position, () => SAME_SPOT_RADIUS_METERS)?.label ?? null;
+    },
+
+    saveLabel: (position, label) =>
+      saveMutex.runExclusive(async () => {
+        const replacedIds = (await findSpotLabels(position)).map(({ id }) => id);
+        const id = `${position.lat},${position.lng}`;
+        await store.replaceRecords(replacedIds, () =>
+          label === null ? [] : [{ id, position, label }],
+        );
+      }),
+  };
+}
