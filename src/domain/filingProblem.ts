@@ -1,3 +1,34 @@
+import type Big from 'big.js';
+import type { RateSubtotal } from './rateSubtotal';
+import type { TripWithAmounts } from './tripTotals';
+import type { Vehicle } from './vehicle';
+
 /** The Ready to File problems that open a list of trips. */
-export type TripProblemKind =
-  'unclassified' | 'missingPurpose' | 'missingDestination' | 'overlapping';
+export const TRIP_PROBLEM_KINDS = [
+  'unclassified',
+  'missingPurpose',
+  'missingDestination',
+  'overlapping',
+] as const;
+
+export type TripProblemKind = (typeof TRIP_PROBLEM_KINDS)[number];
+
+export interface TripProblem {
+  kind: TripProblemKind;
+  rows: TripWithAmounts[];
+  /** The deduction that depends on the problem, or that unclassified trips could add. */
+  amountAtStake: Big;
+}
+
+export type OdometerProblem = { vehicle: Vehicle; amountAtStake: Big } & (
+  | { kind: 'missingOdometer'; missingReading: 'start' | 'end' | 'both' }
+  | { kind: 'odometerExceeded'; excessMiles: Big }
+);
+
+interface RateProblem {
+  kind: 'unconfirmedRate';
+  subtotal: RateSubtotal;
+  amountAtStake: Big;
+}
+
+export type FilingProblem = TripProblem | OdometerProblem | RateProblem;

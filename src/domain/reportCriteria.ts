@@ -11,3 +11,25 @@ export interface ReportCriteria {
   includesReimbursements: boolean;
   includesClientNames: boolean;
 }
+
+/** Returns the default criteria: the business trips of every vehicle in `range`. */
+export function createReportCriteria(range: DateRange): ReportCriteria {
+  return {
+    range,
+    classification: 'business',
+    vehicleId: null,
+    includesReimbursements: false,
+    includesClientNames: true,
+  };
+}
+
+export function includesBusinessTrips({ classification }: ReportCriteria): boolean {
+  return classification === 'business' || classification === 'all';
+}
+
+export const CLASSIFICATION_LABELS: Record<ReportCriteria['classification'], string> = {
+  business: 'Business',
+  personal: 'Personal',
+  unclassified: 'Unclassified',
+  all: 'All',
+};

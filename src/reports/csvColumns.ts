@@ -27,12 +27,13 @@ export const CSV_HEADERS = {
   source: 'Source',
   originalMiles: 'Original Miles',
   estimatedMiles: 'Estimated Miles',
+  tripId: 'Trip ID',
 } as const;
 
 export type CsvColumn = keyof typeof CSV_HEADERS;
 
 /** Separates the labels in the `intermediateStops` column. */
-export const CSV_STOP_SEPARATOR = ' → ';
+export const CSV_STOP_SEPARATOR = '\n';
 
 // Leading apostrophes match too, so that `=A` and `'=A` have different escaped forms.
 const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;

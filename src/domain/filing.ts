@@ -1,0 +1,74 @@
+import { type FilingProblem, type OdometerProblem, TRIP_PROBLEM_KINDS } from './filingProblem';
+import { getYear, getYearRange, type LocalDate } from './localDate';
+import { computeReport, getUnconfirmedSubtotals, type Report, type ReportLookups } from './report';
+import { createReportCriteria } from './reportCriteria';
+import type { Trip } from './trip';
+import { computeTripProblem } from './tripProblems';
+import { attachAmounts } from './tripTotals';
+import { computeVehicleUsages, type VehicleUsage } from './vehicleUsage';
+
+/** One tax year as Ready to File and the accountant's PDF show it. */
+export interface Filing {
+  year: number;
+  /** The year's business trips. */
+  report: Report;
+  vehicleUsages: VehicleUsage[];
+  problems: FilingProblem[];
+  /** The business trips that are part of no problem. */
+  completeTripCount: number;
+}
+
+/** Returns the previous year from January through April, and the year of `today` otherwise. */
+export function getFilingYear(today: LocalDate): number {
+  const year = getYear(today);
+  return today <= `${year}-04-30` ? year - 1 : year;
+}
+
+function findOdometerProblem(usage: VehicleUsage, hasYearEnded: boolean): OdometerProblem | null {
+  const { vehicle, vehicleYear, odometerMiles, totals } = usage;
+  if (!vehicle || !vehicleYear || totals.businessTripCount === 0) return null;
+  const problem = { vehicle, amountAtStake: totals.deduction };
+  if (odometerMiles?.lt(totals.miles)) {
+    return { ...problem, kind: 'odometerExceeded', excessMiles: totals.miles.minus(odometerMiles) };
+  }
+  const isEndMissing = hasYearEnded && vehicleYear.endOdometerMiles === null;
+  if (vehicleYear.startOdometerMiles === null) {
+    return { ...problem, kind: 'missingOdometer', missingReading: isEndMissing ? 'both' : 'start' };
+  }
+  return isEndMissing ? { ...problem, kind: 'missingOdometer', missingReading: 'end' } : null;
+}
+
+/** `yearTrips` are the visible trips of `year`, oldest first. */
+export function computeFiling(
+  yearTrips: readonly Trip[],
+  year: number,
+  lookups: ReportLookups,
+  today: LocalDate,
+): Filing {
+  const range = getYearRange(year);
+  const report = computeReport(yearTrips, createReportCriteria(range), lookups);
+  const nonBusinessTrips = yearTrips.filter((trip) => trip.status !== 'business');
+  const yearRows = [...report.rows, ...attachAmounts(nonBusinessTrips, lookups.ratePeriods)];
+  const vehicleUsages = computeVehicleUsages(yearRows, lookups.vehicles, year);
+
+  const tripProblems = TRIP_PROBLEM_KINDS.map((kind) =>
+    computeTripProblem(kind, yearRows, lookups.purposes),
+  ).filter((problem) => problem.rows.length > 0);
+  const odometerProblems = vehicleUsages.flatMap(
+    (usage) => findOdometerProblem(usage, today >= range.endDate) ?? [],
+  );
+  const rateProblems = getUnconfirmedSubtotals(report).map((subtotal) => ({
+    kind: 'unconfirmedRate' as const,
+    subtotal,
+    amountAtStake: subtotal.totals.deduction,
+  }));
+
+  const problemRows = new Set(tripProblems.flatMap((problem) => problem.rows));
+  return {
+    year,
+    report,
+    vehicleUsages,
+    problems: [...tripProblems, ...odometerProblems, ...rateProblems],
+    completeTripCount: report.rows.filter((row) => !problemRows.has(row)).length,
+  };
+}

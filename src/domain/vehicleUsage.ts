@@ -1,0 +1,63 @@
+import Big from 'big.js';
+import { groupItems } from './arrays';
+import { sumDecimals } from './decimal';
+import { sumTripAmounts, type TripTotals, type TripWithAmounts } from './tripTotals';
+import { getVehicleYear, resolveVehicle, type Vehicle, type VehicleYear } from './vehicle';
+
+/** One vehicle's tax year, as Schedule C Part IV asks for it. */
+export interface VehicleUsage {
+  // Both are null if the user has entered no vehicle.
+  vehicle: Vehicle | null;
+  vehicleYear: VehicleYear | null;
+  /** Of the vehicle's trips of every status. */
+  totals: TripTotals;
+  /** The end reading less the start reading. Null unless both are entered. */
+  odometerMiles: Big | null;
+  // Lines 44a, 44b and 44c, in whole miles.
+  businessMiles: Big;
+  commutingMiles: Big;
+  otherMiles: Big;
+  /** `log` if a reading is missing, or if `odometerMiles` is below lines 44a and 44b together. */
+  otherMilesSource: 'odometer' | 'log';
+}
+
+function computeOdometerMiles({ startOdometerMiles, endOdometerMiles }: VehicleYear): Big | null {
+  if (startOdometerMiles === null || endOdometerMiles === null) return null;
+  return new Big(endOdometerMiles).minus(startOdometerMiles);
+}
+
+function sumPersonalMiles(rows: readonly TripWithAmounts[]): Big {
+  const personalRows = rows.filter(({ trip }) => trip.status === 'personal' && !trip.isCommute);
+  return sumDecimals(personalRows.map(({ amounts }) => amounts.miles));
+}
+
+function computeUsage(
+  vehicle: Vehicle | null,
+  rows: readonly TripWithAmounts[],
+  year: number,
+): VehicleUsage {
+  const totals = sumTripAmounts(rows);
+  const vehicleYear = vehicle && getVehicleYear(vehicle, year);
+  const odometerMiles = vehicleYear && computeOdometerMiles(vehicleYear);
+  const businessMiles = totals.businessMiles.round();
+  const commutingMiles = totals.commuteMiles.round();
+  const usage = { vehicle, vehicleYear, totals, odometerMiles, businessMiles, commutingMiles };
+  // Rounding before the subtraction makes the three lines add up to the odometer's total.
+  const remainingMiles = odometerMiles?.round().minus(businessMiles).minus(commutingMiles);
+  return remainingMiles?.gte(0)
+    ? { ...usage, otherMiles: remainingMiles, otherMilesSource: 'odometer' }
+    : { ...usage, otherMiles: sumPersonalMiles(rows).round(), otherMilesSource: 'log' };
+}
+
+/** Returns the usage of each vehicle that has one of `yearRows`, in the order of `vehicles`. */
+export function computeVehicleUsages(
+  yearRows: readonly TripWithAmounts[],
+  vehicles: readonly Vehicle[],
+  year: number,
+): VehicleUsage[] {
+  const groups = groupItems(yearRows, ({ trip }) => resolveVehicle(vehicles, trip.vehicleId));
+  return [...vehicles, null].flatMap((vehicle) => {
+    const rows = groups.get(vehicle);
+    return rows ? [computeUsage(vehicle, rows, year)] : [];
+  });
+}

@@ -1,0 +1,44 @@
+import { formatDate } from '../domain/formatDate';
+import {
+  type DateRange,
+  getMonthRange,
+  getYear,
+  getYearMonth,
+  getYearRange,
+} from '../domain/localDate';
+import type { Report } from '../domain/report';
+import { getGroupLabel, getVehicleNames } from './reportScope';
+
+/** At up to 4 bytes a character, the name stays within a file system's limit of 255 bytes. */
+const MAX_SCOPE_LENGTH = 48;
+
+function areRangesEqual(first: DateRange, second: DateRange): boolean {
+  return first.startDate === second.startDate && first.endDate === second.endDate;
+}
+
+function formatRange(range: DateRange): string {
+  const { startDate, endDate } = range;
+  if (areRangesEqual(range, getYearRange(getYear(startDate)))) return formatDate(startDate, 'yyyy');
+  if (areRangesEqual(range, getMonthRange(getYearMonth(startDate)))) {
+    return formatDate(startDate, 'MMMM yyyy');
+  }
+  return startDate === endDate ? startDate : `${startDate} to ${endDate}`;
+}
+
+/** Keeps only letters, digits and hyphens, which mean nothing special in a path or a URI. */
+function sanitizeText(text: string): string {
+  const safeText = text.replace(/[^\p{L}\p{M}\p{N}-]+/gu, ' ').trim();
+  return Array.from(safeText).slice(0, MAX_SCOPE_LENGTH).join('').trim();
+}
+
+/** Returns `Mileage Log 2026.pdf`, or `Mileage Log March 2026 - Sedan.csv` for a filtered report. */
+export function getReportFileName(report: Report, extension: 'pdf' | 'csv'): string {
+  const vehicleNames = report.criteria.vehicleId === null ? [] : getVehicleNames(report);
+  const scope = sanitizeText([getGroupLabel(report) ?? '', ...vehicleNames].join(' '));
+  const suffix = scope === '' ? '' : ` - ${scope}`;
+  return `Mileage Log ${formatRange(report.criteria.range)}${suffix}.${extension}`;
+}
+
+export function getAccountantFileName(year: number): string {
+  return `Mileage Summary and Log ${year}.pdf`;
+}

@@ -1,0 +1,85 @@
+import type Big from 'big.js';
+import { formatDateRange } from '../../domain/formatDate';
+import { formatDecimal, formatDollars, formatInteger, formatRate } from '../../domain/formatNumber';
+import { PART_IV_LINES, type PartIvLine } from '../../domain/partIvLines';
+import type { Report } from '../../domain/report';
+import { getCombinedTotal, getParkingAndTolls, type TripTotals } from '../../domain/tripTotals';
+import type { VehicleUsage } from '../../domain/vehicleUsage';
+import { type Block, GAP_BLOCK, joinBlocks } from './blocks';
+import { CONTENT_WIDTH_PX } from './stylesheet';
+import { createTable, renderRow, type RowKind, type Table } from './table';
+
+const FONT_SIZE_PX = 12;
+const FIGURE_COLUMN_WIDTH_PX = 130;
+const VEHICLE_COLUMN_WIDTH_PX = 220;
+const VEHICLES_PER_TABLE = 3;
+const MISSING_VALUE_TEXT = 'Not entered';
+
+function createSummaryTable(title: string, valueTitles: string[], widthPx: number): Table {
+  return createTable(
+    [
+      { title, widthPx: CONTENT_WIDTH_PX - valueTitles.length * widthPx, isRightAligned: false },
+      ...valueTitles.map((valueTitle) => ({ title: valueTitle, widthPx, isRightAligned: true })),
+    ],
+    FONT_SIZE_PX,
+  );
+}
+
+export function renderDeductionTable({ rateSubtotals, totals }: Report): Block[] {
+  const valueTitles = ['Trips', 'Business miles', 'Rate', 'Amount'];
+  const table = createSummaryTable('Standard mileage rate', valueTitles, FIGURE_COLUMN_WIDTH_PX);
+
+  function renderMileageRow(label: string, sums: TripTotals, rate: string, kind?: RowKind) {
+    const counts = [formatInteger(sums.tripCount), formatDecimal(sums.businessMiles, 2)];
+    return renderRow(table, [label, ...counts, rate, formatDollars(sums.deduction)], kind);
+  }
+
+  function renderAmountRow(label: string, amount: Big, kind?: RowKind) {
+    return renderRow(table, [label, formatDollars(amount)], kind);
+  }
+
+  const expensesLabel = `Parking (${formatDollars(totals.parking)}) and tolls (${formatDollars(totals.tolls)})`;
+  const grossTotal = getCombinedTotal(totals);
+  return [
+    ...rateSubtotals.map(({ range, rate, totals: subtotal }) =>
+      renderMileageRow(formatDateRange(range), subtotal, formatRate(rate.period.centsPerMile)),
+    ),
+    renderMileageRow('Mileage deduction', totals, '', 'subtotal'),
+    renderAmountRow(expensesLabel, getParkingAndTolls(totals)),
+    renderAmountRow('Total before reimbursements', grossTotal, 'subtotal'),
+    renderAmountRow('Less reimbursements received', totals.reimbursed),
+    renderAmountRow('Total after reimbursements', grossTotal.minus(totals.reimbursed), 'total'),
+  ].flat();
+}
+
+function formatLineValue(line: PartIvLine, usage: VehicleUsage): string {
+  const value = line.formatValue(usage) ?? MISSING_VALUE_TEXT;
+  const note = line.getNote?.(usage);
+  return note ? `(${note}) ${value}` : value;
+}
+
+function formatReadings({ vehicleYear }: VehicleUsage): string {
+  const readings = [vehicleYear?.startOdometerMiles, vehicleYear?.endOdometerMiles];
+  if (!readings.some(Boolean)) return MISSING_VALUE_TEXT;
+  return readings.map((miles) => (miles ? formatInteger(miles) : MISSING_VALUE_TEXT)).join(' / ');
+}
+
+function renderPartIvTable(usages: readonly VehicleUsage[]): Block {
+  const vehicleNames = usages.map(({ vehicle }) => vehicle?.name ?? 'Vehicle');
+  const table = createSummaryTable('Schedule C, Part IV', vehicleNames, VEHICLE_COLUMN_WIDTH_PX);
+  const rows = PART_IV_LINES.map((line) => [
+    `${line.lineNumber} · ${line.label}`,
+    ...usages.map((usage) => formatLineValue(line, usage)),
+  ]);
+  rows.push(['Odometer at start / end of year', ...usages.map(formatReadings)]);
+  return joinBlocks(rows.flatMap((texts) => renderRow(table, texts)));
+}
+
+/** Returns tables with a column for each of `usages`. */
+export function renderPartIvTables(usages: readonly VehicleUsage[]): Block[] {
+  const blocks: Block[] = [];
+  for (let index = 0; index < usages.length; index += VEHICLES_PER_TABLE) {
+    blocks.push(renderPartIvTable(usages.slice(index, index + VEHICLES_PER_TABLE)), GAP_BLOCK);
+  }
+  return blocks;
+}
