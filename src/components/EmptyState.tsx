@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+import { type Tone, TONES } from '../theme/colors';
+import { RADIUS, SPACING } from '../theme/metrics';
+import { useTheme } from '../theme/useTheme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon, type IconComponent } from './Icon';
+import type { LabeledAction } from './LabeledAction';
+
+interface EmptyStateProps {
+  icon: IconComponent;
+  title: string;
+  message: string;
+  tone?: Tone;
+  action?: LabeledAction & { icon?: IconComponent };
+}
+
+export function EmptyState({ icon, title, message, tone = 'accent', action }: EmptyStateProps) {
+  const { colors } = useTheme();
+  const { foreground, background } = TONES[tone];
+  return (
+    <View style={styles.container}>
+      <View style={[styles.circle, { backgroundColor: colors[background] }]}>
+        <Icon icon={icon} color={foreground} size={38} />
+      </View>
+      <AppText role="heading" variant="figure" align="center">
+        {title}
+      </AppText>
+      <AppText color="textMuted" align="center" style={styles.message}>
+        {message}
+      </AppText>
+      {action && <Button variant="soft" style={styles.action} {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xxl,
+  },
+  circle: {
+    width: 88,
+    height: 88,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: SPACING.sm,
+    borderRadius: RADIUS.round,
+  },
+  message: { maxWidth: 300 },
+  action: { marginTop: SPACING.sm },
+});

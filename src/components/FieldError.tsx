@@ -1,0 +1,30 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+/** Shows and announces `message`. Renders nothing if it is undefined. */
+export function FieldError({ message }: { message: string | undefined }) {
+  useEffect(() => {
+    if (message !== undefined) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  if (message === undefined) return null;
+  return (
+    <View accessible role="alert" style={styles.row}>
+      <View style={styles.icon}>
+        <Icon icon={CircleAlert} color="danger" size={15} />
+      </View>
+      <AppText variant="caption" color="danger" style={styles.message}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 6 },
+  icon: { paddingTop: 1.5 },
+  message: { flex: 1 },
+});

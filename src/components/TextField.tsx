@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+import { StyleSheet, type TextInputProps } from 'react-native';
+import { SPACING } from '../theme/metrics';
+import { AppText } from './AppText';
+import { AppTextInput } from './AppTextInput';
+import type { FieldBinding } from './FieldBinding';
+import { FieldRow } from './FieldRow';
+
+interface TextFieldProps<Values extends FieldValues, Output>
+  extends FieldBinding<Values, Output>, Omit<TextInputProps, 'value' | 'style'> {
+  /** Shown after the input, such as `mi`. */
+  unit?: string;
+  trailing?: ReactNode;
+}
+
+/** A text row of a form. `onChangeText` and `onBlur` run after the form has been updated. */
+export function TextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  unit,
+  trailing,
+  onChangeText,
+  onBlur,
+  ...inputProps
+}: TextFieldProps<Values, Output>) {
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <FieldRow label={label} errorMessage={fieldState.error?.message}>
+      <AppTextInput
+        ref={ref}
+        aria-label={label}
+        variant={field.value === '' ? 'body' : 'bodyMedium'}
+        returnKeyType={inputProps.multiline ? 'default' : 'done'}
+        value={field.value}
+        onChangeText={(text) => {
+          field.onChange(text);
+          onChangeText?.(text);
+        }}
+        onBlur={(event) => {
+          field.onBlur();
+          onBlur?.(event);
+        }}
+        style={[styles.input, inputProps.multiline && styles.multiline]}
+        {...inputProps}
+      />
+      {unit !== undefined && <AppText color="textMuted">{unit}</AppText>}
+      {trailing}
+    </FieldRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { flex: 1, alignSelf: 'stretch' },
+  multiline: { minHeight: 88, paddingVertical: SPACING.lg, verticalAlign: 'top' },
+});
