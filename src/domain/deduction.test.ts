@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildTrip } from '../../test/helpers/buildTrip';
 import { BUNDLED_RATE_PERIODS } from './bundledRates';
 import { computeDeduction, computeTripAmounts } from './deduction';

@@ -19,6 +19,8 @@ const workHoursSchema = z.object({
 export const settingsSchema = z.object({
   onboarded: z.boolean(),
   hasSeenSwipeHint: z.boolean(),
+  /** True once a user who enters trips by hand dismisses the banner that asks for location access. */
+  isLocationBannerDismissed: z.boolean(),
   autoTracking: z.boolean(),
   batterySaver: z.boolean(),
   minTripMiles: decimalSchema,
@@ -42,6 +44,7 @@ export type Settings = z.infer<typeof settingsSchema>;
 export const DEFAULT_SETTINGS: Settings = {
   onboarded: false,
   hasSeenSwipeHint: false,
+  isLocationBannerDismissed: false,
   autoTracking: false,
   batterySaver: false,
   minTripMiles: '0.3',
