@@ -3,8 +3,7 @@ import type { Services } from '../services/Services';
 import type { Core } from './Core';
 import { createCore } from './createCore';
 
-type CoreState =
-  { status: 'opening' } | { status: 'open'; core: Core } | { status: 'failed'; error: unknown };
+type CoreState = { status: 'opening' } | { status: 'open'; core: Core } | { status: 'failed' };
 
 /** `tripId` is null for the tracking warning. */
 interface NotificationTap {
@@ -37,7 +36,7 @@ export class AppRuntime {
       },
       (error: unknown) => {
         this.corePromise = null;
-        this.setCoreState({ status: 'failed', error });
+        this.setCoreState({ status: 'failed' });
         throw error;
       },
     );

@@ -14,3 +14,8 @@ jest.mock(
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
+
+// The tests are end to end: SQLite, timers and list layout update React outside any `act` scope.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

@@ -1,0 +1,30 @@
+import type { Core } from '../../src/app/Core';
+import type { NamedLocation } from '../../src/domain/namedLocation';
+import type { Purpose } from '../../src/domain/purpose';
+import type { RatePeriod } from '../../src/domain/ratePeriod';
+import type { Route } from '../../src/domain/route';
+import type { Settings } from '../../src/domain/settings';
+import type { Trip } from '../../src/domain/trip';
+import type { Vehicle } from '../../src/domain/vehicle';
+import { updateSettings } from '../../src/operations/updateSettings';
+
+export interface SampleData {
+  trips: Trip[];
+  routes: Route[];
+  namedLocations: NamedLocation[];
+  vehicles: Vehicle[];
+  purposes: Purpose[];
+  ratePeriods: RatePeriod[];
+  settings: Partial<Settings>;
+}
+
+export async function storeSampleData(core: Core, data: Partial<SampleData>): Promise<void> {
+  const { database } = core;
+  if (data.namedLocations) await database.namedLocations.saveItems(data.namedLocations);
+  if (data.vehicles) await database.vehicles.saveItems(data.vehicles);
+  if (data.purposes) await database.purposes.saveItems(data.purposes);
+  if (data.ratePeriods) await database.ratePeriods.saveItems(data.ratePeriods);
+  for (const route of data.routes ?? []) await database.routes.saveRoute(route);
+  if (data.trips) await database.trips.insertTrips(data.trips);
+  if (data.settings) await updateSettings(core, data.settings);
+}

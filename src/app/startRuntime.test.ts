@@ -1,0 +1,53 @@
+import { createTestServices } from '../../test/helpers/createTestCore';
+import { startRuntime } from './startRuntime';
+
+let services;
+let runtime;
+
+beforeEach(() => {
+  services = createTestServices();
+});
+
+afterEach(() => runtime.coreState.core?.close());
+
+function failNextOpen() {
+  jest.spyOn(services.logger, 'logError').mockImplementation();
+  jest.spyOn(services.sqlite, 'openConnection').mockRejectedValueOnce(new Error('disk I/O error'));
+}
+
+test('defines the task and notification handlers before the core opens', async () => {
+  runtime = startRuntime(services);
+
+  expect(runtime.coreState.status).toBe('opening');
+  expect(services.location.getTaskHandlers()).toBeDefined();
+  expect(services.notifier.getHandlers()).toBeDefined();
+  await runtime.getCore();
+});
+
+test('opens the database once for concurrent events', async () => {
+  const openConnection = jest.spyOn(services.sqlite, 'openConnection');
+  runtime = startRuntime(services);
+  const handlers = services.location.getTaskHandlers();
+
+  await Promise.all([handlers.handleFixes([]), handlers.handleGeofenceExit()]);
+
+  expect(openConnection).toHaveBeenCalledTimes(1);
+});
+
+test('rejects an event when the database fails to open', async () => {
+  failNextOpen();
+  runtime = startRuntime(services);
+
+  await expect(services.location.getTaskHandlers().handleFixes([])).rejects.toThrow('disk I/O');
+});
+
+test('opens the database at the next event after a failure', async () => {
+  failNextOpen();
+  runtime = startRuntime(services);
+  await runtime.openCore();
+  expect(runtime.coreState.status).toBe('failed');
+
+  await services.location.getTaskHandlers().handleFixes([]);
+
+  expect(runtime.coreState.status).toBe('open');
+});

@@ -1,0 +1,15 @@
+import { FakeDialogs } from '../../dev/fakes/FakeDialogs';
+import { createFakeDateTimePicker } from './createFakeDateTimePicker';
+import { createTestServices } from './createTestCore';
+
+/** Returns `createTestServices()` with fakes for the services that only screens use. */
+export function createAppServices() {
+  return {
+    ...createTestServices(),
+    clipboard: { readText: jest.fn().mockResolvedValue('') },
+    DateTimePicker: createFakeDateTimePicker(),
+    dialogs: new FakeDialogs(),
+    haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
+    links: { openUrl: jest.fn().mockResolvedValue(undefined) },
+  };
+}
