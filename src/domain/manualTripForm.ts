@@ -1,0 +1,133 @@
+import Big from 'big.js';
+import { z } from 'zod';
+import { createTrip } from './createTrip';
+import { localDateSchema, timeOfDaySchema } from './fieldSchemas';
+import { formatInteger } from './formatNumber';
+import { optionalLabelField, tripMilesField } from './formFields';
+import { isSameStop } from './isSameStop';
+import { MAX_TRIP_MILES } from './limits';
+import type { Instant, TimeZone } from './localDate';
+import type { ManualTripPrefill } from './manualTripPrefill';
+import { createStop, type Stop, stopSchema } from './stop';
+import { getTextKey } from './textKey';
+import { getEndStop, getStartStop, getTripMiles, type Trip } from './trip';
+import { getTripDetailsValues, tripDetailsSchema } from './tripDetailsForm';
+import {
+  createDefaultSchedule,
+  distributeLegTimes,
+  findScheduleError,
+  resolveTimeSpan,
+} from './tripSchedule';
+
+/**
+ * Returns the stop for `label`. It keeps the position of `knownStop`, which was prefilled or chosen
+ * earlier, unless `label` has since become the name of another place.
+ */
+export function resolvePlace(label: string | null, knownStop: Stop | null): Stop {
+  if (!knownStop) return createStop({ label });
+  if (knownStop.label === null) return { ...knownStop, label };
+  const isSamePlace = getTextKey(label ?? '') === getTextKey(knownStop.label);
+  return isSamePlace ? knownStop : createStop({ label });
+}
+
+function createPlaceField(emptyError: string) {
+  return z
+    .object({ label: optionalLabelField, knownStop: stopSchema.nullable() })
+    .transform(({ label, knownStop }) => resolvePlace(label, knownStop))
+    .refine((stop) => stop.label !== null || stop.position !== null, {
+      path: ['label'],
+      message: emptyError,
+    });
+}
+
+export function computeTotalMiles(miles: string, isRoundTrip: boolean): Big {
+  return new Big(miles).times(isRoundTrip ? 2 : 1);
+}
+
+export const manualTripSchema = tripDetailsSchema
+  .extend({
+    start: createPlaceField('Enter where you started.'),
+    end: createPlaceField('Enter where you drove to.'),
+    /** One way. */
+    miles: tripMilesField,
+    isRoundTrip: z.boolean(),
+    schedule: z
+      .object({ date: localDateSchema, startTime: timeOfDaySchema, endTime: timeOfDaySchema })
+      .superRefine((schedule, context) => {
+        const message = findScheduleError(schedule);
+        if (message !== null) context.addIssue({ code: 'custom', message });
+      }),
+  })
+  .refine(({ miles, isRoundTrip }) => computeTotalMiles(miles, isRoundTrip).lte(MAX_TRIP_MILES), {
+    path: ['miles'],
+    message: `A trip can be at most ${formatInteger(MAX_TRIP_MILES)} miles, there and back.`,
+    when: ({ issues }) => issues.every((issue) => issue.path?.[0] !== 'miles'),
+  });
+
+export type ManualTripValues = z.input<typeof manualTripSchema>;
+export type ManualTripOutput = z.output<typeof manualTripSchema>;
+
+export function getManualTripValues(
+  prefill: Partial<ManualTripPrefill>,
+  defaultVehicleId: string | null,
+  timestamp: number,
+  timeZone: TimeZone,
+): ManualTripValues {
+  const schedule = createDefaultSchedule(timestamp, timeZone);
+  return {
+    ...getTripDetailsValues(prefill),
+    status: prefill.status ?? 'business',
+    vehicleId: prefill.vehicleId ?? defaultVehicleId,
+    start: { label: prefill.start?.label ?? '', knownStop: prefill.start ?? null },
+    end: { label: prefill.end?.label ?? '', knownStop: prefill.end ?? null },
+    miles: prefill.miles ?? '',
+    isRoundTrip: prefill.isRoundTrip ?? false,
+    schedule: {
+      date: prefill.date ?? schedule.date,
+      startTime: prefill.startTime ?? schedule.startTime,
+      endTime: prefill.endTime ?? schedule.endTime,
+    },
+  };
+}
+
+/** A round trip is one trip with two legs of equal miles. */
+export function createManualTrip(
+  { start, end, miles, isRoundTrip, schedule, ...details }: ManualTripOutput,
+  id: string,
+  createdAt: Instant,
+  timeZone: TimeZone,
+): Trip {
+  const span = resolveTimeSpan(schedule, timeZone);
+  const outboundLeg = { id: `${id}-0`, start, end, miles, estimatedMiles: '0' };
+  const returnLeg = { ...outboundLeg, id: `${id}-1`, start: end, end: start };
+  return createTrip({
+    ...details,
+    id,
+    source: 'manual',
+    classifiedBy: details.status === 'unclassified' ? null : 'user',
+    isUserEdited: true,
+    legs: distributeLegTimes(isRoundTrip ? [outboundLeg, returnLeg] : [outboundLeg], span),
+    utcOffsetMinutes: span.utcOffsetMinutes,
+    createdAt,
+  });
+}
+
+/** Returns the route and details of `trip`, without its date, notes and amounts. */
+export function getRepeatPrefill(trip: Trip): ManualTripPrefill {
+  const { legs, purposeId, clientName, propertyAddress, isCommute } = trip;
+  const start = getStartStop(trip);
+  const end = getEndStop(trip);
+  const turnaroundStop = legs.length === 2 && isSameStop(start, end) ? legs[0]?.end : undefined;
+  const miles = getTripMiles(trip).div(turnaroundStop ? 2 : 1);
+  return {
+    start,
+    end: turnaroundStop ?? end,
+    isRoundTrip: turnaroundStop !== undefined,
+    miles: miles.round(2, Big.roundDown).toFixed(),
+    status: trip.status === 'personal' ? 'personal' : 'business',
+    isCommute,
+    purposeId,
+    clientName,
+    propertyAddress,
+  };
+}

@@ -1,0 +1,58 @@
+import { isSameStop } from './isSameStop';
+import type { LocalDate } from './localDate';
+import { findNamedLocation, type NamedLocation } from './namedLocation';
+import { SECOND_SHOWING_PURPOSE_ID, SHOWING_PURPOSE_ID } from './purpose';
+import type { Stop } from './stop';
+import { getTextKey } from './textKey';
+import { getEndStop, getStartStop, type Trip } from './trip';
+
+/** What earlier business trips recorded about the spot where a trip ends. */
+export interface PropertyMemory {
+  lastVisitDate: LocalDate;
+  propertyAddress: string | null;
+  clientName: string | null;
+  /** The text keys of the clients who have been shown the property. */
+  shownClientKeys: string[];
+}
+
+export function isHomeOrOffice(stop: Stop, namedLocations: readonly NamedLocation[]): boolean {
+  const location = stop.position && findNamedLocation(namedLocations, stop.position);
+  return Boolean(location?.role);
+}
+
+/**
+ * True if `visit` came back to a spot that the user had left earlier that day. The last trip of a
+ * tour has the tour's client, but its end is the user's base and not a property.
+ */
+export function isReturnTrip(visit: Trip, sameDayTrips: readonly Trip[]): boolean {
+  return sameDayTrips.some(
+    (trip) =>
+      trip.startedAt <= visit.startedAt && isSameStop(getStartStop(trip), getEndStop(visit)),
+  );
+}
+
+export function isEarlierVisit(visit: Trip, trip: Trip): boolean {
+  return visit.status === 'business' && visit.startedAt < trip.startedAt;
+}
+
+/** Returns null unless one of the visits has a client or a property. */
+export function summarizeVisits(visitsNewestFirst: readonly Trip[]): PropertyMemory | null {
+  const [lastVisit] = visitsNewestFirst;
+  const findLatest = (field: 'clientName' | 'propertyAddress') =>
+    visitsNewestFirst.find((visit) => visit[field] !== null)?.[field] ?? null;
+  const clientName = findLatest('clientName');
+  const propertyAddress = findLatest('propertyAddress');
+  if (!lastVisit || (clientName === null && propertyAddress === null)) return null;
+  const shownClientKeys = visitsNewestFirst
+    .filter(
+      ({ purposeId }) =>
+        purposeId === SHOWING_PURPOSE_ID || purposeId === SECOND_SHOWING_PURPOSE_ID,
+    )
+    .flatMap((visit) => (visit.clientName === null ? [] : getTextKey(visit.clientName)));
+  return { lastVisitDate: lastVisit.localDate, clientName, propertyAddress, shownClientKeys };
+}
+
+/** Returns Second Showing if `clientName` has been shown the property, and null otherwise. */
+export function suggestPurposeId(memory: PropertyMemory, clientName: string): string | null {
+  return memory.shownClientKeys.includes(getTextKey(clientName)) ? SECOND_SHOWING_PURPOSE_ID : null;
+}

@@ -1,0 +1,114 @@
+// The Trip Detail form.
+import { z } from 'zod';
+import type { TripEdit } from './applyUserEdit';
+import { apportionDecimal } from './apportionDecimal';
+import { getItemAt } from './arrays';
+import { localDateSchema, timeOfDaySchema } from './fieldSchemas';
+import { createOptionalField, tripMilesField } from './formFields';
+import type { TimeZone } from './localDate';
+import { type PropertyMemory, suggestPurposeId } from './propertyMemory';
+import { getTripMiles, type Trip } from './trip';
+import {
+  getTripDetailsValues,
+  selectChangedDetails,
+  type TripDetails,
+  tripDetailsSchema,
+} from './tripDetailsForm';
+import { findScheduleError, getTripSchedule, hasSameTimes, rescheduleTrip } from './tripSchedule';
+
+const SUGGESTED_FIELDS = ['clientName', 'propertyAddress', 'purposeId'] as const;
+
+export function createTripEditSchema(trip: Trip) {
+  return tripDetailsSchema.extend({
+    /** The optional override of a recorded trip, and the distance of any other. */
+    miles: trip.source === 'auto' ? createOptionalField(tripMilesField) : tripMilesField,
+    schedule: z
+      .object({
+        date: localDateSchema,
+        startTime: timeOfDaySchema.nullable(),
+        endTime: timeOfDaySchema.nullable(),
+      })
+      .superRefine((schedule, context) => {
+        // An imported trip may keep its missing or equal times.
+        if (hasSameTimes(schedule, getTripSchedule(trip))) return;
+        const message = findScheduleError(schedule);
+        if (message !== null) context.addIssue({ code: 'custom', message });
+      }),
+  });
+}
+
+export type TripEditValues = z.input<ReturnType<typeof createTripEditSchema>>;
+export type TripEditOutput = z.output<ReturnType<typeof createTripEditSchema>>;
+
+/** Returns `trip` with `memory` in the fields that it leaves empty. */
+function applyMemory(trip: Trip, memory: PropertyMemory | null): Trip {
+  if (!memory) return trip;
+  const clientName = trip.clientName ?? memory.clientName;
+  return {
+    ...trip,
+    clientName,
+    propertyAddress: trip.propertyAddress ?? memory.propertyAddress,
+    purposeId: trip.purposeId ?? suggestPurposeId(memory, clientName ?? ''),
+  };
+}
+
+export function hasSuggestedDetails(trip: Trip, memory: PropertyMemory | null): boolean {
+  const suggestedTrip = applyMemory(trip, memory);
+  return SUGGESTED_FIELDS.some((field) => suggestedTrip[field] !== trip[field]);
+}
+
+export function getTripEditValues(trip: Trip, memory: PropertyMemory | null): TripEditValues {
+  return {
+    ...getTripDetailsValues(applyMemory(trip, memory)),
+    miles: trip.source === 'auto' ? (trip.milesOverride ?? '') : getTripMiles(trip).toFixed(),
+    schedule: getTripSchedule(trip),
+  };
+}
+
+/** Only a business trip shows its suggestions, so saving any other does not accept them. */
+function removeHiddenSuggestions(trip: Trip, memory: PropertyMemory | null, details: TripDetails) {
+  if (details.status === 'business') return details;
+  const suggestedTrip = applyMemory(trip, memory);
+  const acceptedDetails = { ...details };
+  for (const field of SUGGESTED_FIELDS) {
+    if (details[field] === suggestedTrip[field]) acceptedDetails[field] = trip[field];
+  }
+  return acceptedDetails;
+}
+
+function getMilesEdit(trip: Trip, miles: string | null): TripEdit {
+  if (trip.source === 'auto') {
+    return Number(miles) === Number(trip.milesOverride) ? {} : { milesOverride: miles };
+  }
+  if (miles === null || getTripMiles(trip).eq(miles)) return {};
+  const legMiles = apportionDecimal(
+    miles,
+    trip.legs.map((leg) => leg.miles),
+  );
+  return {
+    milesOverride: null,
+    legs: trip.legs.map((leg, index) => ({
+      ...leg,
+      miles: getItemAt(legMiles, index),
+      estimatedMiles: '0',
+    })),
+  };
+}
+
+/** Returns only what the user changed or accepted. */
+export function getTripEdit(
+  trip: Trip,
+  memory: PropertyMemory | null,
+  output: TripEditOutput,
+  timeZone: TimeZone,
+): TripEdit {
+  const details = selectChangedDetails(trip, removeHiddenSuggestions(trip, memory, output));
+  const milesEdit = getMilesEdit(trip, output.miles);
+  return {
+    ...details,
+    // Setting `status` makes the classification the user's own.
+    ...('isCommute' in details && { status: output.status }),
+    ...milesEdit,
+    ...rescheduleTrip({ ...trip, ...milesEdit }, output.schedule, timeZone),
+  };
+}

@@ -1,0 +1,141 @@
+// The date and times of a typed or imported trip, as a form holds them.
+import type { TripEdit } from './applyUserEdit';
+import {
+  computeTimestamp,
+  convertToInstant,
+  DAY_MS,
+  getLocalDate,
+  getTimeOfDay,
+  type Instant,
+  type LocalDate,
+  MINUTE_MS,
+  resolveUtcOffsetMinutes,
+  type TimeOfDay,
+  type TimeZone,
+} from './localDate';
+import type { Leg, Trip } from './trip';
+
+const DEFAULT_DURATION_MS = 30 * MINUTE_MS;
+const DEFAULT_TIME_STEP_MS = 5 * MINUTE_MS;
+/** Enough for the longest allowed trip. A longer overnight span is a mistyped end time. */
+const MAX_OVERNIGHT_DURATION_MS = 16 * 60 * MINUTE_MS;
+
+/** The times are null for a trip that was imported without them. */
+export interface TripSchedule {
+  date: LocalDate;
+  startTime: TimeOfDay | null;
+  endTime: TimeOfDay | null;
+}
+
+interface TimeSpan {
+  startTimestamp: number;
+  durationMs: number;
+  utcOffsetMinutes: number;
+}
+
+function getMsSinceMidnight(time: TimeOfDay): number {
+  return computeTimestamp('1970-01-01', time, 0);
+}
+
+/** An `endTime` before `startTime` is on the next day. */
+function computeDurationMs(startTime: TimeOfDay, endTime: TimeOfDay): number {
+  return (getMsSinceMidnight(endTime) - getMsSinceMidnight(startTime) + DAY_MS) % DAY_MS;
+}
+
+export function isOvernight({ startTime, endTime }: TripSchedule): boolean {
+  return startTime !== null && endTime !== null && endTime < startTime;
+}
+
+export function findScheduleError(schedule: TripSchedule): string | null {
+  const { startTime, endTime } = schedule;
+  if (startTime === null || endTime === null) return 'Set both the start and the end time.';
+  const durationMs = computeDurationMs(startTime, endTime);
+  return durationMs === 0 || (isOvernight(schedule) && durationMs > MAX_OVERNIGHT_DURATION_MS)
+    ? 'The end time must be after the start time.'
+    : null;
+}
+
+/** Returns the end time that keeps the duration of `schedule` when it starts at `nextStartTime`. */
+export function shiftEndTime(schedule: TripSchedule, nextStartTime: TimeOfDay): TimeOfDay | null {
+  const { startTime, endTime } = schedule;
+  // An end time that is not valid yet was chosen ahead of the start time.
+  if (!startTime || !endTime || findScheduleError(schedule) !== null) return endTime;
+  return getTimeOfDay(getMsSinceMidnight(nextStartTime) + computeDurationMs(startTime, endTime), 0);
+}
+
+/** Returns the schedule of a trip that ended just before `timestamp`. */
+export function createDefaultSchedule(timestamp: number, timeZone: TimeZone) {
+  const utcOffsetMinutes = timeZone.getUtcOffsetMinutes(timestamp);
+  const endTimestamp = timestamp - (timestamp % DEFAULT_TIME_STEP_MS);
+  const startTimestamp = endTimestamp - DEFAULT_DURATION_MS;
+  return {
+    date: getLocalDate(startTimestamp, utcOffsetMinutes),
+    startTime: getTimeOfDay(startTimestamp, utcOffsetMinutes),
+    endTime: getTimeOfDay(endTimestamp, utcOffsetMinutes),
+  };
+}
+
+export function getTripSchedule(trip: Trip): TripSchedule {
+  return {
+    date: trip.localDate,
+    startTime: trip.hasTimes ? getTimeOfDay(trip.startedAt, trip.utcOffsetMinutes) : null,
+    endTime: trip.hasTimes ? getTimeOfDay(trip.endedAt, trip.utcOffsetMinutes) : null,
+  };
+}
+
+export function hasSameTimes(first: TripSchedule, second: TripSchedule): boolean {
+  return first.startTime === second.startTime && first.endTime === second.endTime;
+}
+
+/**
+ * A trip has one UTC offset, that of its start. Using it for the end too keeps both times as they
+ * were typed, also across a daylight saving transition.
+ */
+export function resolveTimeSpan(
+  { date, startTime, endTime }: Record<keyof TripSchedule, string>,
+  timeZone: TimeZone,
+): TimeSpan {
+  const utcOffsetMinutes = resolveUtcOffsetMinutes(date, startTime, timeZone);
+  return {
+    startTimestamp: computeTimestamp(date, startTime, utcOffsetMinutes),
+    durationMs: computeDurationMs(startTime, endTime),
+    utcOffsetMinutes,
+  };
+}
+
+function mapLegTimes(legs: readonly Leg[], mapTimestamp: (timestamp: number) => number): Leg[] {
+  const mapInstant = (instant: Instant) => convertToInstant(mapTimestamp(Date.parse(instant)));
+  return legs.map((leg) => ({
+    ...leg,
+    startedAt: mapInstant(leg.startedAt),
+    endedAt: mapInstant(leg.endedAt),
+  }));
+}
+
+/** Divides `span` equally among `legs`, with no time spent at the stops between them. */
+export function distributeLegTimes<Item>(legs: readonly Item[], span: TimeSpan) {
+  const getBoundary = (index: number) =>
+    convertToInstant(span.startTimestamp + (span.durationMs * index) / legs.length);
+  return legs.map((leg, index) => ({
+    ...leg,
+    startedAt: getBoundary(index),
+    endedAt: getBoundary(index + 1),
+  }));
+}
+
+/** Returns the edit that gives `trip` the date and times of `schedule`. */
+export function rescheduleTrip(trip: Trip, schedule: TripSchedule, timeZone: TimeZone): TripEdit {
+  const { date, startTime, endTime } = schedule;
+  if (startTime && endTime && !hasSameTimes(schedule, getTripSchedule(trip))) {
+    const span = resolveTimeSpan({ date, startTime, endTime }, timeZone);
+    const legs = distributeLegTimes(trip.legs, span);
+    return { legs, utcOffsetMinutes: span.utcOffsetMinutes, hasTimes: true };
+  }
+  if (date === trip.localDate) return {};
+  const storedTime = getTimeOfDay(trip.startedAt, trip.utcOffsetMinutes);
+  const utcOffsetMinutes = resolveUtcOffsetMinutes(date, storedTime, timeZone);
+  const shiftMs =
+    computeTimestamp(date, storedTime, utcOffsetMinutes) -
+    computeTimestamp(trip.localDate, storedTime, trip.utcOffsetMinutes);
+  return { legs: mapLegTimes(trip.legs, (timestamp) => timestamp + shiftMs), utcOffsetMinutes };
+}

@@ -1,0 +1,21 @@
+import type { Core } from '../app/Core';
+import { type LocalDate, shiftLocalDate } from '../domain/localDate';
+import type { Trip } from '../domain/trip';
+
+/** A trip further away than this is not treated as the previous or next one. */
+const SEARCH_DAY_COUNT = 31;
+
+/** Resolves to the trips of `date` with the one before and the one after them, in time order. */
+export async function findSurroundingTrips({ database }: Core, date: LocalDate): Promise<Trip[]> {
+  const getRange = (startDayOffset: number, endDayOffset: number) => ({
+    startDate: shiftLocalDate(date, startDayOffset),
+    endDate: shiftLocalDate(date, endDayOffset),
+  });
+  const { trips } = database;
+  const results = await Promise.all([
+    trips.findTrips({ range: getRange(-SEARCH_DAY_COUNT, -1), order: 'newestFirst', limit: 1 }),
+    trips.findTrips({ range: getRange(0, 0), order: 'oldestFirst' }),
+    trips.findTrips({ range: getRange(1, SEARCH_DAY_COUNT), order: 'oldestFirst', limit: 1 }),
+  ]);
+  return results.flat();
+}

@@ -1,0 +1,69 @@
+import type { Core } from '../app/Core';
+import type { TripChange } from '../database/Database';
+import { findMergeRefusal } from '../domain/mergeChecks';
+import type { Trip } from '../domain/trip';
+import {
+  createMergedTrip,
+  findMergeConflicts,
+  isConflictResolved,
+  type MergeChoices,
+} from '../domain/tripMerge';
+import { UserError } from '../domain/UserError';
+import { cancelReminders } from './cancelReminders';
+import { getCurrentInstant } from './currentTime';
+import { assertEditable } from './editTrips';
+
+export interface MergeSelection {
+  /** The selected trips that exist, in time order. */
+  trips: Trip[];
+  /** Enough of the log from their first date to tell whether they are consecutive. */
+  loggedTrips: Trip[];
+}
+
+function getSortKey({ localDate, startedAt, id }: Trip): string {
+  return localDate + startedAt + id;
+}
+
+export async function loadMergeSelection(
+  { database }: Core,
+  tripIds: readonly string[],
+): Promise<MergeSelection> {
+  const trips = (await database.trips.findByIds(tripIds))
+    .filter((trip) => trip.status !== 'recording')
+    .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
+  const startDate = trips.at(0)?.localDate;
+  const endDate = trips.at(-1)?.localDate;
+  if (!startDate || !endDate) return { trips, loggedTrips: [] };
+  const firstDayTripCount = await database.trips.countTrips({
+    range: { startDate, endDate: startDate },
+  });
+  const loggedTrips = await database.trips.findTrips({
+    range: { startDate, endDate },
+    order: 'oldestFirst',
+    limit: firstDayTripCount + trips.length,
+  });
+  return { trips, loggedTrips };
+}
+
+/** Replaces `tripIds` with one trip in one write. `choices` must resolve every conflict. */
+export async function mergeTrips(
+  core: Core,
+  tripIds: readonly string[],
+  choices: MergeChoices,
+): Promise<TripChange> {
+  const { ratePeriods, vehicles } = core.settingsStore;
+  const selection = await loadMergeSelection(core, tripIds);
+  const sortedIds = selection.trips.map((trip) => trip.id);
+  const change = await core.database.trips.replaceTrips(sortedIds, (trips) => {
+    assertEditable(trips, tripIds);
+    const refusal = findMergeRefusal(trips, selection.loggedTrips, ratePeriods);
+    if (refusal !== null) throw new UserError(refusal);
+    const conflicts = findMergeConflicts(trips, vehicles);
+    if (!conflicts.every((conflict) => isConflictResolved(conflict, choices))) {
+      throw new UserError('These trips have different details. Choose which to keep.');
+    }
+    return [createMergedTrip(trips, vehicles, choices, getCurrentInstant(core.services.clock))];
+  });
+  await cancelReminders(core, change);
+  return change;
+}

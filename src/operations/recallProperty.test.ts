@@ -1,0 +1,84 @@
+import { offsetPosition } from '../../dev/fakes/buildRoadPath';
+import { SAMPLE_PLACES } from '../../dev/fakes/samplePlaces';
+import { buildTour } from '../../test/helpers/buildTour';
+import { buildTrip } from '../../test/helpers/buildTrip';
+import { createTestCore } from '../../test/helpers/createTestCore';
+import { suggestPurposeId } from '../domain/propertyMemory';
+import { recallProperty } from './recallProperty';
+
+const { position } = SAMPLE_PLACES.alderCourt;
+const SHOWING = {
+  date: '2026-03-03',
+  status: 'business',
+  purposeId: 'showing',
+  clientName: 'Sample Buyer',
+};
+
+function buildVisit(options) {
+  return buildTrip({
+    ...SHOWING,
+    propertyAddress: '418 Alder Court',
+    end: { position },
+    ...options,
+  });
+}
+
+async function recallAt(endPosition, storedTrips, namedLocations = []) {
+  const { core } = await createTestCore();
+  await core.database.trips.insertTrips(storedTrips);
+  await core.database.namedLocations.saveItems(namedLocations);
+  return recallProperty(core, buildTrip({ end: { position: endPosition } }));
+}
+
+test('recalls the latest visit to a spot 30 m away', async () => {
+  const visits = [buildVisit({ date: '2026-02-01', clientName: 'Sample Investor' }), buildVisit()];
+
+  expect(await recallAt(offsetPosition(position, 30, 0), visits)).toMatchObject({
+    lastVisitDate: '2026-03-03',
+    clientName: 'Sample Buyer',
+    propertyAddress: '418 Alder Court',
+  });
+});
+
+test('does not confuse two houses 100 m apart', async () => {
+  expect(await recallAt(offsetPosition(position, 100, 0), [buildVisit()])).toBeNull();
+});
+
+test.each([
+  ['a personal visit', { status: 'personal' }],
+  ['a later visit', { date: '2026-03-11' }],
+  ['a visit without details', { clientName: null, propertyAddress: null }],
+])('ignores %s', async (_, options) => {
+  expect(await recallAt(position, [buildVisit(options)])).toBeNull();
+});
+
+test.each([
+  ['showing', 'sample buyer', 'second-showing'],
+  ['showing', 'Sample Investor', null],
+  ['inspection', 'Sample Buyer', null],
+])('after a %s, the purpose for %s is %s', async (purposeId, clientName, expectedPurposeId) => {
+  const memory = await recallAt(position, [buildVisit({ purposeId })]);
+
+  expect(suggestPurposeId(memory, clientName)).toBe(expectedPurposeId);
+});
+
+test.each(['home', 'office'])('recalls nothing at the location marked %s', async (role) => {
+  const location = {
+    id: role,
+    name: role,
+    address: '',
+    position,
+    radiusMeters: 150,
+    defaultStatus: null,
+    defaultPurposeId: null,
+    role,
+  };
+
+  expect(await recallAt(position, [buildVisit()], [location])).toBeNull();
+});
+
+test('recalls nothing at the unnamed spot where a tour started and ended', async () => {
+  const tour = buildTour(7, () => SHOWING);
+
+  expect(await recallAt(SAMPLE_PLACES.office.position, tour)).toBeNull();
+});

@@ -1,0 +1,34 @@
+import type { Core } from '../app/Core';
+import { SAME_SPOT_RADIUS_METERS } from '../domain/geo';
+import {
+  isEarlierVisit,
+  isHomeOrOffice,
+  isReturnTrip,
+  type PropertyMemory,
+  summarizeVisits,
+} from '../domain/propertyMemory';
+import { getEndStop, type Trip } from '../domain/trip';
+
+const MAX_NEARBY_TRIP_COUNT = 50;
+/** Each visit costs one query for the trips of its day. */
+const MAX_VISIT_COUNT = 8;
+
+/** Resolves to what earlier business trips recorded about the end of `trip`, or to null. */
+export async function recallProperty(core: Core, trip: Trip): Promise<PropertyMemory | null> {
+  const { trips } = core.database;
+  const stop = getEndStop(trip);
+  if (!stop.position || isHomeOrOffice(stop, core.settingsStore.namedLocations)) return null;
+  const nearbyTrips = await trips.findTripsEndingNear(
+    stop.position,
+    SAME_SPOT_RADIUS_METERS,
+    MAX_NEARBY_TRIP_COUNT,
+  );
+  const earlierVisits = nearbyTrips.filter((visit) => isEarlierVisit(visit, trip));
+  const propertyVisits: Trip[] = [];
+  for (const visit of earlierVisits.slice(0, MAX_VISIT_COUNT)) {
+    const range = { startDate: visit.localDate, endDate: visit.localDate };
+    const sameDayTrips = await trips.findTrips({ range, order: 'oldestFirst' });
+    if (!isReturnTrip(visit, sameDayTrips)) propertyVisits.push(visit);
+  }
+  return summarizeVisits(propertyVisits);
+}

@@ -1,0 +1,57 @@
+// Each form stores a known client under its existing spelling.
+import type { Core } from '../app/Core';
+import { createManualTrip, type ManualTripOutput } from '../domain/manualTripForm';
+import type { PropertyMemory } from '../domain/propertyMemory';
+import { getTextKey } from '../domain/textKey';
+import { getTourEdit, getTourRelabelings, type TourOutput } from '../domain/tourForm';
+import type { Trip } from '../domain/trip';
+import { getTripEdit, type TripEditOutput } from '../domain/tripEditForm';
+import { getCurrentInstant } from './currentTime';
+import { editTrips } from './editTrips';
+import { relabelStops } from './relabelStops';
+import { resolveClientName } from './suggestions';
+
+/** Retyping the client of `editedTrips` in another letter case is a correction, and is kept. */
+async function resolveFormClient(
+  core: Core,
+  typedName: string | null,
+  editedTrips: readonly Trip[],
+): Promise<string | null> {
+  if (typedName === null) return null;
+  const isCurrentClient = editedTrips.some(
+    (trip) => getTextKey(trip.clientName ?? '') === getTextKey(typedName),
+  );
+  return isCurrentClient ? typedName : resolveClientName(core, typedName);
+}
+
+export async function addManualTrip(core: Core, output: ManualTripOutput): Promise<Trip> {
+  const { clock, crypto } = core.services;
+  const clientName = await resolveFormClient(core, output.clientName, []);
+  const createdAt = getCurrentInstant(clock);
+  const trip = createManualTrip({ ...output, clientName }, crypto.createUuid(), createdAt, clock);
+  await core.database.trips.insertTrips([trip]);
+  return trip;
+}
+
+/** Writes the fields of `output` that differ from `trip`, and nothing if there are none. */
+export async function saveTripEdit(
+  core: Core,
+  trip: Trip,
+  memory: PropertyMemory | null,
+  output: TripEditOutput,
+): Promise<void> {
+  const edit = getTripEdit(trip, memory, output, core.services.clock);
+  if (edit.clientName) edit.clientName = await resolveFormClient(core, edit.clientName, [trip]);
+  if (Object.keys(edit).length > 0) await editTrips(core, [trip.id], () => edit);
+}
+
+export async function saveTour(
+  core: Core,
+  trips: readonly Trip[],
+  output: TourOutput,
+): Promise<void> {
+  const clientName = await resolveFormClient(core, output.clientName, trips);
+  await relabelStops(core, trips, getTourRelabelings(trips, output), (trip, tripIndex) =>
+    getTourEdit(trip, tripIndex, { ...output, clientName }),
+  );
+}

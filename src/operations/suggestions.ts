@@ -1,0 +1,32 @@
+import type { Core } from '../app/Core';
+import { shiftLocalDate } from '../domain/localDate';
+import { collectNames, findSuggestion, type Suggestion } from '../domain/suggestions';
+import type { Trip } from '../domain/trip';
+import { getToday } from './currentTime';
+
+const HISTORY_DAY_COUNT = 365;
+
+export interface Suggestions {
+  clients: readonly Suggestion[];
+  properties: readonly Suggestion[];
+  /** The trips that the suggestions come from, newest first. */
+  recentTrips: readonly Trip[];
+}
+
+/** Reads the last 12 months. A form calls it once, and `filterSuggestions` at each keystroke. */
+export async function loadSuggestions({ database, services }: Core): Promise<Suggestions> {
+  const endDate = getToday(services.clock);
+  const range = { startDate: shiftLocalDate(endDate, -HISTORY_DAY_COUNT), endDate };
+  const recentTrips = await database.trips.findTrips({ range, order: 'newestFirst' });
+  return {
+    clients: collectNames(recentTrips, 'clientName'),
+    properties: collectNames(recentTrips, 'propertyAddress'),
+    recentTrips,
+  };
+}
+
+/** Resolves to the stored spelling of the client `typedName`, or to `typedName` for a new client. */
+export async function resolveClientName(core: Core, typedName: string): Promise<string> {
+  const { clients } = await loadSuggestions(core);
+  return findSuggestion(clients, typedName)?.text ?? typedName;
+}
