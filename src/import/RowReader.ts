@@ -1,0 +1,65 @@
+import { formatInteger } from '../domain/formatNumber';
+import { MAX_LABEL_LENGTH } from '../domain/limits';
+import { UserError } from '../domain/UserError';
+import { unescapeFormula } from '../reports/csvColumns';
+import { decodeHtmlEntities, isPlaceholderCell } from './cellText';
+import type { ImportField } from './columnNames';
+import { FIELD_LABELS } from './fieldLabels';
+import type { ColumnMapping } from './matchColumns';
+import type { DateOrder } from './parseDateCell';
+
+/** What holds for every row of one file. */
+export interface FileFormat extends ColumnMapping {
+  dateOrder: DateOrder;
+  usesDecimalComma: boolean;
+  isOwnExport: boolean;
+}
+
+const MAX_QUOTED_LENGTH = 30;
+
+/** Reads one row's cells by field. A `UserError` from it is the reason to skip the row. */
+export class RowReader {
+  readonly format: FileFormat;
+  private readonly cells: readonly string[];
+
+  constructor(cells: readonly string[], format: FileFormat) {
+    this.cells = cells;
+    this.format = format;
+  }
+
+  /** Returns an empty string if `field` has no column. */
+  getCell(field: ImportField): string {
+    const columnIndex = this.format.columnIndexes[field];
+    return columnIndex === undefined ? '' : (this.cells[columnIndex] ?? '');
+  }
+
+  /** Returns null for no value, and throws if `parseCell` rejects one. `valueName` is `a date`. */
+  readValue<Value>(
+    field: ImportField,
+    valueName: string,
+    parseCell: (cell: string) => Value | null,
+  ): Value | null {
+    const cell = this.getCell(field);
+    if (cell === '' || isPlaceholderCell(cell)) return null;
+    const value = parseCell(cell);
+    if (value !== null) return value;
+    const excerpt = cell.length > MAX_QUOTED_LENGTH ? `${cell.slice(0, MAX_QUOTED_LENGTH)}…` : cell;
+    throw new UserError(`${FIELD_LABELS[field]}: “${excerpt}” isn’t ${valueName}.`);
+  }
+
+  readText(field: ImportField, maxLength = MAX_LABEL_LENGTH): string | null {
+    const cell = this.getCell(field);
+    if (cell === '') return null;
+    const text = this.format.isOwnExport ? unescapeFormula(cell) : decodeHtmlEntities(cell);
+    return validateText(field, text, maxLength);
+  }
+}
+
+/** Returns `text` trimmed, or null if it is blank. Throws if it is longer than `maxLength`. */
+export function validateText(field: ImportField, text: string, maxLength: number): string | null {
+  const trimmedText = text.trim();
+  if (trimmedText.length <= maxLength) return trimmedText || null;
+  throw new UserError(
+    `${FIELD_LABELS[field]}: over the limit of ${formatInteger(maxLength)} characters.`,
+  );
+}

@@ -1,0 +1,33 @@
+import type { ImportField } from './columnNames';
+
+/** What the column mapping and the reasons for skipped rows call each field. */
+export const FIELD_LABELS: Record<ImportField, string> = {
+  date: 'Date',
+  endDate: 'End date',
+  startTime: 'Start time',
+  endTime: 'End time',
+  utcOffset: 'UTC offset',
+  distance: 'Miles',
+  businessDistance: 'Business miles',
+  personalDistance: 'Personal miles',
+  commuteDistance: 'Commute miles',
+  startOdometer: 'Start odometer',
+  endOdometer: 'End odometer',
+  distanceUnit: 'Unit',
+  start: 'From',
+  intermediateStops: 'Via',
+  end: 'To',
+  category: 'Business or personal',
+  isBusiness: 'Business (yes or no)',
+  isCommute: 'Commute (yes or no)',
+  purpose: 'Purpose',
+  client: 'Client',
+  property: 'Property',
+  notes: 'Notes',
+  vehicle: 'Vehicle',
+  parking: 'Parking',
+  tolls: 'Tolls',
+  reimbursedAmount: 'Amount reimbursed',
+  reimbursedDate: 'Date reimbursed',
+  tripId: 'Trip ID',
+};

@@ -1,0 +1,82 @@
+import { isPlaceholderCell } from './cellText';
+import {
+  COLUMN_DEFINITIONS,
+  type ColumnDefinition,
+  IMPORT_FIELDS,
+  type ImportField,
+  normalizeColumnName,
+} from './columnNames';
+import { type DistanceUnit, findDistanceUnit } from './parseNumberCell';
+
+export interface CsvColumn {
+  /** Empty if the file has no header for the column. */
+  name: string;
+  /** The column's first cells that are not blank. */
+  sampleCells: string[];
+}
+
+export type ColumnIndexes = Partial<Record<ImportField, number>>;
+
+export interface ColumnMapping {
+  columnIndexes: ColumnIndexes;
+  /** The unit of a distance whose row names none. */
+  distanceUnit: DistanceUnit;
+}
+
+export const DISTANCE_FIELDS = [
+  'distance',
+  'businessDistance',
+  'personalDistance',
+  'commuteDistance',
+] as const;
+
+/** Assigns `columns` to fields by `COLUMN_DEFINITIONS`. A column has at most one field. */
+export function matchColumns(columns: readonly CsvColumn[]): ColumnMapping {
+  let freeColumns = columns.map(({ name, sampleCells }, index) => ({
+    index,
+    name: normalizeColumnName(name),
+    values: sampleCells.filter((cell) => !isPlaceholderCell(cell)),
+  }));
+  const findColumns = (names: readonly string[]) =>
+    names
+      .map(normalizeColumnName)
+      .flatMap((name) => freeColumns.filter((column) => column.name === name));
+
+  const columnIndexes: ColumnIndexes = {};
+  for (const field of IMPORT_FIELDS) {
+    const { names, ambiguous }: ColumnDefinition = COLUMN_DEFINITIONS[field];
+    const confirmedColumns = ambiguous
+      ? findColumns(ambiguous.names).filter(({ values }) => isMajority(values, ambiguous.isValue))
+      : [];
+    const candidates = [...findColumns(names), ...confirmedColumns];
+    const match = candidates.find(({ values }) => values.length > 0) ?? candidates[0];
+    if (!match) continue;
+    columnIndexes[field] = match.index;
+    freeColumns = freeColumns.filter((column) => column !== match);
+  }
+  return { columnIndexes, distanceUnit: findColumnUnit(columns, columnIndexes) };
+}
+
+/** Returns the unit in the header of the column that gives the distance. Defaults to miles. */
+export function findColumnUnit(
+  columns: readonly CsvColumn[],
+  columnIndexes: ColumnIndexes,
+): DistanceUnit {
+  const index = [...DISTANCE_FIELDS, 'startOdometer' as const]
+    .map((field) => columnIndexes[field])
+    .find((columnIndex) => columnIndex !== undefined);
+  return findDistanceUnit(columns[index ?? -1]?.name ?? '') ?? 'miles';
+}
+
+/** Returns what `columnIndexes` lacks, as in `the date and the miles`, or null if nothing. */
+export function describeMissingColumns(columnIndexes: ColumnIndexes): string | null {
+  const hasField = (field: ImportField) => columnIndexes[field] !== undefined;
+  const hasMiles =
+    DISTANCE_FIELDS.some(hasField) || (hasField('startOdometer') && hasField('endOdometer'));
+  if (hasField('date')) return hasMiles ? null : 'the miles';
+  return hasMiles ? 'the date' : 'the date and the miles';
+}
+
+function isMajority(values: readonly string[], isValue: (cell: string) => boolean): boolean {
+  return values.length > 0 && values.filter(isValue).length * 2 >= values.length;
+}

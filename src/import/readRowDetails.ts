@@ -1,0 +1,101 @@
+import Big from 'big.js';
+import { MAX_LABEL_LENGTH, MAX_NOTES_LENGTH } from '../domain/limits';
+import { createStop, getStopLabel } from '../domain/stop';
+import type { Trip } from '../domain/trip';
+import { CSV_STOP_SEPARATOR } from '../reports/csvColumns';
+import { isPlaceholderCell, normalizeKeyword } from './cellText';
+import type { ImportField } from './columnNames';
+import { type Category, parseBooleanCell, parseCategoryCell } from './parseCategoryCell';
+import { parseNumberCell } from './parseNumberCell';
+import { readDate } from './readRowSchedule';
+import { type RowReader, validateText } from './RowReader';
+
+type TextField = 'clientName' | 'propertyAddress' | 'notes';
+type MoneyField = 'parkingAmount' | 'tollsAmount' | 'reimbursedAmount' | 'reimbursedAt';
+
+export interface RowDetails extends Pick<Trip, TextField | MoneyField> {
+  /** The trip's id on the phone that exported it. Null for a file from elsewhere. */
+  exportedTripId: string | null;
+  /** Null if the row does not say. */
+  category: Category | null;
+  /** The start, any intermediate stops, and the end. */
+  stopLabels: (string | null)[];
+  purposeLabel: string | null;
+  vehicleName: string | null;
+}
+
+/** MileIQ's name for no vehicle. */
+const MISSING_VEHICLE_KEYWORD = 'missing vehicle';
+const UNKNOWN_PLACE_LABEL = getStopLabel(createStop({}));
+
+export function readRowDetails(row: RowReader): RowDetails {
+  const vehicleName = readName(row, 'vehicle');
+  return {
+    exportedTripId: row.format.isOwnExport ? row.readText('tripId') : null,
+    ...readCategoryAndPurpose(row),
+    stopLabels: readStopLabels(row),
+    vehicleName: vehicleName?.toLowerCase() === MISSING_VEHICLE_KEYWORD ? null : vehicleName,
+    clientName: row.readText('client'),
+    propertyAddress: row.readText('property'),
+    notes: row.readText('notes', MAX_NOTES_LENGTH),
+    parkingAmount: readExpense(row, 'parking'),
+    tollsAmount: readExpense(row, 'tolls'),
+    ...readReimbursement(row),
+  };
+}
+
+function readCategoryAndPurpose(row: RowReader): Pick<RowDetails, 'category' | 'purposeLabel'> {
+  const columnCategory = parseCategoryCell(row.getCell('category'));
+  // A column such as `Type` can mix classifications with purposes.
+  const purposeLabel =
+    readName(row, 'purpose') ?? (columnCategory ? null : readName(row, 'category'));
+  const purposeCategory = parseCategoryCell(purposeLabel ?? '');
+  const statedCategory = columnCategory ?? readBusinessFlag(row) ?? purposeCategory;
+  const isCommute =
+    statedCategory !== 'business' &&
+    (purposeCategory === 'commute' || parseBooleanCell(row.getCell('isCommute')) === true);
+  const category = isCommute ? 'commute' : statedCategory;
+  const isPurposeRedundant =
+    !row.format.isOwnExport && normalizeKeyword(purposeLabel ?? '') === category;
+  return { category, purposeLabel: isPurposeRedundant ? null : purposeLabel };
+}
+
+function readBusinessFlag(row: RowReader): Category | null {
+  const isBusiness = parseBooleanCell(row.getCell('isBusiness'));
+  if (isBusiness === null) return null;
+  return isBusiness ? 'business' : 'personal';
+}
+
+/** Reads the name of a purpose or vehicle, so that `n/a` does not create one. */
+function readName(row: RowReader, field: ImportField): string | null {
+  const isPlaceholder = !row.format.isOwnExport && isPlaceholderCell(row.getCell(field));
+  return isPlaceholder ? null : row.readText(field);
+}
+
+function readStopLabels(row: RowReader): (string | null)[] {
+  const intermediateLabels = (
+    row.readText('intermediateStops', Infinity)?.split(CSV_STOP_SEPARATOR) ?? []
+  ).map((label) => validateText('intermediateStops', label, MAX_LABEL_LENGTH));
+  return [row.readText('start'), ...intermediateLabels, row.readText('end')].map((label) =>
+    label === UNKNOWN_PLACE_LABEL ? null : label,
+  );
+}
+
+function readAmount(row: RowReader, field: ImportField): string | null {
+  return row.readValue(field, 'an amount of $0 or more', (cell) => {
+    const amount = parseNumberCell(cell);
+    return amount?.gte(0) ? amount.abs().round(2, Big.roundHalfUp).toFixed() : null;
+  });
+}
+
+/** MileIQ writes 0 for a trip without parking or tolls. */
+function readExpense(row: RowReader, field: ImportField): string | null {
+  const amount = readAmount(row, field);
+  return amount === '0' ? null : amount;
+}
+
+function readReimbursement(row: RowReader): Pick<Trip, 'reimbursedAmount' | 'reimbursedAt'> {
+  const reimbursedAmount = readAmount(row, 'reimbursedAmount');
+  if (reimbursedAmount === null) return { reimbursedAmount, reimbursedAt: null };
+  return { reimbursedAmount, reimbursedAt: readDate(row, 'reimbursedDate')?.date ?? null };
+}

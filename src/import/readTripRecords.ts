@@ -1,0 +1,130 @@
+import type { TimeZone } from '../domain/localDate';
+import { processInBatches, type ProgressListener } from '../domain/processInBatches';
+import { UserError } from '../domain/UserError';
+import type { ImportField } from './columnNames';
+import { detectDateOrder } from './detectDateOrder';
+import { type ColumnMapping, DISTANCE_FIELDS } from './matchColumns';
+import { type DateOrder, isDateCell } from './parseDateCell';
+import { hasDecimalComma } from './parseNumberCell';
+import type { CsvRow } from './readCsvRows';
+import type { CsvTable } from './readCsvTable';
+import { readRowDetails, type RowDetails } from './readRowDetails';
+import { readRowDistances } from './readRowDistances';
+import { readRowSchedule, type RowSchedule } from './readRowSchedule';
+import { RowReader } from './RowReader';
+
+/** One trip as the file describes it. */
+export interface TripRecord {
+  rowNumber: number;
+  miles: string;
+  schedule: RowSchedule;
+  details: RowDetails;
+}
+
+export interface SkippedRow {
+  rowNumber: number;
+  reason: string;
+}
+
+export interface ReadOptions {
+  mapping: ColumnMapping;
+  /** Overrides the order that the file's dates show. */
+  dateOrder?: DateOrder;
+}
+
+interface TripRecords {
+  records: TripRecord[];
+  skippedRows: SkippedRow[];
+  /** Null if no date in the file depends on it. */
+  dateOrder: DateOrder | null;
+}
+
+const TOTAL_WORD_PATTERN = /\b(sub)?totals?\b/i;
+const TOTAL_LABEL_PATTERN = /^(grand |sub-?|daily |weekly |monthly )?totals?( miles)?:?$/i;
+
+/** Reads each row of `table` as trips, or as a skipped row with its reason. */
+export async function readTripRecords(
+  table: CsvTable,
+  { mapping, dateOrder }: ReadOptions,
+  timeZone: TimeZone,
+  onProgress?: ProgressListener,
+): Promise<TripRecords> {
+  const getCells = (field: ImportField) => {
+    const columnIndex = mapping.columnIndexes[field];
+    return columnIndex === undefined ? [] : table.rows.map(({ cells }) => cells[columnIndex] ?? '');
+  };
+  const detectedOrder = detectDateOrder(getCells('date'));
+  const format = {
+    ...mapping,
+    dateOrder: dateOrder ?? detectedOrder ?? 'monthFirst',
+    usesDecimalComma: DISTANCE_FIELDS.some((field) => getCells(field).some(hasDecimalComma)),
+    isOwnExport: table.isOwnExport,
+  };
+  const hasExtraCells = createExtraCellCheck(table);
+
+  const records: TripRecord[] = [];
+  const skippedRows: SkippedRow[] = [];
+  const readRow = ({ rowNumber, cells }: CsvRow) => {
+    const row = new RowReader(cells, format);
+    try {
+      if (isTotalRow(cells, row.getCell('date'))) throw new UserError('A total, not a trip.');
+      if (hasExtraCells(cells)) {
+        throw new UserError(
+          'More cells than the header has. Put quotes around any text with a comma.',
+        );
+      }
+      records.push(...readRowRecords(row, rowNumber, timeZone));
+    } catch (error) {
+      if (!(error instanceof UserError)) throw error;
+      const hasDigit = cells.some((cell) => /\d/.test(cell));
+      skippedRows.push({ rowNumber, reason: hasDigit ? error.message : 'No date or miles.' });
+    }
+  };
+  await processInBatches(
+    table.rows,
+    (rows) => {
+      rows.forEach(readRow);
+    },
+    onProgress,
+  );
+  return { records, skippedRows, dateOrder: detectedOrder && format.dateOrder };
+}
+
+function readRowRecords(row: RowReader, rowNumber: number, timeZone: TimeZone): TripRecord[] {
+  const schedule = readRowSchedule(row, timeZone);
+  const distances = readRowDistances(row);
+  const details = readRowDetails(row);
+  // The row's amounts belong to its first trip, which is the business one.
+  const noAmounts = {
+    parkingAmount: null,
+    tollsAmount: null,
+    reimbursedAmount: null,
+    reimbursedAt: null,
+  };
+  return distances.map(({ miles, category }, index) => ({
+    rowNumber,
+    miles,
+    schedule,
+    details: category ? { ...details, category, ...(index > 0 && noAmounts) } : details,
+  }));
+}
+
+function isTotalRow(cells: readonly string[], dateCell: string): boolean {
+  const totalCells = cells.filter((cell) => TOTAL_WORD_PATTERN.test(cell));
+  if (totalCells.length === 0) return false;
+  if (!isDateCell(dateCell)) return true;
+  // A dated total has no text but its label, unlike a trip to a gas station named Total.
+  const textCells = cells.filter((cell) => cell !== dateCell && /^[a-z]/i.test(cell));
+  return textCells.length > 0 && textCells.every((cell) => TOTAL_LABEL_PATTERN.test(cell));
+}
+
+/** Returns a check for a row whose cells were shifted by a delimiter outside quotes. */
+function createExtraCellCheck({ columns, rows }: CsvTable): (cells: readonly string[]) => boolean {
+  // Some programs end every data row, but not the header, with a delimiter.
+  const paddedRows = rows.filter(
+    ({ cells }) => cells.length > columns.length && cells.at(-1) === '',
+  );
+  return paddedRows.length * 2 > rows.length
+    ? (cells) => cells.slice(columns.length).some((cell) => cell !== '')
+    : (cells) => cells.length > columns.length;
+}
