@@ -2,7 +2,7 @@
 // Each write validates its records with their zod schema first, and is atomic.
 import type { Observable } from 'rxjs';
 import type { Position } from '../domain/geo';
-import type { DateRange } from '../domain/localDate';
+import type { DateRange, Instant } from '../domain/localDate';
 import type { NamedLocation } from '../domain/namedLocation';
 import type { Purpose } from '../domain/purpose';
 import type { RatePeriod } from '../domain/ratePeriod';
@@ -11,6 +11,7 @@ import type { Settings } from '../domain/settings';
 import type { PointChunk, TrackerState } from '../domain/trackerState';
 import type { Trip, TripStatus } from '../domain/trip';
 import type { Vehicle } from '../domain/vehicle';
+import type { DatabaseFiles } from './snapshots/DatabaseFiles';
 
 export interface TripFilter {
   /** Matches `localDate`. Defaults to all dates. */
@@ -37,6 +38,10 @@ export interface TripRepository {
   countTrips(filter: TripFilter): Promise<number>;
   /** Resolves to the newest `limit` visible trips that end within `radiusMeters` of `position`. */
   findTripsEndingNear(position: Position, radiusMeters: number, limit: number): Promise<Trip[]>;
+  /** Resolves to true if a trip of any status has `reference`. Without a match it scans an index. */
+  hasTripWith(reference: { purposeId: string } | { vehicleId: string | null }): Promise<boolean>;
+  /** Resolves to the lowest or highest `createdAt` of any trip, or to null if there is none. */
+  findCreationTime(position: 'first' | 'last'): Promise<Instant | null>;
   /** Emits the result of `read` now, and again after each change to any trip. */
   observeRead<Result>(read: () => Promise<Result>): Observable<Result>;
   /** Emits the result of `query` now and whenever it changes. Unchanged trips keep their identity. */
@@ -113,6 +118,8 @@ export interface Repositories {
 }
 
 export interface Database extends Repositories {
+  /** For `src/backup`. */
+  files: DatabaseFiles;
   /** Erases the tombstones of deleted records from the database file and its WAL. */
   purgeDeletedRecords(): Promise<void>;
   close(): Promise<void>;

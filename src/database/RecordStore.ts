@@ -5,8 +5,9 @@ import {
   type MangoQuery,
   type RxDocument,
   type RxDocumentData,
+  uncacheRxQuery,
 } from 'rxdb';
-import { map, type Observable, startWith } from 'rxjs';
+import { map, type Observable, startWith, tap } from 'rxjs';
 import { processInBatches, type ProgressListener } from '../domain/processInBatches';
 import { type CollectionDefinition, createDocument, type RecordDocument } from './collections';
 import type { RxClient } from './RxClient';
@@ -64,9 +65,14 @@ export class RecordStore<Item> {
   }
 
   observeRecords(query: RecordQuery<Item>): Observable<Item[]> {
-    return this.client
-      .observeCollection(this.definition, (collection) => collection.find(query).$)
-      .pipe(map(getRecords));
+    return this.client.observeCollection(this.definition, (collection) => {
+      const rxQuery = collection.find(query);
+      // An `RxQuery` whose read has failed rejects forever, so a retry needs a new one.
+      const evictQuery = () => {
+        uncacheRxQuery(collection._queryCache, rxQuery);
+      };
+      return rxQuery.$.pipe(tap({ error: evictQuery }), map(getRecords));
+    });
   }
 
   /** Emits at subscription and after each write. */
@@ -179,7 +185,7 @@ export class RecordStore<Item> {
       }
     };
     await (rows.length > MAX_INCREMENTAL_ROW_COUNT
-      ? this.client.applyBulkChange(runWrite)
+      ? this.client.runLargeWrite(runWrite)
       : runWrite());
   }
 }

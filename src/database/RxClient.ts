@@ -47,7 +47,7 @@ async function openRxDatabase(storage: Storage, crypto: CryptoProvider): Promise
   return rxDatabase;
 }
 
-/** Owns the RxDB instance and the write queue. Its observables outlive a bulk change. */
+/** Owns the RxDB instance and the write queue. Its observables outlive the instance. */
 export class RxClient {
   private readonly openInstance: () => Promise<RxDatabase>;
   private readonly writeMutex = new Mutex();
@@ -69,7 +69,7 @@ export class RxClient {
     return (await this.instance).collections[name] as RecordCollection<Item>;
   }
 
-  /** Subscribes to the result of `observe`, and again on the new instance after each bulk change. */
+  /** Subscribes to the result of `observe`, and again each time that RxDB is reopened. */
   observeCollection<Item, Value>(
     definition: CollectionDefinition<Item>,
     observe: (collection: RecordCollection<Item>) => Observable<Value>,
@@ -87,24 +87,52 @@ export class RxClient {
   }
 
   /**
-   * Runs `change` with live queries suspended, then reopens RxDB with empty caches. RxDB does not
-   * see a change made in SQL, and would replay a large write of its own event by event on each live
-   * query. Call it inside `runExclusive`.
+   * Runs `write` with live queries suspended, then reopens RxDB. Otherwise RxDB would replay each
+   * row on each live query, and hold every row until the next write. Call it inside `runExclusive`.
    */
-  async applyBulkChange(change: () => Promise<void>): Promise<void> {
-    this.isSuspended.next(true);
-    try {
-      await change();
-      this.instance = this.instance.then((instance) => instance.close()).then(this.openInstance);
-      await this.instance;
-    } finally {
-      this.isSuspended.next(false);
+  runLargeWrite(write: () => Promise<void>): Promise<void> {
+    return this.suspendLiveQueries(async () => {
+      await write();
+      await this.reopenAfter(this.closeInstance());
+    });
+  }
+
+  /**
+   * Runs `task`, which changes tables in SQL, between closing RxDB and reopening it with empty
+   * caches. Reads wait for the new instance. Call it inside `runExclusive`.
+   */
+  runWhileClosed(task: () => Promise<void>): Promise<void> {
+    return this.suspendLiveQueries(() => this.reopenAfter(this.closeInstance().then(task)));
+  }
+
+  /** Call it inside `runExclusive`. */
+  async deleteTombstones(): Promise<void> {
+    for (const definition of ALL_COLLECTIONS) {
+      await (await this.getCollection(definition)).storageInstance.cleanup(0);
     }
   }
 
   close(): Promise<void> {
-    return this.runExclusive(async () => {
-      await (await this.instance).close();
-    });
+    return this.runExclusive(() => this.closeInstance());
+  }
+
+  private async closeInstance(): Promise<void> {
+    await (await this.instance).close();
+  }
+
+  /** Reopens RxDB whether `pendingWork` resolves or rejects, and then settles as it did. */
+  private async reopenAfter(pendingWork: Promise<void>): Promise<void> {
+    this.instance = pendingWork.then(this.openInstance, this.openInstance);
+    await this.instance;
+    await pendingWork;
+  }
+
+  private async suspendLiveQueries(task: () => Promise<void>): Promise<void> {
+    this.isSuspended.next(true);
+    try {
+      await task();
+    } finally {
+      this.isSuspended.next(false);
+    }
   }
 }

@@ -16,13 +16,16 @@ import { getPositionKeys, POSITION_KEY_PROPERTIES } from './positionIndex';
 export const SCHEMA_VERSION = 0;
 /** The primary key in a collection that has one document. */
 export const SINGLETON_ID = 'singleton';
+/** RxDB does not index null. */
+export const NULL_KEY = '';
 
 export const TRIP_SORT_FIELDS = ['localDate', 'startedAt', 'id'];
 // The fields after `id` let SQLite filter index entries without reading their rows.
 export const TRIP_INDEXES = {
-  byDate: [...TRIP_SORT_FIELDS, 'status'],
+  byDate: [...TRIP_SORT_FIELDS, 'status', 'purposeId', 'vehicleId'],
   byStatus: ['status', ...TRIP_SORT_FIELDS],
   byEndPosition: ['cell', ...TRIP_SORT_FIELDS, 'lat', 'lng'],
+  byCreation: ['createdAt', 'id'],
 };
 
 export interface RecordDocument<Item> {
@@ -57,6 +60,9 @@ export const COLLECTIONS = {
       status: { type: 'string', maxLength: 12 },
       localDate: { type: 'string', maxLength: 10 },
       startedAt: { type: 'string', maxLength: 24 },
+      createdAt: { type: 'string', maxLength: 24 },
+      purposeId: { type: 'string', maxLength: 100 },
+      vehicleId: { type: 'string', maxLength: 100 },
       ...POSITION_KEY_PROPERTIES,
     },
     indexes: Object.values(TRIP_INDEXES),
@@ -64,6 +70,9 @@ export const COLLECTIONS = {
       status: trip.status,
       localDate: trip.localDate,
       startedAt: trip.startedAt,
+      createdAt: trip.createdAt,
+      purposeId: trip.purposeId ?? NULL_KEY,
+      vehicleId: trip.vehicleId ?? NULL_KEY,
       ...getPositionKeys(trip.status === 'recording' ? null : getEndStop(trip).position),
     }),
   }),

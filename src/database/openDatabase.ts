@@ -2,10 +2,11 @@ import { Subject } from 'rxjs';
 import { BUNDLED_RATE_PERIODS, selectRateUpdates } from '../domain/bundledRates';
 import { BUILT_IN_PURPOSES } from '../domain/purpose';
 import type { CoreServices } from '../services/Services';
-import { ALL_COLLECTIONS } from './collections';
 import type { Database, Repositories } from './Database';
 import { createRepositories } from './repositories/createRepositories';
 import { RxClient, type Storage } from './RxClient';
+import { serializeConnection } from './serializeConnection';
+import { DatabaseFiles } from './snapshots/DatabaseFiles';
 import { createSqliteStorage } from './storage/createSqliteStorage';
 
 // `temp_store` keeps sorted and staged rows out of temporary files, which `secure_delete` skips.
@@ -29,7 +30,7 @@ async function seedDatabase({ purposes, ratePeriods }: Repositories): Promise<vo
  * `storage` replaces the indexed SQLite storage behind the repositories.
  */
 export async function openDatabase(services: CoreServices, storage?: Storage): Promise<Database> {
-  const connection = await services.sqlite.openConnection();
+  const connection = serializeConnection(await services.sqlite.openConnection());
   let openClient: RxClient | undefined;
 
   async function closeDatabase(): Promise<void> {
@@ -50,14 +51,15 @@ export async function openDatabase(services: CoreServices, storage?: Storage): P
     openClient = client;
     const repositories = createRepositories(client, stagingProgress);
     await seedDatabase(repositories);
+    const files = new DatabaseFiles(connection, client, services);
+    await files.deleteAllSnapshots();
     return {
       ...repositories,
+      files,
       purgeDeletedRecords: () =>
         client.runExclusive(async () => {
-          for (const definition of ALL_COLLECTIONS) {
-            await (await client.getCollection(definition)).storageInstance.cleanup(0);
-          }
-          await connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
+          await client.deleteTombstones();
+          await connection.execAsync('PRAGMA main.wal_checkpoint(TRUNCATE)');
         }),
       close: closeDatabase,
     };

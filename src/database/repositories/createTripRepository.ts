@@ -1,7 +1,7 @@
 import { type Observable, switchMap } from 'rxjs';
 import { computeDistanceMeters, type Position } from '../../domain/geo';
 import { getEndStop, type Trip, VISIBLE_STATUSES } from '../../domain/trip';
-import { TRIP_INDEXES, TRIP_SORT_FIELDS } from '../collections';
+import { NULL_KEY, TRIP_INDEXES, TRIP_SORT_FIELDS } from '../collections';
 import type { TripQuery, TripRepository } from '../Database';
 import { buildAreaSelector } from '../positionIndex';
 import type { RecordQuery, RecordStore } from '../RecordStore';
@@ -70,6 +70,27 @@ export function createTripRepository(
       findTripsEndingNear(store, position, radiusMeters, limit),
     observeRead: (read) => store.observeWrites().pipe(switchMap(() => read())),
     observeTrips: (query) => store.observeRecords(buildQuery(query)),
+
+    async hasTripWith(reference) {
+      const trips = await store.findRecords({
+        selector:
+          'purposeId' in reference ? reference : { vehicleId: reference.vehicleId ?? NULL_KEY },
+        index: [...TRIP_INDEXES.byDate],
+        sort: buildSort('newestFirst'),
+        limit: 1,
+      });
+      return trips.length > 0;
+    },
+
+    async findCreationTime(position) {
+      const direction = position === 'first' ? 'asc' : 'desc';
+      const [trip] = await store.findRecords({
+        index: [...TRIP_INDEXES.byCreation],
+        sort: [{ createdAt: direction }, { id: direction }],
+        limit: 1,
+      });
+      return trip?.createdAt ?? null;
+    },
 
     async replaceTrips(ids, transform) {
       const { previousRecords, nextRecords } = await store.replaceRecords(ids, transform);

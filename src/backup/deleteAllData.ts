@@ -1,0 +1,27 @@
+import type { Core } from '../app/Core';
+import { ALL_COLLECTIONS, COLLECTIONS } from '../database/collections';
+import { BUNDLED_RATE_PERIODS } from '../domain/bundledRates';
+import { BUILT_IN_PURPOSES } from '../domain/purpose';
+import { replaceData } from './replaceData';
+
+/** Returns the app to its state at installation. The default settings turn tracking off. */
+export function deleteAllData(core: Core): Promise<void> {
+  const {
+    database: { files },
+    services,
+  } = core;
+  return replaceData(core, async () => {
+    // First, because no later launch would delete the files if the process were killed.
+    await services.files.deleteAllFiles();
+    await files.runTransaction(async () => {
+      for (const collection of ALL_COLLECTIONS) await files.mainTables.deleteAllRows(collection);
+      await files.mainTables.saveRecords(COLLECTIONS.purposes, BUILT_IN_PURPOSES);
+      await files.mainTables.saveRecords(COLLECTIONS.ratePeriods, BUNDLED_RATE_PERIODS);
+    });
+    await Promise.all([
+      files.compactDatabase(),
+      files.deleteAllSnapshots(),
+      services.notifier.cancelAllNotifications(),
+    ]);
+  });
+}

@@ -1,0 +1,37 @@
+import { RecordTables } from './RecordTables';
+
+/** A snapshot file while it is attached to the app's connection. */
+export class Snapshot extends RecordTables {
+  /** Resolves to false if SQLite finds a damaged page. */
+  async checkIntegrity(): Promise<boolean> {
+    const [row] = await this.connection.getAllAsync<{ quick_check: string }>(
+      `PRAGMA ${this.schemaSql}.quick_check(1)`,
+      [],
+    );
+    return row?.quick_check === 'ok';
+  }
+
+  /** Sets the two fields that SQLite's file header reserves for the application. */
+  writeHeader(applicationId: number, userVersion: number): Promise<void> {
+    return this.connection.execAsync(
+      `PRAGMA ${this.schemaSql}.application_id = ${applicationId};
+       PRAGMA ${this.schemaSql}.user_version = ${userVersion}`,
+    );
+  }
+
+  /** Stores `manifest` as JSON. Call it once for a snapshot. */
+  async writeManifest(manifest: object): Promise<void> {
+    await this.connection.execAsync(`CREATE TABLE ${this.schemaSql}.manifest (data TEXT NOT NULL)`);
+    await this.connection.runAsync(`INSERT INTO ${this.schemaSql}.manifest VALUES (?)`, [
+      JSON.stringify(manifest),
+    ]);
+  }
+
+  async readManifest(): Promise<unknown> {
+    const [row] = await this.connection.getAllAsync<{ data: string }>(
+      `SELECT data FROM ${this.schemaSql}.manifest LIMIT 1`,
+      [],
+    );
+    return row && JSON.parse(row.data);
+  }
+}
