@@ -1,8 +1,15 @@
 import { getItemAt, groupItems } from './arrays';
 import type { Purpose } from './purpose';
 import type { BreakdownKind } from './reportCriteria';
+import { getTextKey } from './textKey';
 import type { Trip } from './trip';
 import { sumTripAmounts, type TripTotals, type TripWithAmounts } from './tripTotals';
+
+export const BREAKDOWN_TITLES: Record<BreakdownKind, string> = {
+  client: 'Clients',
+  property: 'Properties',
+  purpose: 'Purposes',
+};
 
 export interface BreakdownSelection {
   kind: BreakdownKind;
@@ -29,9 +36,8 @@ export function getBusinessDetail(
   return purposes.find((purpose) => purpose.id === trip.purposeId)?.label ?? null;
 }
 
-/** Ignores letter case, repeated spaces and the curly apostrophe that phone keyboards insert. */
 function getGroupKey(detail: string | null): string | null {
-  return detail?.normalize().toLowerCase().replace(/\s+/g, ' ').replaceAll('’', "'") ?? null;
+  return detail === null ? null : getTextKey(detail);
 }
 
 function compareGroups(first: BreakdownGroup, second: BreakdownGroup): number {

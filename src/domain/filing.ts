@@ -1,5 +1,5 @@
 import { type FilingProblem, type OdometerProblem, TRIP_PROBLEM_KINDS } from './filingProblem';
-import { getYear, getYearRange, type LocalDate } from './localDate';
+import { type DateRange, getYear, getYearRange, type LocalDate } from './localDate';
 import { computeReport, getUnconfirmedSubtotals, type Report, type ReportLookups } from './report';
 import { createReportCriteria } from './reportCriteria';
 import type { Trip } from './trip';
@@ -18,10 +18,14 @@ export interface Filing {
   completeTripCount: number;
 }
 
-/** Returns the previous year from January through April, and the year of `today` otherwise. */
-export function getFilingYear(today: LocalDate): number {
-  const year = getYear(today);
-  return today <= `${year}-04-30` ? year - 1 : year;
+/**
+ * Returns the tax year to which Reports points: the previous year from January through April, and
+ * the current year afterwards, unless `reportRange` ends in an earlier year.
+ */
+export function selectFilingYear(today: LocalDate, reportRange: DateRange): number {
+  const currentYear = getYear(today);
+  const dueYear = today <= `${currentYear}-04-30` ? currentYear - 1 : currentYear;
+  return Math.min(dueYear, getYear(reportRange.endDate));
 }
 
 function findOdometerProblem(usage: VehicleUsage, hasYearEnded: boolean): OdometerProblem | null {

@@ -1,5 +1,12 @@
-import type { FilingProblem } from './filingProblem';
+import type { FilingProblem, TripProblemKind } from './filingProblem';
 import { formatCount, formatDollars, formatMiles, formatRate } from './formatNumber';
+
+export const PASSED_CHECK_TITLES: Record<TripProblemKind, string> = {
+  unclassified: 'Every trip is classified',
+  missingPurpose: 'Every trip has a purpose',
+  missingDestination: 'Every trip has a destination',
+  overlapping: 'No trips overlap',
+};
 
 const MISSING_READING_TITLES = {
   start: 'Start-of-year odometer missing',

@@ -1,3 +1,4 @@
+import { isSameDateRange } from '../domain/dateRangePresets';
 import { formatDate } from '../domain/formatDate';
 import {
   type DateRange,
@@ -12,14 +13,11 @@ import { getGroupLabel, getVehicleNames } from './reportScope';
 /** At up to 4 bytes a character, the name stays within a file system's limit of 255 bytes. */
 const MAX_SCOPE_LENGTH = 48;
 
-function areRangesEqual(first: DateRange, second: DateRange): boolean {
-  return first.startDate === second.startDate && first.endDate === second.endDate;
-}
-
 function formatRange(range: DateRange): string {
   const { startDate, endDate } = range;
-  if (areRangesEqual(range, getYearRange(getYear(startDate)))) return formatDate(startDate, 'yyyy');
-  if (areRangesEqual(range, getMonthRange(getYearMonth(startDate)))) {
+  if (isSameDateRange(range, getYearRange(getYear(startDate))))
+    return formatDate(startDate, 'yyyy');
+  if (isSameDateRange(range, getMonthRange(getYearMonth(startDate)))) {
     return formatDate(startDate, 'MMMM yyyy');
   }
   return startDate === endDate ? startDate : `${startDate} to ${endDate}`;

@@ -23,7 +23,7 @@ export interface ExportRow extends TripWithAmounts {
   text: TripText;
 }
 
-const SOURCE_LABELS: Record<Trip['source'], string> = {
+export const SOURCE_LABELS: Record<Trip['source'], string> = {
   auto: 'Recorded',
   manual: 'By hand',
   import: 'Imported',

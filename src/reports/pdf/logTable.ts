@@ -71,7 +71,7 @@ export async function renderLogRows(
     for (const row of rows) {
       const exportRow = buildExportRow(row);
       const texts = columns.map((column) => column.formatCell(exportRow));
-      blocks.push(...renderRow(table, texts));
+      blocks.push(...renderRow(table, texts, 'trip'));
       const subtotal = hasSubtotals && subtotalsByLastRow.get(row);
       if (subtotal) appendTotalRow(formatSubtotalLabel(subtotal), subtotal.totals, 'subtotal');
     }

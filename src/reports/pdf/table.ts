@@ -18,7 +18,7 @@ export interface Table {
   head: Block;
 }
 
-export type RowKind = 'row' | 'subtotal' | 'total';
+export type RowKind = 'plain' | 'trip' | 'subtotal' | 'total';
 
 function wrapCell(text: string, widthPx: number, emPx: number): string[] {
   return wrapText(text, (widthPx - 2 * CELL_PADDING_PX) / emPx);
@@ -51,11 +51,16 @@ export function createTable(columns: readonly TableColumn[], fontSizePx: number)
  * Returns the row with `texts`, followed by any continuation rows. With fewer texts than columns,
  * the first text spans the extra columns.
  */
-export function renderRow(table: Table, texts: readonly string[], kind: RowKind = 'row'): Block[] {
+export function renderRow(
+  table: Table,
+  texts: readonly string[],
+  kind: RowKind = 'plain',
+): Block[] {
   const { columns, fontSizePx } = table;
   const spanCount = columns.length - texts.length + 1;
   const spanWidthPx = columns.slice(0, spanCount).reduce((sum, { widthPx }) => sum + widthPx, 0);
-  const emPx = kind === 'row' ? fontSizePx : fontSizePx * BOLD_WIDTH_FACTOR;
+  const isBold = kind === 'subtotal' || kind === 'total';
+  const emPx = isBold ? fontSizePx * BOLD_WIDTH_FACTOR : fontSizePx;
   const cells = texts.map((text, index) => {
     if (index === 0 && spanCount > 1) {
       return { attributes: ` colspan="${spanCount}"`, lines: wrapCell(text, spanWidthPx, emPx) };

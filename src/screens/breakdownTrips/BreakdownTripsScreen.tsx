@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import Route from 'lucide-react-native/icons/route';
+import { useLayoutEffect } from 'react';
+import type { ScreenProps } from '../../app/routes';
+import { AppText } from '../../components/AppText';
+import { CardList } from '../../components/CardList';
+import { EmptyState } from '../../components/EmptyState';
+import { ReadFallback } from '../../components/ReadFallback';
+import { ReportExportBar } from '../../components/ReportExportBar';
+import { ReportSummaryCard } from '../../components/ReportSummaryCard';
+import { ScreenFrame } from '../../components/ScreenFrame';
+import { TripRow } from '../../components/TripRow';
+import type { Report } from '../../domain/report';
+import type { BreakdownKind } from '../../domain/reportCriteria';
+import { useReport } from '../../hooks/useReport';
+
+const TITLES: Record<BreakdownKind, string> = {
+  client: 'Client',
+  property: 'Property',
+  purpose: 'Purpose',
+};
+
+export function BreakdownTripsScreen({ navigation, route }: ScreenProps<'BreakdownTrips'>) {
+  const { criteria, kind } = route.params;
+  const read = useReport(criteria, route.params);
+
+  useLayoutEffect(() => {
+    navigation.setOptions({ title: TITLES[kind] });
+  }, [navigation, kind]);
+
+  return (
+    <ScreenFrame footer={<ReportExportBar read={read} />}>
+      {read.value ? <GroupTripList report={read.value} /> : <ReadFallback read={read} />}
+    </ScreenFrame>
+  );
+}
+
+function GroupTripList({ report }: { report: Report }) {
+  const navigation = useNavigation();
+  if (!report.group) {
+    return (
+      <EmptyState
+        icon={Route}
+        tone="neutral"
+        title="No trips left here"
+        message="They were changed or deleted. Go back to see the new totals."
+      />
+    );
+  }
+  return (
+    <CardList
+      items={report.rows}
+      getKey={({ trip }) => trip.id}
+      header={
+        <>
+          <AppText role="heading" variant="figure">
+            {report.group.label}
+          </AppText>
+          <ReportSummaryCard report={report} />
+        </>
+      }
+      renderRow={({ trip }) => (
+        <TripRow
+          trip={trip}
+          onPress={() => {
+            navigation.navigate('TripDetail', { tripId: trip.id });
+          }}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { ListCard } from '../../components/Card';
+import { FigureRow } from '../../components/FigureRow';
+import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import { PART_IV_LINES } from '../../domain/partIvLines';
+import type { VehicleUsage } from '../../domain/vehicleUsage';
+import { SPACING } from '../../theme/metrics';
+
+export function PartIvSection({ usage, year }: { usage: VehicleUsage; year: number }) {
+  const navigation = useNavigation();
+  const { vehicle } = usage;
+  return (
+    <Section title={vehicle ? `Schedule C, Part IV · ${vehicle.name}` : 'Schedule C, Part IV'}>
+      <ListCard>
+        <PartIvFigures usage={usage} />
+        {vehicle?.placedInServiceDate === null && (
+          <ListRow
+            title="Add the date placed in service"
+            onPress={() => {
+              navigation.navigate('VehicleForm', { vehicleId: vehicle.id });
+            }}
+          />
+        )}
+        {vehicle ? (
+          <ListRow
+            title="Odometer and answers"
+            onPress={() => {
+              navigation.navigate('VehicleYear', { vehicleId: vehicle.id, year });
+            }}
+          />
+        ) : (
+          <ListRow
+            title="Add your car"
+            subtitle="Optional. Fills in lines 43 and 45 to 47."
+            onPress={() => {
+              navigation.navigate('VehicleForm');
+            }}
+          />
+        )}
+      </ListCard>
+    </Section>
+  );
+}
+
+/** Without a vehicle, only the lines that the log alone can fill are shown. */
+function PartIvFigures({ usage }: { usage: VehicleUsage }) {
+  const lines = PART_IV_LINES.filter(
+    (line) => usage.vehicle !== null || line.formatValue(usage) !== null,
+  );
+  return (
+    <View style={styles.figures}>
+      {lines.map(({ lineNumber, label, formatValue, getNote }) => {
+        const note = getNote?.(usage);
+        return (
+          <FigureRow
+            key={lineNumber}
+            label={`${lineNumber} · ${label}${note ? ` (${note})` : ''}`}
+            value={formatValue(usage) ?? 'Not entered'}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ figures: { padding: SPACING.lg, gap: SPACING.sm } });

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { Chip } from '../../components/Chip';
+import { ChipGroup } from '../../components/ChipGroup';
+import { DateRangeSheet } from '../../components/DateRangeSheet';
+import { getDateRangePresets, isSameDateRange } from '../../domain/dateRangePresets';
+import type { DateRange, LocalDate } from '../../domain/localDate';
+
+interface RangeChipsProps {
+  today: LocalDate;
+  range: DateRange;
+  onChange: (range: DateRange) => void;
+}
+
+export function RangeChips({ today, range, onChange }: RangeChipsProps) {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const presets = getDateRangePresets(today);
+  const selectedPreset = presets.find((preset) => isSameDateRange(preset.range, range));
+  return (
+    <>
+      <ChipGroup isScrollable>
+        {presets.map((preset) => (
+          <Chip
+            key={preset.label}
+            label={preset.label}
+            isSelected={preset === selectedPreset}
+            onPress={() => {
+              onChange(preset.range);
+            }}
+          />
+        ))}
+        <Chip
+          label="Custom"
+          isSelected={!selectedPreset}
+          onPress={() => {
+            setIsSheetOpen(true);
+          }}
+        />
+      </ChipGroup>
+      <DateRangeSheet
+        isOpen={isSheetOpen}
+        value={range}
+        onChange={onChange}
+        onClose={() => {
+          setIsSheetOpen(false);
+        }}
+      />
+    </>
+  );
+}

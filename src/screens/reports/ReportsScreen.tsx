@@ -1,0 +1,79 @@
+import Calculator from 'lucide-react-native/icons/calculator';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import { useLayoutEffect, useState } from 'react';
+import { useServices } from '../../app/AppContext';
+import type { ScreenProps } from '../../app/routes';
+import { EmptyState } from '../../components/EmptyState';
+import { HeaderButton } from '../../components/HeaderButton';
+import { ReadFallback } from '../../components/ReadFallback';
+import { ReportExportBar } from '../../components/ReportExportBar';
+import { ReportSummaryCard } from '../../components/ReportSummaryCard';
+import { Screen } from '../../components/Screen';
+import { selectFilingYear } from '../../domain/filing';
+import { getYear, getYearRange } from '../../domain/localDate';
+import { createReportCriteria, type ReportCriteria } from '../../domain/reportCriteria';
+import { useReport } from '../../hooks/useReport';
+import { getToday } from '../../operations/currentTime';
+import { BreakdownLinks } from './BreakdownLinks';
+import { RangeChips } from './RangeChips';
+import { ReadyToFileRow } from './ReadyToFileRow';
+import { ReportChart } from './ReportChart';
+import { ReportOptions } from './ReportOptions';
+
+export function ReportsScreen({ navigation }: ScreenProps<'Reports'>) {
+  const today = getToday(useServices().clock);
+  const [criteria, setCriteria] = useState(createReportCriteria(getYearRange(getYear(today))));
+  const read = useReport(criteria);
+  const report = read.value;
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () => (
+        <HeaderButton
+          label="Rate calculator"
+          icon={Calculator}
+          onPress={() => {
+            navigation.navigate('RateCalculator');
+          }}
+        />
+      ),
+    });
+  }, [navigation]);
+
+  function updateCriteria(changes: Partial<ReportCriteria>): void {
+    setCriteria((currentCriteria) => ({ ...currentCriteria, ...changes }));
+  }
+
+  return (
+    <Screen footer={<ReportExportBar read={read} />}>
+      <RangeChips
+        today={today}
+        range={criteria.range}
+        onChange={(range) => {
+          updateCriteria({ range });
+        }}
+      />
+      {report === undefined ? (
+        <ReadFallback read={read} />
+      ) : (
+        <>
+          <ReportSummaryCard report={report}>
+            {report.rows.length > 0 ? (
+              <ReportChart report={report} />
+            ) : (
+              <EmptyState
+                icon={ChartColumn}
+                tone="neutral"
+                title="No trips in this range"
+                message="Pick other dates, or change which trips to include."
+              />
+            )}
+          </ReportSummaryCard>
+          <ReadyToFileRow year={selectFilingYear(today, criteria.range)} />
+          <ReportOptions criteria={criteria} onChange={updateCriteria} />
+          {report.totals.businessTripCount > 0 && <BreakdownLinks criteria={criteria} />}
+        </>
+      )}
+    </Screen>
+  );
+}
