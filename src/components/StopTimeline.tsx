@@ -10,7 +10,8 @@ import { Touchable } from './Touchable';
 const MARKER_SIZE = 11;
 
 export interface TimelineStop {
-  label: string;
+  /** Text, or a control such as an input. */
+  label: ReactNode;
   /** A time or duration, shown at the end of the row. */
   time?: string;
   /** Shown under `label`. A string is shown as a caption. */
@@ -51,9 +52,9 @@ function StopContent({ stop, isLast }: { stop: TimelineStop; isLast: boolean }) 
   const content = (
     <>
       <View style={!isLargeText && styles.labelRow}>
-        <AppText variant="bodyStrong" style={!isLargeText && styles.content}>
-          {label}
-        </AppText>
+        <View style={!isLargeText && styles.content}>
+          {typeof label === 'string' ? <AppText variant="bodyStrong">{label}</AppText> : label}
+        </View>
         {time !== undefined && (
           <AppText variant="caption" color="textMuted" isTabular>
             {time}

@@ -1,0 +1,62 @@
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet, View } from 'react-native';
+import { formatInteger } from '../domain/formatNumber';
+import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useSelectionActions } from '../hooks/useSelectionActions';
+import type { TripSelection } from '../hooks/useTripSelection';
+import { SPACING } from '../theme/metrics';
+import { AppText } from './AppText';
+import { ClassifyButtons } from './ClassifyButtons';
+import { IconButton } from './IconButton';
+import { SelectionMenu } from './SelectionMenu';
+import { TextButton } from './TextButton';
+
+interface SelectionBarProps {
+  selection: TripSelection;
+  /** Resolves to the ids of the whole list, pages that are not loaded included. */
+  findAllIds: () => Promise<readonly string[]>;
+}
+
+/** The footer of a trip list in selection mode. */
+export function SelectionBar({ selection, findAllIds }: SelectionBarProps) {
+  const actions = useSelectionActions(selection);
+  const selectAll = useAsyncAction(async () => {
+    selection.startSelection(await findAllIds());
+  }, 'Couldn’t select the trips');
+  const selectedCount = selection.selectedIds.size;
+  const isDisabled = selectedCount === 0 || actions.isPending;
+  return (
+    <>
+      <View style={styles.titleRow}>
+        <IconButton
+          icon={X}
+          label="Cancel selection"
+          color="textMuted"
+          onPress={selection.endSelection}
+        />
+        <AppText variant="bodyStrong" aria-live="polite" style={styles.fill}>
+          {actions.isPending ? 'Updating…' : `${formatInteger(selectedCount)} selected`}
+        </AppText>
+        <TextButton label="Select all" onPress={selectAll.run} />
+      </View>
+      <View style={styles.actionRow}>
+        <View style={styles.fill}>
+          <ClassifyButtons isDisabled={isDisabled} onClassify={actions.classifySelection} />
+        </View>
+        <SelectionMenu selectedCount={selectedCount} actions={actions} isDisabled={isDisabled} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: -SPACING.sm,
+    marginBottom: -SPACING.xs,
+    marginLeft: -SPACING.md,
+  },
+  actionRow: { flexDirection: 'row', gap: SPACING.sm },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,93 @@
+import Banknote from 'lucide-react-native/icons/banknote';
+import Contact from 'lucide-react-native/icons/contact';
+import Merge from 'lucide-react-native/icons/merge';
+import Tag from 'lucide-react-native/icons/tag';
+import Trash from 'lucide-react-native/icons/trash';
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { useCore } from '../app/AppContext';
+import { formatCount } from '../domain/formatNumber';
+import type { SelectionActions } from '../hooks/useSelectionActions';
+import { Button } from './Button';
+import { OptionSheet, type SheetOption } from './OptionSheet';
+import { SelectionClientForm } from './SelectionClientForm';
+import { Sheet } from './Sheet';
+
+type SheetName = 'menu' | 'purpose' | 'client';
+
+const BUSINESS_NOTE = 'Unclassified trips become business';
+
+interface SelectionMenuProps {
+  selectedCount: number;
+  actions: SelectionActions;
+  isDisabled: boolean;
+}
+
+/** The More button of the `SelectionBar`, with its sheets. */
+export const SelectionMenu = observer(function SelectionMenu({
+  selectedCount,
+  actions,
+  isDisabled,
+}: SelectionMenuProps) {
+  const { purposes } = useCore().settingsStore;
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const createSheetHandler = (sheetName: SheetName | null) => () => {
+    setOpenSheet(sheetName);
+  };
+  const closeSheet = createSheetHandler(null);
+  const tripCountText = formatCount(selectedCount, 'trip');
+
+  const menuOptions: SheetOption<() => void>[] = [
+    {
+      label: 'Set purpose',
+      subtitle: BUSINESS_NOTE,
+      icon: Tag,
+      value: createSheetHandler('purpose'),
+    },
+    {
+      label: 'Set client',
+      subtitle: BUSINESS_NOTE,
+      icon: Contact,
+      value: createSheetHandler('client'),
+    },
+    ...(selectedCount > 1 ? [{ label: 'Merge', icon: Merge, value: actions.openMerge }] : []),
+    ...(actions.hasOutstandingAmount
+      ? [{ label: 'Record a payment', icon: Banknote, value: actions.openPayment }]
+      : []),
+    { label: 'Delete', icon: Trash, tone: 'danger', value: actions.deleteSelection },
+  ];
+
+  return (
+    <>
+      <Button
+        label="More"
+        variant="neutral"
+        isDisabled={isDisabled}
+        onPress={createSheetHandler('menu')}
+      />
+      <OptionSheet
+        isOpen={openSheet === 'menu'}
+        title={tripCountText}
+        options={menuOptions}
+        onSelect={(runAction) => {
+          runAction();
+        }}
+        onClose={closeSheet}
+      />
+      <OptionSheet
+        isOpen={openSheet === 'purpose'}
+        title={`Purpose for ${tripCountText}`}
+        options={purposes.map(({ id, label }) => ({ label, value: { purposeId: id } }))}
+        onSelect={actions.setDetails}
+        onClose={closeSheet}
+      />
+      <Sheet
+        isOpen={openSheet === 'client'}
+        title={`Client for ${tripCountText}`}
+        onClose={closeSheet}
+      >
+        <SelectionClientForm onSave={actions.saveClient} />
+      </Sheet>
+    </>
+  );
+});

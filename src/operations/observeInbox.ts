@@ -1,0 +1,64 @@
+import { combineLatest, map, type Observable, of, switchMap } from 'rxjs';
+import type { Core } from '../app/Core';
+import { getItemAt } from '../domain/arrays';
+import { buildInboxItems, type InboxItem } from '../domain/inboxItems';
+import { type LocalDate, shiftLocalDate } from '../domain/localDate';
+import { findMissedDrives, type MissedDrive } from '../domain/missedDrives';
+import { groupTours } from '../domain/tours';
+import type { Trip } from '../domain/trip';
+
+export const INBOX_PAGE_SIZE = 50;
+/** Older gaps are not offered: the user can no longer be expected to remember the drive. */
+const MISSED_DRIVE_DAY_COUNT = 30;
+
+const UNCLASSIFIED_QUERY = { statuses: ['unclassified'], order: 'newestFirst' } as const;
+
+interface Inbox {
+  items: InboxItem[];
+  loadedTripCount: number;
+  /** Includes the trips of pages that are not loaded. */
+  unclassifiedCount: number;
+}
+
+/** Emits the newest unclassified trips, about `limit` of them, as tours and single trips. */
+export function observeInbox(core: Core, today: LocalDate, limit: number): Observable<Inbox> {
+  const { trips } = core.database;
+  return combineLatest([
+    observeWholeDays(core, limit),
+    observeMissedDrives(core, today),
+    trips.observeRead(() => trips.countTrips(UNCLASSIFIED_QUERY)),
+  ]).pipe(
+    map(([loadedTrips, missedDrives, unclassifiedCount]) => ({
+      items: buildInboxItems(groupTours(loadedTrips), missedDrives),
+      loadedTripCount: loadedTrips.length,
+      unclassifiedCount,
+    })),
+  );
+}
+
+export async function findUnclassifiedIds({ database }: Core): Promise<string[]> {
+  return (await database.trips.findTrips(UNCLASSIFIED_QUERY)).map((trip) => trip.id);
+}
+
+/** A tour lies within one day, so a page that ends between two days cannot cut one. */
+function observeWholeDays(core: Core, limit: number): Observable<Trip[]> {
+  return core.database.trips.observeTrips({ ...UNCLASSIFIED_QUERY, limit }).pipe(
+    switchMap((trips) => {
+      if (trips.length < limit) return of(trips);
+      const partialDate = getItemAt(trips, -1).localDate;
+      const wholeDayTrips = trips.filter((trip) => trip.localDate !== partialDate);
+      return wholeDayTrips.length > limit / 2
+        ? of(wholeDayTrips)
+        : observeWholeDays(core, limit * 2);
+    }),
+  );
+}
+
+function observeMissedDrives({ database }: Core, today: LocalDate): Observable<MissedDrive[]> {
+  // The range includes tomorrow, because the screen can stay open past midnight.
+  const range = {
+    startDate: shiftLocalDate(today, -MISSED_DRIVE_DAY_COUNT),
+    endDate: shiftLocalDate(today, 1),
+  };
+  return database.trips.observeTrips({ range, order: 'oldestFirst' }).pipe(map(findMissedDrives));
+}

@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
+import { View } from 'react-native';
+import { useCore } from '../../app/AppContext';
+import { Card } from '../../components/Card';
+import { ClassifyButtons } from '../../components/ClassifyButtons';
+import { RouteThumbnail } from '../../components/RouteThumbnail';
+import { Touchable } from '../../components/Touchable';
+import { getItemAt } from '../../domain/arrays';
+import { sumDecimals } from '../../domain/decimal';
+import { formatRelativeDate } from '../../domain/formatDate';
+import { formatDollars, formatMiles } from '../../domain/formatNumber';
+import type { Classification, Trip } from '../../domain/trip';
+import { attachAmounts } from '../../domain/tripTotals';
+import { useClassifyTrips } from '../../hooks/useClassifyTrips';
+import type { TripSelection } from '../../hooks/useTripSelection';
+import { dismissSwipeHint } from '../../operations/dismissSwipeHint';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { SPACING } from '../../theme/metrics';
+import { useIsLargeText } from '../../theme/useIsLargeText';
+import { CardHeading } from './CardHeading';
+import { CardHints } from './CardHints';
+import { CardStops } from './CardStops';
+import { SwipeableCard } from './SwipeableCard';
+import { TourBadge } from './TourBadge';
+import { useCardSwipe } from './useCardSwipe';
+
+interface TripCardProps {
+  itemKey: string;
+  /** One trip, or the trips of a tour in time order. */
+  trips: readonly Trip[];
+  selection: TripSelection;
+  onExpand: (itemKey: string) => void;
+}
+
+export const TripCard = observer(function TripCard({
+  itemKey,
+  trips,
+  selection,
+  onExpand,
+}: TripCardProps) {
+  const styles = useStyles();
+  const core = useCore();
+  const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
+  const classifyTrips = useClassifyTrips();
+  const firstTrip = getItemAt(trips, 0);
+  const tripIds = trips.map((trip) => trip.id);
+  const isTour = trips.length > 1;
+  const isSelecting = selection.isActive;
+  const isSelected = tripIds.every((id) => selection.selectedIds.has(id));
+  const rows = attachAmounts(trips, core.settingsStore.ratePeriods);
+  const deductionText = formatDollars(
+    sumDecimals(rows.map((row) => row.amounts.potentialDeduction)),
+  );
+
+  async function saveClassification(classification: Classification): Promise<void> {
+    await classifyTrips(tripIds, classification);
+    if (classification === 'business' && navigation.isFocused()) {
+      if (isTour) navigation.navigate('Tour', { tripIds });
+      else navigation.navigate('TripDetail', { tripId: firstTrip.id });
+    }
+    await dismissSwipeHint(core);
+  }
+
+  const testID = `swipe-${firstTrip.id}`;
+  const swipe = useCardSwipe({ itemKey, testID, isEnabled: !isSelecting, saveClassification });
+
+  const card = (
+    <Card style={[styles.card, isSelected && styles.selected]}>
+      <CardHeading
+        milesText={formatMiles(sumDecimals(rows.map((row) => row.amounts.miles)))}
+        deductionText={deductionText}
+        dateText={formatRelativeDate(firstTrip.localDate, core.deviceStore.today)}
+        isSelected={isSelecting ? isSelected : undefined}
+      >
+        {isTour && (
+          <TourBadge
+            tripCount={trips.length}
+            onExpand={
+              isSelecting
+                ? undefined
+                : () => {
+                    onExpand(itemKey);
+                  }
+            }
+          />
+        )}
+      </CardHeading>
+      <View style={styles.route}>
+        {!isLargeText && <RouteThumbnail trips={trips} size={56} />}
+        <View style={styles.stops}>
+          <CardStops trips={trips} canNameStops={!isSelecting && !isTour} />
+        </View>
+      </View>
+      {!isTour && <CardHints trip={firstTrip} />}
+      {!isSelecting && <ClassifyButtons isTour={isTour} onClassify={swipe.classifyCard} />}
+    </Card>
+  );
+
+  return (
+    <SwipeableCard testID={`card-${firstTrip.id}`} swipe={swipe} deductionText={deductionText}>
+      {isSelecting ? (
+        <Touchable
+          role="checkbox"
+          aria-checked={isSelected}
+          onPress={() => {
+            selection.toggleTrips(tripIds);
+          }}
+        >
+          {card}
+        </Touchable>
+      ) : (
+        card
+      )}
+    </SwipeableCard>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { gap: SPACING.md },
+  selected: { borderColor: colors.accent },
+  route: { flexDirection: 'row', gap: SPACING.md },
+  stops: { flex: 1, justifyContent: 'center' },
+}));

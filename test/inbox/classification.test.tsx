@@ -1,0 +1,102 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { buildTrip } from '../helpers/buildTrip';
+import {
+  getCurrentRoute,
+  goBack,
+  performSwipe,
+  pressDialogButton,
+  waitForRoute,
+} from '../helpers/nativeControls';
+import { renderApp } from '../helpers/renderApp';
+
+const TRIP = buildTrip({ miles: '12.4' });
+const GESTURE_ID = `swipe-${TRIP.id}`;
+
+async function renderInbox() {
+  const app = await renderApp({ trips: [TRIP] });
+  await screen.findByText('418 Alder Court');
+  return app;
+}
+
+async function getStoredStatus(core) {
+  const [trip] = await core.database.trips.findByIds([TRIP.id]);
+  return trip.status;
+}
+
+test('the Business button adds the trip to the year’s deduction', async () => {
+  const { user } = await renderInbox();
+
+  await user.press(screen.getByRole('button', { name: 'Business' }));
+  await waitForRoute('TripDetail');
+  await goBack();
+
+  expect(await screen.findByText('12.4 business miles')).toBeOnTheScreen();
+  expect(screen.getByText('$8.99')).toBeOnTheScreen();
+});
+
+test('the Personal button classifies without leaving the Inbox', async () => {
+  const { core, user } = await renderInbox();
+
+  await user.press(screen.getByRole('button', { name: 'Personal' }));
+
+  await screen.findByText('Marked personal');
+  expect(await getStoredStatus(core)).toBe('personal');
+  expect(getCurrentRoute().name).toBe('Inbox');
+});
+
+test('Undo returns a swiped trip to the Inbox', async () => {
+  const { core, user } = await renderInbox();
+  await performSwipe(GESTURE_ID, 'left');
+  await screen.findByText('No trips to classify');
+
+  await user.press(await screen.findByRole('button', { name: 'Undo' }));
+
+  expect(await screen.findByText('418 Alder Court')).toBeVisible();
+  expect(await getStoredStatus(core)).toBe('unclassified');
+});
+
+test('a swipe below the threshold does not classify', async () => {
+  const { core, user } = await renderInbox();
+
+  await performSwipe(GESTURE_ID, 'right', 30);
+  await user.press(screen.getByRole('button', { name: 'Personal' }));
+
+  await screen.findByText('Marked personal');
+  expect(await getStoredStatus(core)).toBe('personal');
+});
+
+test('a swipe plays one haptic at the threshold', async () => {
+  const { services } = await renderInbox();
+
+  await performSwipe(GESTURE_ID, 'left');
+
+  await screen.findByText('Marked personal');
+  expect(services.haptics.playSelection).toHaveBeenCalledTimes(1);
+});
+
+test('a failed write names the full disk and brings the card back', async () => {
+  const { core, services } = await renderInbox();
+  jest.spyOn(services.logger, 'logError').mockImplementation();
+  services.sqlite.onStatement = (sql) => {
+    if (/INSERT|UPDATE/.test(sql)) throw new Error('database or disk is full');
+  };
+
+  await performSwipe(GESTURE_ID, 'left');
+
+  expect((await pressDialogButton(services, 'OK')).message).toMatch(/out of storage/);
+  await waitFor(() =>
+    expect(screen.getByTestId(`card-${TRIP.id}`)).toHaveAnimatedStyle({ opacity: 1 }),
+  );
+  expect(await getStoredStatus(core)).toBe('unclassified');
+});
+
+test('the swipe hint shows until the first classification', async () => {
+  const { user } = await renderInbox();
+  expect(screen.getByText(/^Swipe left/)).toBeOnTheScreen();
+
+  await performSwipe(GESTURE_ID, 'left');
+  await user.press(await screen.findByRole('button', { name: 'Undo' }));
+
+  await screen.findByText('1 trip to classify');
+  expect(screen.queryByText(/^Swipe left/)).not.toBeOnTheScreen();
+});
