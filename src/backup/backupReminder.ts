@@ -1,5 +1,5 @@
 import type { TripRepository } from '../database/Database';
-import { DAY_MS, type Instant } from '../domain/localDate';
+import { convertToInstant, DAY_MS, type Instant } from '../domain/localDate';
 import type { Settings } from '../domain/settings';
 
 const BACKUP_REMINDER_INTERVAL_MS = 30 * DAY_MS;
@@ -25,16 +25,17 @@ export function hasTripsSinceBackup(
 }
 
 /**
- * Returns true if the log has new trips, and 30 days have passed since the last backup (or the
- * first trip, without a backup) and since the last dismissal.
+ * Returns when the reminder is due: 30 days after the last backup (the first trip, without a backup)
+ * or after a later dismissal. Returns null if the last backup has every trip.
  */
-export function isBackupReminderDue(
+export function getBackupReminderTime(
   range: CreationRange | null,
   settings: Pick<Settings, 'lastBackupAt' | 'backupReminderDismissedAt'>,
-  timestamp: number,
-): boolean {
-  if (range === null || !hasTripsSinceBackup(range, settings.lastBackupAt)) return false;
-  return [settings.lastBackupAt ?? range.firstCreatedAt, settings.backupReminderDismissedAt].every(
-    (instant) => instant === null || timestamp - Date.parse(instant) >= BACKUP_REMINDER_INTERVAL_MS,
-  );
+): Instant | null {
+  const { lastBackupAt, backupReminderDismissedAt: dismissedAt } = settings;
+  if (range === null || !hasTripsSinceBackup(range, lastBackupAt)) return null;
+  const baselineAt = lastBackupAt ?? range.firstCreatedAt;
+  const intervalStartAt =
+    dismissedAt !== null && dismissedAt > baselineAt ? dismissedAt : baselineAt;
+  return convertToInstant(Date.parse(intervalStartAt) + BACKUP_REMINDER_INTERVAL_MS);
 }

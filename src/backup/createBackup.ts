@@ -13,7 +13,8 @@ import {
 
 export interface BackupFile {
   uri: string;
-  fileName: string;
+  /** The file name without its extension. */
+  title: string;
   createdAt: Instant;
 }
 
@@ -53,9 +54,9 @@ export function createBackup(core: Core, onProgress?: ProgressListener): Promise
         await snapshot.writeManifest({ ...times, checksum });
         await snapshot.writeHeader(BACKUP_APPLICATION_ID, BACKUP_FORMAT_VERSION);
       });
-      const fileName = `Mileage Backup ${getToday(clock)}${BACKUP_FILE_EXTENSION}`;
-      const uri = await sqlite.exportSnapshot('backup', fileName);
-      return { uri, fileName, createdAt: times.createdAt };
+      const title = `Mileage Backup ${getToday(clock)}`;
+      const uri = await sqlite.exportSnapshot('backup', title + BACKUP_FILE_EXTENSION);
+      return { uri, title, createdAt: times.createdAt };
     } finally {
       await files.deleteSnapshot('backup');
     }

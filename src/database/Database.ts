@@ -60,6 +60,7 @@ export interface RouteRepository {
   /** Resolves to the routes that exist, in the order of `legIds`. */
   findByIds(legIds: readonly string[]): Promise<Route[]>;
   saveRoute(route: Route): Promise<void>;
+  saveRoutes(routes: readonly Route[]): Promise<void>;
   deleteRoutes(legIds: readonly string[]): Promise<void>;
 }
 

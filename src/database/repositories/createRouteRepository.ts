@@ -6,6 +6,7 @@ export function createRouteRepository(store: RecordStore<Route>): RouteRepositor
   return {
     findByIds: (legIds) => store.findByIds(legIds),
     saveRoute: (route) => store.saveRecords([route]),
+    saveRoutes: (routes) => store.saveRecords(routes),
     deleteRoutes: (legIds) => store.deleteRecords(legIds),
   };
 }
