@@ -12,7 +12,7 @@ interface SegmentedControlProps<Value> {
   /** Read by screen readers. */
   label: string;
   options: readonly { value: Value; label: string; icon?: IconComponent }[];
-  /** Null selects no segment. */
+  /** No segment is selected if no option has this value. */
   value: Value | null;
   onChange: (value: Value) => void;
 }

@@ -2,7 +2,7 @@ import { type NavigationAction, useNavigation, usePreventRemove } from '@react-n
 import { useRef } from 'react';
 import { useConfirm } from './useConfirm';
 
-const DISCARD_PROMPT = {
+export const DISCARD_PROMPT = {
   title: 'Discard your changes?',
   message: 'They haven’t been saved.',
   confirmLabel: 'Discard',

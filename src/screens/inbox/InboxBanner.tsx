@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/metrics';
+import { BackupReminderBanner } from './BackupReminderBanner';
 import { TrackingBanner, useTrackingProblem } from './TrackingBanner';
 
 /** The most urgent banner, if there is one. */
@@ -9,7 +10,7 @@ export function InboxBanner() {
     <View style={styles.container}>
       {/* With this empty sibling, `gap` is a top margin that exists only if a banner renders. */}
       <View />
-      {hasTrackingProblem ? <TrackingBanner /> : null}
+      {hasTrackingProblem ? <TrackingBanner /> : <BackupReminderBanner />}
     </View>
   );
 }
