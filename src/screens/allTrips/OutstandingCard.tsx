@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { formatCount, formatDollars } from '../../domain/formatNumber';
+import type { TripTotals } from '../../domain/tripTotals';
+import { SPACING } from '../../theme/metrics';
+
+export function OutstandingCard({ totals }: { totals: TripTotals }) {
+  const outstanding = formatDollars(totals.outstanding);
+  const trips = formatCount(totals.tripCount, 'trip');
+  const detail = totals.reimbursed.gt(0)
+    ? `${trips} · ${formatDollars(totals.reimbursed)} of ${formatDollars(totals.deduction)} paid`
+    : `${trips} not reimbursed yet`;
+  return (
+    <Card style={styles.card}>
+      <View accessible aria-label={`Outstanding, ${outstanding}, ${detail}`}>
+        <AppText variant="captionStrong" color="textMuted">
+          Outstanding
+        </AppText>
+        <AppText variant="display" color="accent" numberOfLines={1} adjustsFontSizeToFit>
+          {outstanding}
+        </AppText>
+        <AppText color="textMuted">{detail}</AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { marginVertical: SPACING.xs } });
