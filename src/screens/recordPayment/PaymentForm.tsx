@@ -1,0 +1,80 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useCore } from '../../app/AppContext';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/Card';
+import { Chip } from '../../components/Chip';
+import { ChipGroup } from '../../components/ChipGroup';
+import { DateTimeField } from '../../components/DateTimeField';
+import { FigureField } from '../../components/FigureField';
+import { FormScreen } from '../../components/FormScreen';
+import { formatCount, formatDollars } from '../../domain/formatNumber';
+import { type Balances, createPaymentSchema } from '../../domain/payment';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useUndoSnackbar } from '../../hooks/useUndoSnackbar';
+import { getToday } from '../../operations/currentTime';
+import { recordPayment } from '../../operations/recordPayment';
+import { undoTripChange } from '../../operations/undoTripChange';
+import { AllocationPreview } from './AllocationPreview';
+
+export function PaymentForm({ balances }: { balances: Balances }) {
+  const core = useCore();
+  const showUndoSnackbar = useUndoSnackbar();
+  const { tripBalances, totalOutstanding } = balances;
+  const today = getToday(core.services.clock);
+  const form = useForm({
+    resolver: zodResolver(createPaymentSchema(totalOutstanding)),
+    defaultValues: { amount: '', date: today },
+    mode: 'onTouched',
+  });
+
+  const { submitForm, isSaving } = useFormSubmit(form, async (payment) => {
+    const tripIds = tripBalances.map(({ trip }) => trip.id);
+    const change = await recordPayment(core, tripIds, payment);
+    showUndoSnackbar(
+      `${formatDollars(payment.amount)} recorded on ${formatCount(change.nextTrips.length, 'trip')}`,
+      () => undoTripChange(core, change),
+    );
+  });
+
+  function enterFullAmount(): void {
+    form.setValue('amount', totalOutstanding.toFixed(2), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
+  }
+
+  return (
+    <FormScreen
+      footer={<Button label="Record payment" isLoading={isSaving} onPress={submitForm} />}
+    >
+      <FigureField
+        control={form.control}
+        name="amount"
+        label="Amount received"
+        prefix="$"
+        placeholder="0.00"
+        autoFocus
+      >
+        <AppText color="textMuted">
+          {formatDollars(totalOutstanding)} outstanding on{' '}
+          {formatCount(tripBalances.length, 'trip')}
+        </AppText>
+        <ChipGroup>
+          <Chip label="Full amount" onPress={enterFullAmount} />
+        </ChipGroup>
+      </FigureField>
+      <ListCard>
+        <DateTimeField
+          control={form.control}
+          name="date"
+          label="Received"
+          mode="date"
+          maximumDate={today}
+        />
+      </ListCard>
+      <AllocationPreview control={form.control} balances={balances} />
+    </FormScreen>
+  );
+}
