@@ -2,7 +2,7 @@ import { formatInteger } from '../domain/formatNumber';
 import { MAX_LABEL_LENGTH } from '../domain/limits';
 import { UserError } from '../domain/UserError';
 import { unescapeFormula } from '../reports/csvColumns';
-import { decodeHtmlEntities, isPlaceholderCell } from './cellText';
+import { decodeHtmlEntities, isPlaceholderCell, truncateText } from './cellText';
 import type { ImportField } from './columnNames';
 import { FIELD_LABELS } from './fieldLabels';
 import type { ColumnMapping } from './matchColumns';
@@ -43,7 +43,7 @@ export class RowReader {
     if (cell === '' || isPlaceholderCell(cell)) return null;
     const value = parseCell(cell);
     if (value !== null) return value;
-    const excerpt = cell.length > MAX_QUOTED_LENGTH ? `${cell.slice(0, MAX_QUOTED_LENGTH)}…` : cell;
+    const excerpt = truncateText(cell, MAX_QUOTED_LENGTH);
     throw new UserError(`${FIELD_LABELS[field]}: “${excerpt}” isn’t ${valueName}.`);
   }
 

@@ -27,3 +27,7 @@ export function isPlaceholderCell(cell: string): boolean {
 export function decodeHtmlEntities(cell: string): string {
   return cell.replace(/&#?\w{2,4};/g, (entity) => HTML_ENTITIES.get(entity) ?? entity);
 }
+
+export function truncateText(text: string, maxLength: number): string {
+  return text.length > maxLength ? `${text.slice(0, maxLength)}…` : text;
+}

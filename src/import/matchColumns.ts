@@ -54,18 +54,30 @@ export function matchColumns(columns: readonly CsvColumn[]): ColumnMapping {
     columnIndexes[field] = match.index;
     freeColumns = freeColumns.filter((column) => column !== match);
   }
-  return { columnIndexes, distanceUnit: findColumnUnit(columns, columnIndexes) };
+  return { columnIndexes, distanceUnit: findColumnUnit(columns, columnIndexes) ?? 'miles' };
 }
 
-/** Returns the unit in the header of the column that gives the distance. Defaults to miles. */
-export function findColumnUnit(
+/** Returns `mapping` with `field` read from `columnIndex`, or from no column. */
+export function assignColumn(
+  mapping: ColumnMapping,
+  columns: readonly CsvColumn[],
+  field: ImportField,
+  columnIndex: number | undefined,
+): ColumnMapping {
+  const columnIndexes = { ...mapping.columnIndexes, [field]: columnIndex };
+  const headerUnit = findColumnUnit(columns, { [field]: columnIndex });
+  return { columnIndexes, distanceUnit: headerUnit ?? mapping.distanceUnit };
+}
+
+/** Returns the unit in the header of the column that gives the distance. */
+function findColumnUnit(
   columns: readonly CsvColumn[],
   columnIndexes: ColumnIndexes,
-): DistanceUnit {
+): DistanceUnit | null {
   const index = [...DISTANCE_FIELDS, 'startOdometer' as const]
     .map((field) => columnIndexes[field])
     .find((columnIndex) => columnIndex !== undefined);
-  return findDistanceUnit(columns[index ?? -1]?.name ?? '') ?? 'miles';
+  return findDistanceUnit(columns[index ?? -1]?.name ?? '');
 }
 
 /** Returns what `columnIndexes` lacks, as in `the date and the miles`, or null if nothing. */

@@ -11,10 +11,6 @@ const CATEGORIES_BY_KEYWORD = new Map<string, Category>([
   ['p', 'personal'],
   ['private', 'personal'],
   ['personal other', 'personal'],
-  // These three have their own IRS rates, and none is a Schedule C deduction.
-  ['medical', 'personal'],
-  ['charity', 'personal'],
-  ['moving', 'personal'],
   ['commute', 'commute'],
   ['commuting', 'commute'],
   ['unclassified', 'unclassified'],
@@ -22,8 +18,20 @@ const CATEGORIES_BY_KEYWORD = new Map<string, Category>([
   ['unreviewed', 'unclassified'],
 ]);
 
+/** Medical, charity and moving miles have their own IRS rates, and are not on Schedule C. */
+const PERSONAL_PURPOSE_PATTERN = /^(medical|charity|moving|personal .*)$/;
+const BUSINESS_PURPOSE_PATTERN = /^business (?!.*personal)/;
+
+/** True if `cell` names a category and says nothing more, unlike `Medical` or `Business errand`. */
+export function isCategoryKeyword(cell: string): boolean {
+  return CATEGORIES_BY_KEYWORD.has(normalizeKeyword(cell));
+}
+
 export function parseCategoryCell(cell: string): Category | null {
-  return CATEGORIES_BY_KEYWORD.get(normalizeKeyword(cell)) ?? null;
+  const keyword = normalizeKeyword(cell);
+  if (PERSONAL_PURPOSE_PATTERN.test(keyword)) return 'personal';
+  if (BUSINESS_PURPOSE_PATTERN.test(keyword)) return 'business';
+  return CATEGORIES_BY_KEYWORD.get(keyword) ?? null;
 }
 
 export function parseBooleanCell(cell: string): boolean | null {

@@ -14,7 +14,7 @@ export interface PurposePlan {
 }
 
 /** A spreadsheet can word every trip's purpose differently, which would flood the picker. */
-export const MAX_NEW_PURPOSE_COUNT = 30;
+const MAX_NEW_PURPOSE_COUNT = 30;
 export const OVERFLOW_PURPOSE_LABEL = 'See Notes';
 
 /** Matches the purposes that `rows` name to `purposes`, and creates the rest. */

@@ -3,9 +3,14 @@ import { MAX_LABEL_LENGTH, MAX_NOTES_LENGTH } from '../domain/limits';
 import { createStop, getStopLabel } from '../domain/stop';
 import type { Trip } from '../domain/trip';
 import { CSV_STOP_SEPARATOR } from '../reports/csvColumns';
-import { isPlaceholderCell, normalizeKeyword } from './cellText';
+import { isPlaceholderCell } from './cellText';
 import type { ImportField } from './columnNames';
-import { type Category, parseBooleanCell, parseCategoryCell } from './parseCategoryCell';
+import {
+  type Category,
+  isCategoryKeyword,
+  parseBooleanCell,
+  parseCategoryCell,
+} from './parseCategoryCell';
 import { parseNumberCell } from './parseNumberCell';
 import { readDate } from './readRowSchedule';
 import { type RowReader, validateText } from './RowReader';
@@ -32,7 +37,8 @@ export function readRowDetails(row: RowReader): RowDetails {
   const vehicleName = readName(row, 'vehicle');
   return {
     exportedTripId: row.format.isOwnExport ? row.readText('tripId') : null,
-    ...readCategoryAndPurpose(row),
+    category: readCategory(row),
+    purposeLabel: readPurposeLabel(row),
     stopLabels: readStopLabels(row),
     vehicleName: vehicleName?.toLowerCase() === MISSING_VEHICLE_KEYWORD ? null : vehicleName,
     clientName: row.readText('client'),
@@ -44,20 +50,21 @@ export function readRowDetails(row: RowReader): RowDetails {
   };
 }
 
-function readCategoryAndPurpose(row: RowReader): Pick<RowDetails, 'category' | 'purposeLabel'> {
-  const columnCategory = parseCategoryCell(row.getCell('category'));
-  // A column such as `Type` can mix classifications with purposes.
-  const purposeLabel =
-    readName(row, 'purpose') ?? (columnCategory ? null : readName(row, 'category'));
-  const purposeCategory = parseCategoryCell(purposeLabel ?? '');
-  const statedCategory = columnCategory ?? readBusinessFlag(row) ?? purposeCategory;
-  const isCommute =
-    statedCategory !== 'business' &&
-    (purposeCategory === 'commute' || parseBooleanCell(row.getCell('isCommute')) === true);
-  const category = isCommute ? 'commute' : statedCategory;
-  const isPurposeRedundant =
-    !row.format.isOwnExport && normalizeKeyword(purposeLabel ?? '') === category;
-  return { category, purposeLabel: isPurposeRedundant ? null : purposeLabel };
+function readCategory(row: RowReader): Category | null {
+  const purposeCategory = parseCategoryCell(row.getCell('purpose'));
+  const category =
+    parseCategoryCell(row.getCell('category')) ?? readBusinessFlag(row) ?? purposeCategory;
+  if (category === 'business') return category;
+  // MileIQ lists Commute as a purpose under Personal.
+  const isCommute = purposeCategory === 'commute' || parseBooleanCell(row.getCell('isCommute'));
+  return isCommute ? 'commute' : category;
+}
+
+function readPurposeLabel(row: RowReader): string | null {
+  if (row.format.isOwnExport) return row.readText('purpose');
+  // A column such as `Type` can mix categories with purposes.
+  const labels = [readName(row, 'purpose'), readName(row, 'category')];
+  return labels.find((label) => label !== null && !isCategoryKeyword(label)) ?? null;
 }
 
 function readBusinessFlag(row: RowReader): Category | null {

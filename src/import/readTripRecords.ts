@@ -3,8 +3,9 @@ import { processInBatches, type ProgressListener } from '../domain/processInBatc
 import { UserError } from '../domain/UserError';
 import type { ImportField } from './columnNames';
 import { detectDateOrder } from './detectDateOrder';
+import { hasOnlyTotalLabels, isSummaryRow } from './isSummaryRow';
 import { type ColumnMapping, DISTANCE_FIELDS } from './matchColumns';
-import { type DateOrder, isDateCell } from './parseDateCell';
+import type { DateOrder } from './parseDateCell';
 import { hasDecimalComma } from './parseNumberCell';
 import type { CsvRow } from './readCsvRows';
 import type { CsvTable } from './readCsvTable';
@@ -39,9 +40,6 @@ interface TripRecords {
   dateOrder: DateOrder | null;
 }
 
-const TOTAL_WORD_PATTERN = /\b(sub)?totals?\b/i;
-const TOTAL_LABEL_PATTERN = /^(grand |sub-?|daily |weekly |monthly )?totals?( miles)?:?$/i;
-
 /** Reads each row of `table` as trips, or as a skipped row with its reason. */
 export async function readTripRecords(
   table: CsvTable,
@@ -66,8 +64,10 @@ export async function readTripRecords(
   const skippedRows: SkippedRow[] = [];
   const readRow = ({ rowNumber, cells }: CsvRow) => {
     const row = new RowReader(cells, format);
+    if (isSummaryRow(cells, row.getCell('date'))) return;
     try {
-      if (isTotalRow(cells, row.getCell('date'))) throw new UserError('A total, not a trip.');
+      if (hasOnlyTotalLabels(cells, row.getCell('date')))
+        throw new UserError('A total, not a trip.');
       if (hasExtraCells(cells)) {
         throw new UserError(
           'More cells than the header has. Put quotes around any text with a comma.',
@@ -107,15 +107,6 @@ function readRowRecords(row: RowReader, rowNumber: number, timeZone: TimeZone): 
     schedule,
     details: category ? { ...details, category, ...(index > 0 && noAmounts) } : details,
   }));
-}
-
-function isTotalRow(cells: readonly string[], dateCell: string): boolean {
-  const totalCells = cells.filter((cell) => TOTAL_WORD_PATTERN.test(cell));
-  if (totalCells.length === 0) return false;
-  if (!isDateCell(dateCell)) return true;
-  // A dated total has no text but its label, unlike a trip to a gas station named Total.
-  const textCells = cells.filter((cell) => cell !== dateCell && /^[a-z]/i.test(cell));
-  return textCells.length > 0 && textCells.every((cell) => TOTAL_LABEL_PATTERN.test(cell));
 }
 
 /** Returns a check for a row whose cells were shifted by a delimiter outside quotes. */

@@ -54,8 +54,12 @@ export function sumCategoryTotals(parts: readonly CategoryTotals[]): CategoryTot
   };
 }
 
-/** Returns `totals` with the unclassified trips counted under `classification`. */
-export function classifyTotals(totals: ImportTotals, classification: Classification): ImportTotals {
+/** Returns `totals` with the unclassified trips counted under `classification`, if there is one. */
+export function classifyTotals(
+  totals: ImportTotals,
+  classification: Classification | null,
+): ImportTotals {
+  if (classification === null) return totals;
   return {
     ...totals,
     unclassified: createEmptyTotals(),

@@ -1,0 +1,57 @@
+import CarFront from 'lucide-react-native/icons/car-front';
+import Tag from 'lucide-react-native/icons/tag';
+import { ListCard } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import { formatCount, formatInteger } from '../../domain/formatNumber';
+import { OVERFLOW_PURPOSE_LABEL } from '../../import/planPurposes';
+import type { ImportPreview } from '../../operations/previewImport';
+
+const MAX_LISTED_NAME_COUNT = 5;
+
+function listNames(names: readonly string[]): string {
+  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
+  const unlistedCount = names.length - MAX_LISTED_NAME_COUNT;
+  return unlistedCount > 0
+    ? `${listedNames} and ${formatInteger(unlistedCount)} more`
+    : listedNames;
+}
+
+function describeDefaults({ vehicleFallback, overflowTripCount }: ImportPreview): string[] {
+  return [
+    vehicleFallback !== null &&
+      `${vehicleFallback.vehicleName} gets the ${formatCount(vehicleFallback.tripCount, 'trip')} with no vehicle in the file.`,
+    overflowTripCount > 0 &&
+      `To keep your purposes short, “${OVERFLOW_PURPOSE_LABEL}” is used for ${formatCount(overflowTripCount, 'trip')}, with the file’s wording in the notes.`,
+  ].filter((sentence) => sentence !== false);
+}
+
+/** The purposes and vehicles that the import creates. */
+export function AddedItems({ preview }: { preview: ImportPreview }) {
+  const { newPurposes, newVehicles } = preview;
+  const hasItems = newPurposes.length + newVehicles.length > 0;
+  const footnote = describeDefaults(preview).join(' ') || undefined;
+  if (!hasItems && footnote === undefined) return null;
+  return (
+    <Section title={hasItems ? 'Also added' : undefined} footnote={footnote}>
+      {hasItems && (
+        <ListCard>
+          {newVehicles.length > 0 && (
+            <ListRow
+              icon={CarFront}
+              title={formatCount(newVehicles.length, 'new vehicle')}
+              subtitle={listNames(newVehicles.map(({ name }) => name))}
+            />
+          )}
+          {newPurposes.length > 0 && (
+            <ListRow
+              icon={Tag}
+              title={formatCount(newPurposes.length, 'new purpose')}
+              subtitle={listNames(newPurposes.map(({ label }) => label))}
+            />
+          )}
+        </ListCard>
+      )}
+    </Section>
+  );
+}

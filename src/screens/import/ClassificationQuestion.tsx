@@ -1,0 +1,56 @@
+import { View } from 'react-native';
+import { ListCard } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import { SelectionMark } from '../../components/SelectionMark';
+import { Touchable } from '../../components/Touchable';
+import { formatDollars } from '../../domain/formatNumber';
+import type { Classification } from '../../domain/trip';
+import type { CategoryTotals } from '../../import/summarizeImport';
+
+interface ClassificationQuestionProps {
+  unclassifiedTotals: CategoryTotals;
+  /** Undefined before the user answers. Null leaves the trips unclassified. */
+  answer: Classification | null | undefined;
+  onAnswer: (answer: Classification | null) => void;
+}
+
+export function ClassificationQuestion({
+  unclassifiedTotals,
+  answer,
+  onAnswer,
+}: ClassificationQuestionProps) {
+  const deduction = formatDollars(unclassifiedTotals.potentialDeduction);
+  const options = [
+    { value: 'business', title: 'Business', subtitle: `Adds ${deduction} to your deduction` },
+    { value: 'personal', title: 'Personal', subtitle: 'Kept in your log, not deducted' },
+    { value: null, title: 'Decide later', subtitle: 'Swipe each one in your Inbox' },
+  ] as const;
+  const question = 'What kind of trips are these?';
+  return (
+    <Section title={question}>
+      <View role="radiogroup" aria-label={question}>
+        <ListCard>
+          {options.map(({ value, title, subtitle }) => (
+            <Touchable
+              key={title}
+              role="radio"
+              aria-label={title}
+              aria-checked={value === answer}
+              accessibilityHint={subtitle}
+              onPress={() => {
+                onAnswer(value);
+              }}
+            >
+              <ListRow
+                title={title}
+                subtitle={subtitle}
+                trailing={<SelectionMark isSelected={value === answer} />}
+              />
+            </Touchable>
+          ))}
+        </ListCard>
+      </View>
+    </Section>
+  );
+}

@@ -1,0 +1,60 @@
+import { IntroStep } from './IntroStep';
+import { MappingStep } from './MappingStep';
+import { PreviewStep } from './PreviewStep';
+import { ProgressStep } from './ProgressStep';
+import { RefusalStep } from './RefusalStep';
+import { ResultStep } from './ResultStep';
+import { useImportFlow } from './useImportFlow';
+
+export function ImportScreen() {
+  const { step, setStep, chooseFile, changeOptions } = useImportFlow();
+  switch (step.name) {
+    case 'intro':
+      return <IntroStep onChooseFile={chooseFile} />;
+    case 'reading':
+      return (
+        <ProgressStep title="Reading your file" message={step.fileName} fraction={step.fraction} />
+      );
+    case 'refused':
+      return (
+        <RefusalStep fileName={step.fileName} message={step.message} onChooseFile={chooseFile} />
+      );
+    case 'mapping':
+      return (
+        <MappingStep
+          source={step.source}
+          onSubmit={(mapping) => {
+            changeOptions(step.source, { mapping });
+          }}
+          onChooseFile={chooseFile}
+        />
+      );
+    case 'preview':
+      return (
+        <PreviewStep
+          source={step.source}
+          preview={step.preview}
+          onChangeOptions={(changes) => {
+            changeOptions(step.source, changes);
+          }}
+          onEditColumns={() => {
+            setStep({ name: 'mapping', source: step.source });
+          }}
+          onChooseFile={chooseFile}
+          onImported={(classification) => {
+            setStep({ name: 'result', preview: step.preview, classification });
+          }}
+        />
+      );
+    case 'result':
+      return (
+        <ResultStep
+          preview={step.preview}
+          classification={step.classification}
+          onUndone={() => {
+            setStep({ name: 'intro' });
+          }}
+        />
+      );
+  }
+}

@@ -1,0 +1,104 @@
+import CopyCheck from 'lucide-react-native/icons/copy-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useMemo, useState } from 'react';
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/Card';
+import { ListRow, type ListRowProps } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import { Sheet } from '../../components/Sheet';
+import { formatCount, formatInteger } from '../../domain/formatNumber';
+import { groupRowRanges } from '../../import/groupRowRanges';
+import type { SkippedRow } from '../../import/readTripRecords';
+import type { ImportPreview } from '../../operations/previewImport';
+
+const PAGE_RANGE_COUNT = 50;
+const DUPLICATE_REASON = 'Already in your log';
+
+export function OmittedRows({ preview }: { preview: ImportPreview }) {
+  const { duplicateRowNumbers, skippedRows } = preview;
+  const duplicateRows = useMemo(
+    () => duplicateRowNumbers.map((rowNumber) => ({ rowNumber, reason: DUPLICATE_REASON })),
+    [duplicateRowNumbers],
+  );
+  return (
+    <Section title="Left out">
+      <ListCard>
+        {skippedRows.length > 0 && (
+          <RowListButton
+            icon={TriangleAlert}
+            tone="warning"
+            title={formatCount(skippedRows.length, 'skipped row')}
+            subtitle="See which, and why"
+            rows={skippedRows}
+          />
+        )}
+        {duplicateRows.length > 0 && (
+          <RowListButton
+            icon={CopyCheck}
+            title={formatCount(duplicateRows.length, 'duplicate')}
+            subtitle={DUPLICATE_REASON}
+            rows={duplicateRows}
+          />
+        )}
+        {skippedRows.length + duplicateRows.length === 0 && (
+          <ListRow icon={CopyCheck} title="No duplicates or skipped rows" />
+        )}
+      </ListCard>
+    </Section>
+  );
+}
+
+function RowListButton({ rows, ...rowProps }: ListRowProps & { rows: readonly SkippedRow[] }) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        {...rowProps}
+        onPress={() => {
+          setIsOpen(true);
+        }}
+      />
+      <Sheet
+        isOpen={isOpen}
+        title={rowProps.title}
+        onClose={() => {
+          setIsOpen(false);
+        }}
+      >
+        <RowList rows={rows} />
+      </Sheet>
+    </>
+  );
+}
+
+function RowList({ rows }: { rows: readonly SkippedRow[] }) {
+  const ranges = useMemo(() => groupRowRanges(rows), [rows]);
+  const [visibleCount, setVisibleCount] = useState(PAGE_RANGE_COUNT);
+  return (
+    <>
+      <ListCard>
+        {ranges.slice(0, visibleCount).map(({ firstRowNumber, lastRowNumber, reason }) => (
+          <ListRow
+            key={firstRowNumber}
+            title={
+              firstRowNumber === lastRowNumber
+                ? `Row ${formatInteger(firstRowNumber)}`
+                : `Rows ${formatInteger(firstRowNumber)}–${formatInteger(lastRowNumber)}`
+            }
+            subtitle={reason}
+          />
+        ))}
+      </ListCard>
+      {ranges.length > visibleCount && (
+        <Button
+          label="Show more"
+          variant="soft"
+          size="regular"
+          onPress={() => {
+            setVisibleCount(visibleCount + PAGE_RANGE_COUNT);
+          }}
+        />
+      )}
+    </>
+  );
+}

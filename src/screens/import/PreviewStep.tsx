@@ -1,0 +1,111 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useCore, useServices } from '../../app/AppContext';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Screen } from '../../components/Screen';
+import { useSnackbar } from '../../components/SnackbarProvider';
+import { formatCount } from '../../domain/formatNumber';
+import type { Classification } from '../../domain/trip';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { assignColumn } from '../../import/matchColumns';
+import { classifyTotals } from '../../import/summarizeImport';
+import { importTrips } from '../../operations/importTrips';
+import type { ImportPreview } from '../../operations/previewImport';
+import { AddedItems } from './AddedItems';
+import { ClassificationQuestion } from './ClassificationQuestion';
+import { FileOptions, type FileOptionsProps } from './FileOptions';
+import { OmittedRows } from './OmittedRows';
+import { PreviewWarnings } from './PreviewWarnings';
+import { ProgressStep } from './ProgressStep';
+import { TotalsCard } from './TotalsCard';
+
+interface PreviewStepProps extends FileOptionsProps {
+  preview: ImportPreview;
+  onImported: (classification: Classification | null) => void;
+}
+
+export function PreviewStep({ preview, onImported, ...fileProps }: PreviewStepProps) {
+  const core = useCore();
+  const { haptics } = useServices();
+  const { showSnackbar } = useSnackbar();
+  const [answer, setAnswer] = useState<Classification | null>();
+  const [fraction, setFraction] = useState(0);
+  const { range, totals, needsClassification } = preview;
+  const classification = answer ?? null;
+  const trips = formatCount(preview.trips.length, 'trip');
+
+  const { run: startImport, isPending } = useAsyncAction(async () => {
+    setFraction(0);
+    await importTrips(core, preview, classification, setFraction);
+    haptics.playSuccess();
+    onImported(classification);
+  }, 'Nothing was imported');
+
+  // Leaving would not stop the write, and would lose its result and Undo.
+  usePreventRemove(isPending, () => {
+    showSnackbar('Still importing your trips');
+  });
+
+  function ignoreVehicles(): void {
+    const { table, options } = fileProps.source;
+    fileProps.onChangeOptions({
+      mapping: assignColumn(options.mapping, table.columns, 'vehicle', undefined),
+    });
+  }
+
+  if (isPending) {
+    return (
+      <ProgressStep title={`Importing ${trips}`} message="Keep the app open." fraction={fraction} />
+    );
+  }
+  const footer = range ? (
+    <Button
+      label={`Import ${trips}`}
+      isDisabled={needsClassification && answer === undefined}
+      onPress={startImport}
+    />
+  ) : (
+    <Button label="Choose another file" onPress={fileProps.onChooseFile} />
+  );
+  return (
+    <Screen footer={footer}>
+      {range ? (
+        <TotalsCard
+          caption="Ready to import"
+          totals={classifyTotals(totals, classification)}
+          range={range}
+        />
+      ) : (
+        <NoTripsCard hasDuplicates={preview.duplicateRowNumbers.length > 0} />
+      )}
+      {needsClassification && (
+        <ClassificationQuestion
+          unclassifiedTotals={totals.unclassified}
+          answer={answer}
+          onAnswer={setAnswer}
+        />
+      )}
+      <PreviewWarnings preview={preview} onIgnoreVehicles={ignoreVehicles} />
+      <OmittedRows preview={preview} />
+      <AddedItems preview={preview} />
+      <FileOptions {...fileProps} dateOrder={preview.dateOrder} />
+    </Screen>
+  );
+}
+
+function NoTripsCard({ hasDuplicates }: { hasDuplicates: boolean }) {
+  return (
+    <Card>
+      <AppText role="heading" variant="figure">
+        {hasDuplicates ? 'Nothing new to import' : 'No trips could be read'}
+      </AppText>
+      <AppText color="textMuted">
+        {hasDuplicates
+          ? 'The trips in this file are already in your log.'
+          : 'See why the rows were skipped, or check the columns.'}
+      </AppText>
+    </Card>
+  );
+}

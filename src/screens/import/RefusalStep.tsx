@@ -1,0 +1,22 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+
+interface RefusalStepProps {
+  fileName: string;
+  message: string;
+  onChooseFile: () => void;
+}
+
+export function RefusalStep({ fileName, message, onChooseFile }: RefusalStepProps) {
+  return (
+    <Screen footer={<Button label="Choose another file" onPress={onChooseFile} />}>
+      <EmptyState icon={FileX} tone="warning" title="Can’t import this file" message={message} />
+      <AppText variant="caption" color="textMuted" align="center">
+        Nothing from {fileName} was added.
+      </AppText>
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import List from 'lucide-react-native/icons/list';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useCore } from '../../app/AppContext';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { LoadingState } from '../../components/LoadingState';
+import { Screen } from '../../components/Screen';
+import { useSnackbar } from '../../components/SnackbarProvider';
+import { formatCount } from '../../domain/formatNumber';
+import type { Classification } from '../../domain/trip';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { classifyTotals } from '../../import/summarizeImport';
+import { undoImport } from '../../operations/importTrips';
+import type { ImportPreview } from '../../operations/previewImport';
+import { TotalsCard } from './TotalsCard';
+
+interface ResultStepProps {
+  preview: ImportPreview;
+  classification: Classification | null;
+  onUndone: () => void;
+}
+
+export function ResultStep({ preview, classification, onUndone }: ResultStepProps) {
+  const core = useCore();
+  const navigation = useNavigation();
+  const { showSnackbar } = useSnackbar();
+  const { range } = preview;
+  const totals = classifyTotals(preview.totals, classification);
+  const unclassifiedCount = totals.unclassified.tripCount;
+
+  const { run: startUndo, isPending } = useAsyncAction(async () => {
+    await undoImport(core, preview);
+    onUndone();
+    showSnackbar('Import undone');
+  }, 'Couldn’t undo the import');
+
+  if (isPending) {
+    return (
+      <Screen>
+        <LoadingState message="Undoing the import…" />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      footer={
+        <Button
+          label="Done"
+          onPress={() => {
+            navigation.goBack();
+          }}
+        />
+      }
+    >
+      <Banner
+        icon={CircleCheck}
+        tone="accent"
+        title="Import complete"
+        message={
+          unclassifiedCount > 0
+            ? `Your Inbox has ${formatCount(unclassifiedCount, 'new trip')} to classify.`
+            : 'Your reports now include these trips.'
+        }
+      />
+      {range && <TotalsCard caption="Added to your log" totals={totals} range={range} />}
+      <ListCard>
+        {range && (
+          <ListRow
+            icon={List}
+            title="See the trips"
+            onPress={() => {
+              navigation.navigate('AllTrips', { range });
+            }}
+          />
+        )}
+        <ListRow
+          icon={Undo2}
+          tone="danger"
+          title="Undo import"
+          subtitle="Available until you close this screen"
+          trailing={null}
+          onPress={startUndo}
+        />
+      </ListCard>
+    </Screen>
+  );
+}

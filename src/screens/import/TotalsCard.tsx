@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card, Separator } from '../../components/Card';
+import { FigureRow } from '../../components/FigureRow';
+import { formatDateRange } from '../../domain/formatDate';
+import { formatCount, formatDollars, formatMiles } from '../../domain/formatNumber';
+import type { DateRange } from '../../domain/localDate';
+import { type ImportTotals, sumCategoryTotals } from '../../import/summarizeImport';
+import { SPACING } from '../../theme/metrics';
+
+const CATEGORY_ROWS = [
+  { category: 'business', label: 'Business' },
+  { category: 'personal', label: 'Personal' },
+  { category: 'commute', label: 'Commute' },
+  { category: 'unclassified', label: 'Unclassified' },
+] as const;
+
+interface TotalsCardProps {
+  caption: string;
+  totals: ImportTotals;
+  range: DateRange;
+}
+
+export function TotalsCard({ caption, totals, range }: TotalsCardProps) {
+  const { tripCount, miles } = sumCategoryTotals(Object.values(totals));
+  return (
+    <Card>
+      <View>
+        <AppText variant="captionStrong" color="textMuted">
+          {caption}
+        </AppText>
+        <AppText role="heading" variant="display" color="accent">
+          {formatCount(tripCount, 'trip')}
+        </AppText>
+        <AppText color="textMuted">{`${formatMiles(miles)} mi · ${formatDateRange(range)}`}</AppText>
+      </View>
+      <View style={styles.separator}>
+        <Separator />
+      </View>
+      {CATEGORY_ROWS.filter(({ category }) => totals[category].tripCount > 0).map(
+        ({ category, label }) => (
+          <FigureRow
+            key={category}
+            label={`${label} · ${formatCount(totals[category].tripCount, 'trip')}`}
+            value={`${formatMiles(totals[category].miles)} mi`}
+          />
+        ),
+      )}
+      <FigureRow
+        label="Deduction"
+        value={formatDollars(totals.business.potentialDeduction)}
+        isTotal
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ separator: { paddingVertical: SPACING.xs } });

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useCore, useServices } from '../../app/AppContext';
+import { getErrorMessage } from '../../domain/errorMessage';
+import type { Classification } from '../../domain/trip';
+import { UserError } from '../../domain/UserError';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { describeMissingColumns, matchColumns } from '../../import/matchColumns';
+import type { CsvTable } from '../../import/readCsvTable';
+import type { ReadOptions } from '../../import/readTripRecords';
+import { type ImportPreview, previewImport } from '../../operations/previewImport';
+import { readImportFile } from '../../operations/readImportFile';
+
+/** A picked file and how it is to be read. */
+export interface ImportSource {
+  fileName: string;
+  table: CsvTable;
+  options: ReadOptions;
+}
+
+type ImportStep =
+  | { name: 'intro' }
+  | { name: 'reading'; fileName: string; fraction: number }
+  | { name: 'refused'; fileName: string; message: string }
+  | { name: 'mapping'; source: ImportSource }
+  | { name: 'preview'; source: ImportSource; preview: ImportPreview }
+  | { name: 'result'; preview: ImportPreview; classification: Classification | null };
+
+export function useImportFlow() {
+  const core = useCore();
+  const { files, logger } = useServices();
+  const [step, setStep] = useState<ImportStep>({ name: 'intro' });
+
+  /** Shows progress while `loadStep` runs, and then its step or its refusal. */
+  async function showLoadedStep(fileName: string, loadStep: () => Promise<ImportStep>) {
+    setStep({ name: 'reading', fileName, fraction: 0 });
+    try {
+      setStep(await loadStep());
+    } catch (error) {
+      if (!(error instanceof UserError)) logger.logError('import preview failed', error);
+      setStep({ name: 'refused', fileName, message: getErrorMessage(error) });
+    }
+  }
+
+  async function loadPreviewStep(source: ImportSource): Promise<ImportStep> {
+    const { fileName, table, options } = source;
+    if (describeMissingColumns(options.mapping.columnIndexes)) return { name: 'mapping', source };
+    const preview = await previewImport(core, table, options, (fraction) => {
+      setStep({ name: 'reading', fileName, fraction });
+    });
+    return { name: 'preview', source, preview };
+  }
+
+  const { run: chooseFile } = useAsyncAction(async () => {
+    const file = await files.pickFile();
+    if (!file) return;
+    await showLoadedStep(file.name, async () => {
+      const table = await readImportFile(core, file);
+      const options = { mapping: matchColumns(table.columns) };
+      return loadPreviewStep({ fileName: file.name, table, options });
+    });
+  }, 'Couldn’t open the file');
+
+  const { run: changeOptions } = useAsyncAction(
+    (source: ImportSource, changes: Partial<ReadOptions>) =>
+      showLoadedStep(source.fileName, () =>
+        loadPreviewStep({ ...source, options: { ...source.options, ...changes } }),
+      ),
+  );
+
+  return { step, setStep, chooseFile, changeOptions };
+}
