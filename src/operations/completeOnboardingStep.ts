@@ -1,0 +1,20 @@
+import type { Core } from '../app/Core';
+import { findAdjacentStep, type OnboardingStepId } from '../domain/onboarding';
+import { enableAutoTracking } from './enableAutoTracking';
+import { requestPermission } from './requestPermission';
+import { updateSettings } from './updateSettings';
+
+/** Applies the user's answer to `stepId`. Resolves to the next step, or to null after the last. */
+export async function completeOnboardingStep(
+  core: Core,
+  stepId: OnboardingStepId,
+  isAccepted: boolean,
+): Promise<OnboardingStepId | null> {
+  if (stepId === 'stopNames') {
+    await updateSettings(core, { autoNameStops: isAccepted, onboarded: true });
+  } else if (isAccepted && stepId !== 'welcome' && stepId !== 'privacy') {
+    await requestPermission(core, stepId);
+    if (stepId === 'backgroundLocation') await enableAutoTracking(core);
+  }
+  return findAdjacentStep(stepId, 1, core.deviceStore.permissions);
+}

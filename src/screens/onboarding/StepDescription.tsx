@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { IconTile } from '../../components/IconTile';
+import { SlideInView } from '../../components/SlideInView';
+import { SPACING } from '../../theme/metrics';
+import type { OnboardingStep } from './onboardingSteps';
+
+export function StepDescription({ step }: { step: OnboardingStep }) {
+  return (
+    <SlideInView distance={SPACING.md} style={styles.description}>
+      <AppText role="heading" variant="title">
+        {step.title}
+      </AppText>
+      {step.points.map(({ icon, title, detail }) => (
+        <View key={title} accessible style={styles.point}>
+          <IconTile icon={icon} />
+          <View style={styles.pointText}>
+            <AppText variant="bodyStrong">{title}</AppText>
+            <AppText variant="caption" color="textMuted">
+              {detail}
+            </AppText>
+          </View>
+        </View>
+      ))}
+    </SlideInView>
+  );
+}
+
+const styles = StyleSheet.create({
+  description: { gap: SPACING.lg, padding: SPACING.xl, paddingBottom: SPACING.sm },
+  point: { flexDirection: 'row', gap: SPACING.md },
+  pointText: { flex: 1, gap: 2 },
+});
