@@ -1,3 +1,4 @@
+import type { LocalDate } from './localDate';
 import type { RatePeriod } from './ratePeriod';
 
 /** The IRS standard mileage rates for business use. */
@@ -18,6 +19,10 @@ export const BUNDLED_RATE_PERIODS: readonly RatePeriod[] = [
   // Not a published IRS figure.
   { effectiveFrom: '2027-01-01', centsPerMile: '72.5', isConfirmed: false },
 ].map((period) => ({ isConfirmed: true, isUserEdited: false, ...period }));
+
+export function findBundledPeriod(effectiveFrom: LocalDate): RatePeriod | undefined {
+  return BUNDLED_RATE_PERIODS.find((period) => period.effectiveFrom === effectiveFrom);
+}
 
 /**
  * Returns the `bundledPeriods` to write at launch: those that are missing from `storedPeriods`, and

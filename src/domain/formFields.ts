@@ -5,6 +5,7 @@ import { formatInteger } from './formatNumber';
 import { MAX_LABEL_LENGTH, MAX_NOTES_LENGTH, MAX_TRIP_MILES } from './limits';
 import { parseDecimal } from './parseDecimal';
 import { MAX_CENTS_PER_MILE, MIN_CENTS_PER_MILE } from './ratePeriod';
+import { getTextKey } from './textKey';
 
 /** Converts text to a decimal string. `getRangeError` returns null for a value in range. */
 export function createDecimalField(
@@ -31,6 +32,15 @@ export function createTextField(maxLength: number, emptyError = 'Fill this in.')
     .trim()
     .min(1, emptyError)
     .max(maxLength, `Use at most ${formatInteger(maxLength)} characters.`);
+}
+
+/** Requires a name that differs from each of `takenNames` in more than letter case or spacing. */
+export function createUniqueNameField(takenNames: readonly string[], duplicateError: string) {
+  const takenKeys = takenNames.map(getTextKey);
+  return createTextField(MAX_LABEL_LENGTH, 'Enter a name.').refine(
+    (name) => !takenKeys.includes(getTextKey(name)),
+    duplicateError,
+  );
 }
 
 /** Converts blank text to null, and passes any other text to `field`. */

@@ -47,6 +47,10 @@ export interface TimeZone {
   getUtcOffsetMinutes(timestamp: number): number;
 }
 
+export function getLocalDateIn(timeZone: TimeZone, time: Instant | number): LocalDate {
+  return getLocalDate(time, timeZone.getUtcOffsetMinutes(new Date(time).getTime()));
+}
+
 /** Returns the UTC offset that `timeZone` has when its clocks show `date` and `time`. */
 export function resolveUtcOffsetMinutes(
   date: LocalDate,

@@ -12,5 +12,7 @@ export interface ManualTripPrefill extends Partial<TripDetails> {
   startTime?: TimeOfDay;
   endTime?: TimeOfDay;
   miles?: string;
+  isRoundTrip?: boolean;
+  isCommute?: boolean;
   status?: 'business' | 'personal';
 }

@@ -7,7 +7,7 @@ import {
   timeOfDaySchema,
 } from './fieldSchemas';
 
-const workHoursSchema = z.object({
+export const workHoursSchema = z.object({
   /** 0 is Sunday. */
   weekday: z.int().min(0).max(6),
   enabled: z.boolean(),
@@ -25,6 +25,7 @@ export const settingsSchema = z.object({
   batterySaver: z.boolean(),
   minTripMiles: decimalSchema,
   autoClassify: z.boolean(),
+  /** Indexed by `weekday`. */
   workHours: z.array(workHoursSchema).length(7),
   /** The user's consent to send each new stop's position to the platform geocoder. */
   autoNameStops: z.boolean(),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { decimalSchema, idSchema, labelSchema, localDateSchema } from './fieldSchemas';
 
 /** One tax year's odometer readings and Schedule C Part IV answers. Null is unanswered. */
-const vehicleYearSchema = z.object({
+export const vehicleYearSchema = z.object({
   year: z.int(),
   startOdometerMiles: decimalSchema.nullable(),
   endOdometerMiles: decimalSchema.nullable(),

@@ -1,4 +1,9 @@
-import { convertToInstant, getLocalDate, type Instant, type LocalDate } from '../domain/localDate';
+import {
+  convertToInstant,
+  getLocalDateIn,
+  type Instant,
+  type LocalDate,
+} from '../domain/localDate';
 import type { Clock } from '../services/Clock';
 
 export function getCurrentInstant(clock: Clock): Instant {
@@ -6,6 +11,5 @@ export function getCurrentInstant(clock: Clock): Instant {
 }
 
 export function getToday(clock: Clock): LocalDate {
-  const timestamp = clock.getTimestamp();
-  return getLocalDate(timestamp, clock.getUtcOffsetMinutes(timestamp));
+  return getLocalDateIn(clock, clock.getTimestamp());
 }

@@ -1,0 +1,70 @@
+import Building from 'lucide-react-native/icons/building';
+import House from 'lucide-react-native/icons/house';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Plus from 'lucide-react-native/icons/plus';
+import { observer } from 'mobx-react-lite';
+import { useCore } from '../../app/AppContext';
+import type { ScreenProps } from '../../app/routes';
+import { AutoClassifyBanner } from '../../components/AutoClassifyBanner';
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import type { NamedLocation } from '../../domain/namedLocation';
+import { CommuteSection } from './CommuteSection';
+
+const ROLE_ICONS = { home: House, office: Building };
+
+export const NamedLocationsScreen = observer(function NamedLocationsScreen({
+  navigation,
+}: ScreenProps<'NamedLocations'>) {
+  const { namedLocations } = useCore().settingsStore;
+  const hasRole = namedLocations.some((location) => location.role !== null);
+  const hasDefault = namedLocations.some((location) => location.defaultStatus !== null);
+  return (
+    <Screen
+      footer={
+        <Button
+          label="Add a location"
+          icon={Plus}
+          onPress={() => {
+            navigation.navigate('NamedLocationForm');
+          }}
+        />
+      }
+    >
+      {(hasRole || hasDefault) && (
+        <AutoClassifyBanner message="These locations name your stops, but won’t sort your trips." />
+      )}
+      {namedLocations.length === 0 ? (
+        <EmptyState
+          icon={MapPin}
+          title="No named locations"
+          message="Add home, the office and other regular stops. Trips there get the name, and can sort themselves."
+        />
+      ) : (
+        <ListCard>
+          {namedLocations.map((location) => (
+            <ListRow
+              key={location.id}
+              icon={location.role ? ROLE_ICONS[location.role] : MapPin}
+              tone={location.defaultStatus === 'personal' ? 'personal' : 'accent'}
+              title={location.name}
+              subtitle={describeLocation(location)}
+              onPress={() => {
+                navigation.navigate('NamedLocationForm', { locationId: location.id });
+              }}
+            />
+          ))}
+        </ListCard>
+      )}
+      {hasRole && <CommuteSection />}
+    </Screen>
+  );
+});
+
+function describeLocation({ address, radiusMeters, defaultStatus }: NamedLocation): string {
+  const defaultText = defaultStatus && `Always ${defaultStatus}`;
+  return [address, `${radiusMeters}\u00A0m`, defaultText].filter(Boolean).join(' · ');
+}

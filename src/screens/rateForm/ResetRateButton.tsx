@@ -1,0 +1,38 @@
+import { useCore } from '../../app/AppContext';
+import { Button } from '../../components/Button';
+import { findBundledPeriod } from '../../domain/bundledRates';
+import { formatRate } from '../../domain/formatNumber';
+import type { LocalDate } from '../../domain/localDate';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useConfirm } from '../../hooks/useConfirm';
+import { resetRate } from '../../operations/editRates';
+
+interface ResetRateButtonProps {
+  effectiveFrom: LocalDate;
+  onReset: () => void;
+}
+
+export function ResetRateButton({ effectiveFrom, onReset }: ResetRateButtonProps) {
+  const core = useCore();
+  const confirm = useConfirm();
+  const bundledPeriod = findBundledPeriod(effectiveFrom);
+  const label = bundledPeriod
+    ? `Reset to ${formatRate(bundledPeriod.centsPerMile)}`
+    : 'Delete rate';
+  const reset = useAsyncAction(async () => {
+    const message = 'The deduction of the trips that use this rate will change.';
+    if (!(await confirm({ title: `${label}?`, message, confirmLabel: label, isDestructive: true })))
+      return;
+    await resetRate(core, effectiveFrom);
+    onReset();
+  });
+  return (
+    <Button
+      label={label}
+      variant="danger"
+      size="regular"
+      isLoading={reset.isPending}
+      onPress={reset.run}
+    />
+  );
+}

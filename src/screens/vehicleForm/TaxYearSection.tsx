@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import Gauge from 'lucide-react-native/icons/gauge';
+import { ListCard } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import { formatInteger } from '../../domain/formatNumber';
+import { getYear, type LocalDate } from '../../domain/localDate';
+import { getVehicleYear, type Vehicle, type VehicleYear } from '../../domain/vehicle';
+
+/** Lists this year, last year and every year that has a record. */
+export function TaxYearSection({ vehicle, today }: { vehicle: Vehicle; today: LocalDate }) {
+  const navigation = useNavigation();
+  const currentYear = getYear(today);
+  const years = new Set([currentYear, currentYear - 1, ...vehicle.years.map(({ year }) => year)]);
+  return (
+    <Section title="Odometer and tax questions">
+      <ListCard>
+        {[...years]
+          .sort((left, right) => right - left)
+          .map((year) => (
+            <ListRow
+              key={year}
+              icon={Gauge}
+              title={String(year)}
+              subtitle={describeReadings(getVehicleYear(vehicle, year))}
+              onPress={() => {
+                navigation.navigate('VehicleYear', { vehicleId: vehicle.id, year });
+              }}
+            />
+          ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+function describeReadings({
+  startOdometerMiles: start,
+  endOdometerMiles: end,
+}: VehicleYear): string {
+  if (start === null) return end === null ? 'No readings yet' : `Ended at ${formatInteger(end)} mi`;
+  return end === null
+    ? `Started at ${formatInteger(start)} mi`
+    : `${formatInteger(start)} to ${formatInteger(end)} mi`;
+}

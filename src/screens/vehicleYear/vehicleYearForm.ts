@@ -1,0 +1,41 @@
+import Big from 'big.js';
+import { z } from 'zod';
+import { formatInteger } from '../../domain/formatNumber';
+import { createDecimalField, createOptionalField } from '../../domain/formFields';
+import { getVehicleYear, type Vehicle, vehicleYearSchema } from '../../domain/vehicle';
+
+const MAX_ODOMETER_MILES = 999_999;
+
+const odometerField = createOptionalField(
+  createDecimalField('Enter the reading, like 41,200.', (miles) =>
+    miles.lt(0) || miles.gt(MAX_ODOMETER_MILES)
+      ? `Enter 0 to ${formatInteger(MAX_ODOMETER_MILES)} miles.`
+      : null,
+  ),
+);
+
+export const vehicleYearFormSchema = vehicleYearSchema
+  .extend({ startOdometerMiles: odometerField, endOdometerMiles: odometerField })
+  .refine(
+    ({ startOdometerMiles: start, endOdometerMiles: end }) =>
+      start === null || end === null || new Big(end).gte(start),
+    {
+      path: ['endOdometerMiles'],
+      message: 'This can’t be less than the reading at the start of the year.',
+    },
+  );
+
+/** A missing reading is prefilled from the adjacent year, whose reading is of the same moment. */
+export function getInitialValues(
+  vehicle: Vehicle,
+  year: number,
+): z.input<typeof vehicleYearFormSchema> {
+  const vehicleYear = getVehicleYear(vehicle, year);
+  return {
+    ...vehicleYear,
+    startOdometerMiles:
+      vehicleYear.startOdometerMiles ?? getVehicleYear(vehicle, year - 1).endOdometerMiles ?? '',
+    endOdometerMiles:
+      vehicleYear.endOdometerMiles ?? getVehicleYear(vehicle, year + 1).startOdometerMiles ?? '',
+  };
+}

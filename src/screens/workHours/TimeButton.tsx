@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useServices } from '../../app/AppContext';
+import { AppText } from '../../components/AppText';
+import { Touchable } from '../../components/Touchable';
+import { formatTimeOfDay } from '../../domain/formatDate';
+import type { TimeOfDay } from '../../domain/localDate';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/metrics';
+
+interface TimeButtonProps {
+  label: string;
+  value: TimeOfDay;
+  onChange: (value: TimeOfDay) => void;
+}
+
+export function TimeButton({ label, value, onChange }: TimeButtonProps) {
+  const styles = useStyles();
+  const { DateTimePicker } = useServices();
+  const [isOpen, setIsOpen] = useState(false);
+  const timeText = formatTimeOfDay(value);
+  return (
+    <>
+      <Touchable
+        aria-label={`${label}, ${timeText}`}
+        style={styles.target}
+        onPress={() => {
+          setIsOpen(true);
+        }}
+      >
+        <View style={styles.time}>
+          <AppText variant="label" isTabular>
+            {timeText}
+          </AppText>
+        </View>
+      </Touchable>
+      {isOpen && (
+        <DateTimePicker
+          mode="time"
+          title={label}
+          value={value}
+          onConfirm={(time) => {
+            setIsOpen(false);
+            onChange(time);
+          }}
+          onCancel={() => {
+            setIsOpen(false);
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: SPACING.xs },
+  time: { padding: SPACING.sm, borderRadius: RADIUS.control, backgroundColor: colors.sunken },
+}));
