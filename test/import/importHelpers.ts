@@ -1,0 +1,46 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { matchColumns } from '../../src/import/matchColumns';
+import { readCsvTable } from '../../src/import/readCsvTable';
+import { readTripRecords } from '../../src/import/readTripRecords';
+import { importTrips } from '../../src/operations/importTrips';
+import { previewImport } from '../../src/operations/previewImport';
+
+const CENTRAL_STANDARD_TIME = { getUtcOffsetMinutes: () => -360 };
+
+export function getFixturePath(fileName) {
+  return join(__dirname, 'fixtures', fileName);
+}
+
+export function readFixture(fileName) {
+  return readFileSync(getFixturePath(fileName), 'utf8');
+}
+
+export function readTable(csvText) {
+  return readCsvTable(Buffer.from(csvText));
+}
+
+export async function readRecords(csvText, options = {}) {
+  const table = await readTable(csvText);
+  return readTripRecords(
+    table,
+    { mapping: matchColumns(table.columns), ...options },
+    CENTRAL_STANDARD_TIME,
+  );
+}
+
+export async function previewCsv(core, csvText) {
+  const table = await readTable(csvText);
+  return previewImport(core, table, { mapping: matchColumns(table.columns) });
+}
+
+/** Resolves to the preview that was imported. */
+export async function importCsv(core, csvText, classification = null) {
+  const preview = await previewCsv(core, csvText);
+  await importTrips(core, preview, classification);
+  return preview;
+}
+
+export function findAllTrips(core) {
+  return core.database.trips.findTrips({ order: 'oldestFirst' });
+}
