@@ -24,7 +24,7 @@ export async function storeSampleData(core: Core, data: Partial<SampleData>): Pr
   if (data.vehicles) await database.vehicles.saveItems(data.vehicles);
   if (data.purposes) await database.purposes.saveItems(data.purposes);
   if (data.ratePeriods) await database.ratePeriods.saveItems(data.ratePeriods);
-  for (const route of data.routes ?? []) await database.routes.saveRoute(route);
+  if (data.routes) await database.routes.saveRoutes(data.routes);
   if (data.trips) await database.trips.insertTrips(data.trips);
   if (data.settings) await updateSettings(core, data.settings);
 }

@@ -1,0 +1,117 @@
+/* What the operating system draws around the app: status bar, home indicator and dialogs. */
+
+:root {
+  color-scheme: light dark;
+}
+html,
+body,
+#root {
+  height: 100%;
+}
+body {
+  overflow: hidden;
+  font-family: Inter_400Regular, system-ui, sans-serif;
+}
+#root {
+  display: flex;
+}
+* {
+  scrollbar-width: none;
+}
+/* Dragging a finger selects no text. */
+#root {
+  -webkit-user-select: none;
+  user-select: none;
+}
+input,
+textarea {
+  outline: none;
+}
+
+.status-bar,
+.home-indicator {
+  display: none;
+  position: fixed;
+  z-index: 10000;
+  pointer-events: none;
+}
+
+.system-bars {
+  /* `env()` cannot be set, so this overrides the element from which the insets are measured. */
+  [style*='env(safe-area-inset-top)'] {
+    padding: 47px 0 34px !important;
+  }
+  .status-bar {
+    display: flex;
+    inset: 0 0 auto;
+    height: 54px;
+    align-items: center;
+    justify-content: space-between;
+    padding: 0 28px 0 46px;
+    font:
+      16px Inter_600SemiBold,
+      system-ui,
+      sans-serif;
+  }
+  &.light-status-bar .status-bar {
+    color: white;
+  }
+  .home-indicator {
+    display: block;
+    inset: auto 33% 8px;
+    height: 5px;
+    border-radius: 3px;
+    background: currentColor;
+  }
+}
+
+dialog {
+  width: 270px;
+  padding: 18px 0 0;
+  border: 0;
+  border-radius: 14px;
+  background: light-dark(#f2f2f4, #2c2c2e);
+  text-align: center;
+  &::backdrop {
+    background: #0006;
+  }
+  h2 {
+    margin: 0 16px 16px;
+    font:
+      17px/22px Inter_600SemiBold,
+      system-ui,
+      sans-serif;
+  }
+  p {
+    margin: -12px 16px 16px;
+    font-size: 13px;
+    line-height: 18px;
+    white-space: pre-line;
+  }
+  input {
+    margin-bottom: 16px;
+    padding: 10px 12px;
+    border: 0;
+    border-radius: 8px;
+    font: inherit;
+  }
+  button {
+    display: block;
+    width: 100%;
+    min-height: 44px;
+    border: 0;
+    border-top: 1px solid #8884;
+    outline-offset: -4px;
+    background: none;
+    color: light-dark(#0066d6, #5aa9ff);
+    font: inherit;
+    font-size: 17px;
+    cursor: pointer;
+    &:hover {
+      background: #8882;
+    }
+    &.destructive {
+      color: light-dark(#d70015, #ff6961);
+    }
+  }
+}
