@@ -1,5 +1,9 @@
-import { type ConfigPlugin, withInfoPlist } from 'expo/config-plugins';
-import { withLaunchCode } from './withLaunchCode';
+import {
+  CodeGenerator,
+  type ConfigPlugin,
+  withAppDelegate,
+  withInfoPlist,
+} from 'expo/config-plugins';
 
 // A debug build is excluded, because the development client chooses its bundle in the foreground.
 // `defer` runs after `super`, which is the order of a foreground launch.
@@ -21,8 +25,21 @@ const START_REACT_HOST = `
  * Runs JavaScript when iOS relaunches the app for a location event. Expo starts React Native when
  * a scene connects, and a background launch may connect none.
  */
+const withReactHostStart: ConfigPlugin = (config) =>
+  withAppDelegate(config, (modConfig) => {
+    modConfig.modResults.contents = CodeGenerator.mergeContents({
+      tag: 'background-launch',
+      src: modConfig.modResults.contents,
+      newSrc: START_REACT_HOST,
+      anchor: /reactNativeFactory = factory/,
+      offset: 1,
+      comment: '//',
+    }).contents;
+    return modConfig;
+  });
+
 const withBackgroundLaunch: ConfigPlugin = (config) =>
-  withInfoPlist(withLaunchCode(config, START_REACT_HOST), (modConfig) => {
+  withInfoPlist(withReactHostStart(config), (modConfig) => {
     // expo-task-manager adds the `fetch` mode, which the app does not use.
     modConfig.modResults.UIBackgroundModes = ['location'];
     return modConfig;

@@ -1,5 +1,4 @@
-import type { ConfigPlugin } from 'expo/config-plugins';
-import { withLaunchCode } from './withLaunchCode';
+import { CodeGenerator, type ConfigPlugin, withAppDelegate } from 'expo/config-plugins';
 
 // expo-sqlite writes to Documents/SQLite. expo-task-manager stores the geofence around the parked
 // car in Library/Preferences. Exports are in Library/Caches, which iOS never backs up.
@@ -18,10 +17,19 @@ const EXCLUDE_DIRECTORIES = `
 `;
 
 /** Keeps the app's files out of iCloud backup and Android's cloud backup. */
-const withoutCloudBackup: ConfigPlugin = (config) =>
-  withLaunchCode(
-    { ...config, android: { ...config.android, allowBackup: false } },
-    EXCLUDE_DIRECTORIES,
-  );
+const withoutCloudBackup: ConfigPlugin = (config) => {
+  config.android = { ...config.android, allowBackup: false };
+  return withAppDelegate(config, (modConfig) => {
+    modConfig.modResults.contents = CodeGenerator.mergeContents({
+      tag: 'backup-exclusion',
+      src: modConfig.modResults.contents,
+      newSrc: EXCLUDE_DIRECTORIES,
+      anchor: /let delegate = ReactNativeDelegate\(\)/,
+      offset: 0,
+      comment: '//',
+    }).contents;
+    return modConfig;
+  });
+};
 
 export default withoutCloudBackup;
