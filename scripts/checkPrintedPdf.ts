@@ -1,7 +1,8 @@
 // Prints the exports with Chromium, checks their layout and totals, and keeps the PDFs for reading.
 import assert from 'node:assert/strict';
 import { join } from 'node:path';
-import { chromium, type Page } from 'playwright-core';
+import type { Page } from 'playwright-core';
+import { launchChromium } from './browser/launchChromium';
 import { DOCUMENTS } from './printedPdf/documents';
 import { findOverflows, sumLogColumns } from './printedPdf/pageInspection';
 
@@ -26,17 +27,13 @@ async function checkTotals(page: Page, expectedTripCount: number): Promise<void>
   for (const column of columns) assert.equal(column.rowSumHundredths, column.totalHundredths);
 }
 
-const browser = await chromium.launch({ executablePath: '/usr/bin/chromium' });
-try {
-  const page = await browser.newPage();
-  await page.emulateMedia({ media: 'print' });
-  for (const { name, expectedTripCount, renderHtml } of DOCUMENTS) {
-    await page.setContent(await renderHtml());
-    await checkTotals(page, expectedTripCount);
-    await checkLayout(page, `${name}.pdf`);
-    await page.addStyleTag({ content: WIDE_FONT_RULE });
-    await checkLayout(page, `${name}-wide-font.pdf`);
-  }
-} finally {
-  await browser.close();
+await using browser = await launchChromium();
+const page = await browser.newPage();
+await page.emulateMedia({ media: 'print' });
+for (const { name, expectedTripCount, renderHtml } of DOCUMENTS) {
+  await page.setContent(await renderHtml());
+  await checkTotals(page, expectedTripCount);
+  await checkLayout(page, `${name}.pdf`);
+  await page.addStyleTag({ content: WIDE_FONT_RULE });
+  await checkLayout(page, `${name}-wide-font.pdf`);
 }

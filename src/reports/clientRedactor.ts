@@ -4,9 +4,10 @@ const REDACTION_TEXT = '[client]';
 const MIN_NAME_PART_LENGTH = 3;
 // CJK text has no spaces, so each of its characters is a word.
 const WORD_PATTERN = /([\u3040-\ud7af]|(?:(?![\u3040-\ud7af])[\p{L}\p{M}\p{N}])+)/u;
-const STREET_ADDRESS_PATTERN = /^\d+\s[^(]*/;
+/** A house number and its street, up to the first punctuation mark that could start a remark. */
+const STREET_ADDRESS_PATTERN = /^\d+\s[^(/:–—-]*/;
 /** Words that occur in client names such as `The Home Team` and identify nobody. */
-const GENERIC_WORDS = new Set(['and', 'the', 'for', 'family', 'home', 'house', 'office']);
+const GENERIC_WORDS = new Set(['and', 'the', 'for', 'client', 'family', 'home', 'house', 'office']);
 
 export interface ClientRedactor {
   /** Replaces each full client name in `text`. */
@@ -62,12 +63,13 @@ export function createClientRedactor({ criteria, rangeTrips }: Report): ClientRe
     .filter((word) => word.length >= MIN_NAME_PART_LENGTH && !GENERIC_WORDS.has(word))
     .flatMap((word) => [[word], [`${word}s`]]);
   const redactText = createPhraseRedactor(fullNames);
-  const redactNameParts = createPhraseRedactor([...fullNames, ...nameParts]);
+  const redactNameParts = createPhraseRedactor(nameParts);
   return {
     redactText,
     redactPlace: (text) => {
-      const address = STREET_ADDRESS_PATTERN.exec(text)?.[0] ?? '';
-      return redactText(address) + redactNameParts(text.slice(address.length));
+      const redactedText = redactText(text);
+      const address = STREET_ADDRESS_PATTERN.exec(redactedText)?.[0] ?? '';
+      return address + redactNameParts(redactedText.slice(address.length));
     },
   };
 }

@@ -68,14 +68,14 @@ function sumParkingAndTolls({ trip }: ExportRow): Big | null {
 }
 
 const COLUMNS = {
-  route: { title: 'Route', flex: 2.4, formatCell: ({ text }) => text.stops.join(' → ') },
+  route: { title: 'Route', flex: 2.6, formatCell: ({ text }) => text.stops.join(' → ') },
   type: {
     title: 'Type',
     widestText: 'Unclassified',
     formatCell: ({ trip, text }) => (isCommuteTrip(trip) ? 'Commute' : text.classification),
   },
-  purpose: { title: 'Purpose', flex: 1.1, formatCell: ({ text }) => text.purpose },
-  client: { title: 'Client', flex: 1.1, formatCell: ({ text }) => text.client },
+  purpose: { title: 'Purpose', flex: 1.25, formatCell: ({ text }) => text.purpose },
+  client: { title: 'Client', flex: 1.15, formatCell: ({ text }) => text.client },
   property: { title: 'Property', flex: 1.4, formatCell: ({ text }) => text.property },
   vehicle: { title: 'Vehicle', flex: 0.7, formatCell: ({ text }) => text.vehicle },
   source: { title: 'Source', widestText: 'Recorded†', formatCell: formatSource },

@@ -11,7 +11,7 @@ export interface PdfMetadata {
 export interface Heading {
   title: string;
   subtitle: string;
-  vehicleNames: readonly string[];
+  vehicleName?: string;
 }
 
 export function joinLabels(labels: readonly (string | null)[]): string {
@@ -27,7 +27,7 @@ function renderHeaderColumns(left: Block, right: Block): Block {
 }
 
 export function renderTitleHeader(heading: Heading, metadata: PdfMetadata): Block {
-  const details = joinLabels([metadata.brokerageName, heading.vehicleNames.join(', ')]);
+  const details = joinLabels([metadata.brokerageName, heading.vehicleName ?? null]);
   return renderHeaderColumns(
     joinBlocks([
       renderParagraph(heading.title, 'title', TITLE_WIDTH_PX),

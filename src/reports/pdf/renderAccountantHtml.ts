@@ -21,7 +21,7 @@ function renderOpenProblems(problems: readonly FilingProblem[]): Block[] {
 
 function renderSummaryPages(filing: Filing, metadata: PdfMetadata): Page[] {
   const subtitle = `Tax year ${filing.year} · The trip log follows`;
-  const heading = { title: 'Mileage Summary', subtitle, vehicleNames: [] };
+  const heading = { title: 'Mileage Summary', subtitle };
   const blocks = [
     renderTitleHeader(heading, metadata),
     ...renderDeductionTable(filing.report),

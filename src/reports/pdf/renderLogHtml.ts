@@ -34,10 +34,12 @@ export async function renderLogPages(
 ): Promise<Page[]> {
   const { range, classification } = report.criteria;
   const tripsLabel = `${CLASSIFICATION_LABELS[classification]} trips`;
+  const vehicleNames = getVehicleNames(report);
   const heading = {
     title: LOG_TITLE,
     subtitle: joinLabels([formatLogRange(range), tripsLabel, getGroupLabel(report)]),
-    vehicleNames: getVehicleNames(report),
+    // Two or more vehicles get a column instead.
+    vehicleName: vehicleNames.length === 1 ? vehicleNames[0] : undefined,
   };
   const rateNotice = getRateNotice(report);
   const blocks = [

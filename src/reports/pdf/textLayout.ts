@@ -4,8 +4,13 @@
 const WIDTH_CLASSES: readonly [characters: string, widthEm: number][] = [
   [" ',./:;Iijl|’·", 0.35],
   ['!()-[]frt', 0.42],
-  ['0123456789$¢–*†abcdeghknopqsuvxyz', 0.65],
-  ['&ABCDEFGHJKLNOPQRSTUVXYZ', 0.8],
+  ['*†–csz', 0.55],
+  ['aekovxyFL', 0.62],
+  ['0123456789$¢bdghnpqu', 0.65],
+  ['EPSTY', 0.67],
+  ['ABCJKRVXZ', 0.73],
+  ['&wDGHNOQU', 0.82],
+  ['mMW→', 1],
 ];
 const CHARACTER_WIDTHS_EM = new Map(
   WIDTH_CLASSES.flatMap(([characters, widthEm]) =>
@@ -13,7 +18,7 @@ const CHARACTER_WIDTHS_EM = new Map(
   ),
 );
 const LAST_ALPHABETIC_CHARACTER = '\u052f';
-/** `W`, `m`, and the other Latin, Greek and Cyrillic letters. */
+/** The other Latin, Greek and Cyrillic letters. */
 const WIDE_LETTER_WIDTH_EM = 1.1;
 /** CJK characters, emoji and symbols. */
 const MAX_CHARACTER_WIDTH_EM = 1.4;

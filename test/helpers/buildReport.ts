@@ -1,0 +1,45 @@
+import { BUNDLED_RATE_PERIODS } from '../../src/domain/bundledRates';
+import { computeFiling } from '../../src/domain/filing';
+import { getYearRange } from '../../src/domain/localDate';
+import { BUILT_IN_PURPOSES } from '../../src/domain/purpose';
+import { computeReport } from '../../src/domain/report';
+import { createReportCriteria } from '../../src/domain/reportCriteria';
+import { getVehicleYear } from '../../src/domain/vehicle';
+import { buildTrip } from './buildTrip';
+import { buildVehicle } from './buildVehicle';
+
+export const PDF_METADATA = {
+  agentName: 'Sample Agent',
+  brokerageName: 'Sample Realty',
+  preparedDate: '2027-01-15',
+};
+
+function buildLookups(vehicles) {
+  return { ratePeriods: BUNDLED_RATE_PERIODS, purposes: BUILT_IN_PURPOSES, vehicles };
+}
+
+/** Returns a business trip that Ready to File finds complete. */
+export function buildShowing(fields = {}) {
+  return buildTrip({ status: 'business', purposeId: 'showing', ...fields });
+}
+
+/** Returns a vehicle whose id is `name` in lower case, with `yearFields` for 2026. */
+export function buildReportVehicle(name, yearFields = {}, sort = 0) {
+  const vehicle = buildVehicle({ id: name.toLowerCase(), name, sort });
+  return { ...vehicle, years: [{ ...getVehicleYear(vehicle, 2026), ...yearFields }] };
+}
+
+/** Returns the 2026 report of `trips`. Any other option is a `ReportCriteria` field. */
+export function buildReport(trips, { vehicles = [], selection, ...criteria } = {}) {
+  const defaultCriteria = createReportCriteria(getYearRange(2026));
+  return computeReport(
+    trips,
+    { ...defaultCriteria, ...criteria },
+    buildLookups(vehicles),
+    selection,
+  );
+}
+
+export function buildFiling(trips, { vehicles = [], year = 2026, today = '2027-01-15' } = {}) {
+  return computeFiling(trips, year, buildLookups(vehicles), today);
+}
