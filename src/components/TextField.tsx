@@ -9,6 +9,8 @@ import { FieldRow } from './FieldRow';
 
 interface TextFieldProps<Values extends FieldValues, Output>
   extends FieldBinding<Values, Output>, Omit<TextInputProps, 'value' | 'style'> {
+  /** Shown before the input, such as `$`. */
+  prefix?: string;
   /** Shown after the input, such as `mi`. */
   unit?: string;
   trailing?: ReactNode;
@@ -19,6 +21,7 @@ export function TextField<Values extends FieldValues, Output>({
   control,
   name,
   label,
+  prefix,
   unit,
   trailing,
   onChangeText,
@@ -31,6 +34,11 @@ export function TextField<Values extends FieldValues, Output>({
   } = useController({ control, name });
   return (
     <FieldRow label={label} errorMessage={fieldState.error?.message}>
+      {prefix !== undefined && (
+        <AppText color="textMuted" style={styles.prefix}>
+          {prefix}
+        </AppText>
+      )}
       <AppTextInput
         ref={ref}
         aria-label={label}
@@ -55,6 +63,7 @@ export function TextField<Values extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
+  prefix: { marginRight: -6 },
   input: { flex: 1, alignSelf: 'stretch' },
   multiline: { minHeight: 88, paddingVertical: SPACING.lg, verticalAlign: 'top' },
 });

@@ -2,11 +2,11 @@ import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 import { useCore } from '../app/AppContext';
 import { computeTripAmounts } from '../domain/deduction';
+import { getDestinationLabel } from '../domain/destinationLabel';
 import { formatDate } from '../domain/formatDate';
 import { formatDollars, formatMiles } from '../domain/formatNumber';
 import type { Purpose } from '../domain/purpose';
-import { getExportLabel } from '../domain/stop';
-import { getEndStop, isCommuteTrip, type Trip } from '../domain/trip';
+import { isCommuteTrip, type Trip } from '../domain/trip';
 import type { Tone } from '../theme/colors';
 import { SPACING } from '../theme/metrics';
 import { useIsLargeText } from '../theme/useIsLargeText';
@@ -32,12 +32,6 @@ function getStatusBadge(trip: Trip, purposes: readonly Purpose[]): { label: stri
   return purpose
     ? { label: purpose.label, tone: 'accent' }
     : { label: 'Needs purpose', tone: 'warning' };
-}
-
-function getDestinationLabel(trip: Trip): string {
-  const stop = getEndStop(trip);
-  const propertyAddress = trip.status === 'business' ? trip.propertyAddress : null;
-  return stop.label ?? propertyAddress ?? getExportLabel(stop);
 }
 
 export const TripRow = observer(function TripRow({ trip, onPress, isSelected }: TripRowProps) {

@@ -1,7 +1,25 @@
 import { screen } from '@testing-library/react-native';
 import { buildTrip } from '../helpers/buildTrip';
+import { pressButton } from '../helpers/formControls';
 import { getCurrentRoute, goBack, performSwipe, waitForRoute } from '../helpers/nativeControls';
+import { createFreshInstallServices, skipOnboarding } from '../helpers/onboarding';
 import { renderApp } from '../helpers/renderApp';
+
+test('check 1: empty start shows the empty Inbox, and zero totals in All Trips and Reports', async () => {
+  const services = createFreshInstallServices();
+  const { user } = await renderApp({ services, settings: { onboarded: false } });
+
+  await skipOnboarding(user);
+  expect(await screen.findByText('No trips to classify')).toBeOnTheScreen();
+
+  await pressButton(user, 'All Trips');
+  expect(await screen.findByText('0.0 mi · $0.00')).toBeOnTheScreen();
+
+  await goBack();
+  await pressButton(user, 'Reports');
+  expect(await screen.findByText('0.0 business miles · 0 trips')).toBeOnTheScreen();
+  for (const amount of screen.getAllByText(/^\$/)) expect(amount).toHaveTextContent('$0.00');
+});
 
 test('check 3: swipe right marks business, opens Trip Detail and empties the Inbox', async () => {
   const trip = buildTrip({ miles: '5' });

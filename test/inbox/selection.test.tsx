@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { shiftLocalDate } from '../../src/domain/localDate';
 import { buildTrip } from '../helpers/buildTrip';
+import { pressButton } from '../helpers/formControls';
 import { getCurrentRoute, pressDialogButton, waitForRoute } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
 
@@ -12,7 +13,7 @@ const TRIPS = [
 const TRIP_IDS = TRIPS.map((trip) => trip.id);
 
 async function pressButtons(user, ...names) {
-  for (const name of names) await user.press(await screen.findByRole('button', { name }));
+  for (const name of names) await pressButton(user, name);
 }
 
 /** Renders the Inbox with the first two of `TRIPS` selected. */
