@@ -7,7 +7,7 @@ import { encodeTowns, getCellKey } from '../src/domain/townTable';
 const OUTPUT_PATH = 'src/domain/usTowns.json';
 
 const towns = cities
-  .filter((city) => city.country === 'US')
+  .filter((city) => city.country === 'US' && !city.name.endsWith('(historical)'))
   .map((city) => ({
     // In US rows, `admin1` is the state's postal abbreviation.
     name: `${city.name}, ${city.admin1}`,

@@ -1,4 +1,5 @@
 import { openDatabase } from '../database/openDatabase';
+import type { Storage } from '../database/RxClient';
 import type { CoreServices } from '../services/Services';
 import { DeviceStore } from '../stores/DeviceStore';
 import { SettingsStore } from '../stores/SettingsStore';
@@ -6,12 +7,15 @@ import { TrackerStore } from '../stores/TrackerStore';
 import { createTracker } from '../tracking/createTracker';
 import type { Core } from './Core';
 
-/** Opens the database and recovers the tracker. It imports no React Native or Expo module. */
-export async function createCore(services: CoreServices): Promise<Core> {
+/**
+ * Opens the database and recovers the tracker. It imports no React Native or Expo module.
+ * `storage` replaces the indexed SQLite storage, for a benchmark.
+ */
+export async function createCore(services: CoreServices, storage?: Storage): Promise<Core> {
   const deviceStore = new DeviceStore(services, await services.permissions.getSnapshot());
   const settingsStore = new SettingsStore();
   const trackerStore = new TrackerStore();
-  const database = await openDatabase(services);
+  const database = await openDatabase(services, storage);
   const tracker = createTracker({ services, database, settingsStore, trackerStore, deviceStore });
   const removeForegroundListener = services.lifecycle.addForegroundListener(async () => {
     await deviceStore.refreshState();

@@ -3,17 +3,17 @@ import { action, makeObservable, observableRef, observableStruct } from 'mobx';
 interface Recording {
   /** Epoch milliseconds. */
   startedAt: number;
-  /** A running estimate. The stored distance is computed when the leg closes. */
+  /** The length of the trip so far, over all of its legs. */
   miles: number;
 }
 
 export interface TrackerStatus {
   /** Null unless a drive is in progress. */
   recording: Recording | null;
-  /** When the last location event arrived, in epoch milliseconds. */
+  /** When a fix last arrived, in epoch milliseconds. While parked, it lags by up to 5 minutes. */
   lastSignalAt: number | null;
-  /** What failed at its latest attempt: storing an event, or registering location updates. */
-  failure: 'storage' | 'registration' | null;
+  /** What failed at its latest attempt. If several did, the first in this order. */
+  failure: 'storage' | 'registration' | 'notification' | null;
 }
 
 /** What screens show of the tracker. Each field notifies only its own observers. */

@@ -1,6 +1,9 @@
 import type { LocationEventHandlers } from '../services/LocationProvider';
 
-/** Every method runs on one serial queue and resolves once its effects are stored. */
+/**
+ * Every method runs on one serial queue and resolves once its effects are stored. A failed write sets
+ * `TrackerStore.failure` and is retried; only `startRecording` and `stopRecording` also reject.
+ */
 export interface Tracker extends LocationEventHandlers {
   /**
    * Applies expired timeouts, and registers location updates to match the current settings and

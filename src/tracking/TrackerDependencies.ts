@@ -1,0 +1,3 @@
+import type { Core } from '../app/Core';
+
+export type TrackerDependencies = Omit<Core, 'tracker' | 'close'>;
