@@ -1,6 +1,6 @@
 // Decides which trips make up the log after a restore or its undo. No leg is selected twice.
 import type { Instant } from '../domain/localDate';
-import { collectLegIds, hasLegOutside, type TripSummary } from './tripSummary';
+import { hasLegOutside, type TripSummary } from './tripSummary';
 
 export interface TripSelection {
   /** The trips of this phone that stay. */
@@ -73,11 +73,8 @@ export function selectTripsForRestore(
   backupTrips: Trips,
   completeUntil: Instant,
 ): TripSelection {
-  const backupLegIds = new Set(collectLegIds(backupTrips));
   const newTrips = phoneTrips.filter(
-    (trip) =>
-      trip.status === 'recording' ||
-      (trip.endedAt > completeUntil && hasLegOutside(trip, backupLegIds)),
+    (trip) => trip.status === 'recording' || trip.endedAt > completeUntil,
   );
   return combineTrips(phoneTrips, backupTrips, newTrips);
 }

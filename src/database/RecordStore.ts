@@ -1,22 +1,11 @@
-import {
-  type BulkWriteRow,
-  getDefaultRevision,
-  getDefaultRxDocumentMeta,
-  type MangoQuery,
-  type RxDocument,
-  type RxDocumentData,
-  uncacheRxQuery,
-} from 'rxdb';
+import { type BulkWriteRow, type MangoQuery, type RxDocument, uncacheRxQuery } from 'rxdb';
 import { map, type Observable, startWith, tap } from 'rxjs';
-import { processInBatches, type ProgressListener } from '../domain/processInBatches';
-import { type CollectionDefinition, createDocument, type RecordDocument } from './collections';
+import type { ProgressListener } from '../domain/processInBatches';
+import type { CollectionDefinition, RecordDocument } from './collections';
+import { createDocuments, MAX_INCREMENTAL_ROW_COUNT, type StoredDocument } from './createDocuments';
 import type { RxClient } from './RxClient';
 
-/** Above this many rows, running the live queries again is faster than updating them row by row. */
-const MAX_INCREMENTAL_ROW_COUNT = 500;
-
 export type RecordQuery<Item> = MangoQuery<RecordDocument<Item>>;
-type StoredDocument<Item> = RxDocumentData<RecordDocument<Item>>;
 type WriteRow<Item> = BulkWriteRow<RecordDocument<Item>>;
 
 function getRecords<Item>(documents: RxDocument<RecordDocument<Item>>[]): Item[] {
@@ -90,7 +79,7 @@ export class RecordStore<Item> {
     return this.client.runExclusive(async () => {
       const previousDocuments = await this.findDocuments(ids, false);
       const previousRecords = previousDocuments.map((document) => document.record);
-      const documents = await this.createDocuments(transform([...previousRecords]));
+      const documents = await createDocuments(this.definition, transform([...previousRecords]));
       const nextIds = new Set(documents.map(({ id }) => id));
       const previousById = new Map(previousDocuments.map((previous) => [previous.id, previous]));
       const unreadIds = [...nextIds].filter((id) => !previousById.has(id));
@@ -120,7 +109,7 @@ export class RecordStore<Item> {
     records: readonly Item[],
     onValidationProgress: ProgressListener,
   ): Promise<void> {
-    const documents = await this.createDocuments(records, onValidationProgress);
+    const documents = await createDocuments(this.definition, records, onValidationProgress);
     await this.client.runExclusive(async () => {
       const storedDocuments = await this.findDocuments(
         documents.map(({ id }) => id),
@@ -147,30 +136,6 @@ export class RecordStore<Item> {
     return uniqueIds
       .map((id) => documentsById.get(id))
       .filter((document) => document !== undefined);
-  }
-
-  private async createDocuments(
-    records: readonly Item[],
-    onProgress?: ProgressListener,
-  ): Promise<StoredDocument<Item>[]> {
-    const documentsById = new Map<string, StoredDocument<Item>>();
-    const metadata = {
-      _deleted: false,
-      _attachments: {},
-      _rev: getDefaultRevision(),
-      _meta: getDefaultRxDocumentMeta(),
-    };
-    const addDocuments = (batch: Item[]) => {
-      for (const record of batch) {
-        const document = createDocument(this.definition, record);
-        if (documentsById.has(document.id)) {
-          throw new Error(`id ${document.id} occurs twice in one write to ${this.definition.name}`);
-        }
-        documentsById.set(document.id, Object.assign(document, metadata));
-      }
-    };
-    await processInBatches(records, addDocuments, onProgress);
-    return [...documentsById.values()];
   }
 
   private async writeRows(rows: WriteRow<Item>[]): Promise<void> {

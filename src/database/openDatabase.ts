@@ -9,9 +9,11 @@ import { serializeConnection } from './serializeConnection';
 import { DatabaseFiles } from './snapshots/DatabaseFiles';
 import { createSqliteStorage } from './storage/createSqliteStorage';
 
+// A trip is about 1.5 kB, which would leave 30% of each default 4 kB page empty.
 // `temp_store` keeps sorted and staged rows out of temporary files, which `secure_delete` skips.
 const CONNECTION_PRAGMAS = `
   PRAGMA busy_timeout = 5000;
+  PRAGMA page_size = 8192;
   PRAGMA journal_mode = WAL;
   PRAGMA journal_size_limit = 4194304;
   PRAGMA synchronous = FULL;

@@ -5,7 +5,7 @@ import type { RecordStore } from '../RecordStore';
 
 export function createPointChunkRepository(store: RecordStore<PointChunk>): PointChunkRepository {
   async function findChunks(legId: string): Promise<PointChunk[]> {
-    const chunks = await store.findRecords({ selector: { legId: { $eq: legId } } });
+    const chunks = await store.findRecords({ selector: { legId }, sort: [{ id: 'asc' }] });
     return chunks.sort((first, second) => first.chunkIndex - second.chunkIndex);
   }
 

@@ -11,7 +11,7 @@ import { createSpotLabelRepository } from './createSpotLabelRepository';
 import { createTrackerStateRepository } from './createTrackerStateRepository';
 import { createTripRepository } from './createTripRepository';
 
-function compareBySort(first: { sort: number }, second: { sort: number }): number {
+export function compareBySort(first: { sort: number }, second: { sort: number }): number {
   return first.sort - second.sort;
 }
 

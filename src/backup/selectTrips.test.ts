@@ -1,0 +1,89 @@
+import * as fc from 'fast-check';
+import { buildTrip } from '../../test/helpers/buildTrip';
+import { selectTripsForRestore } from './selectTrips';
+import { collectLegIds, summarizeTrip } from './tripSummary';
+
+/** Eight hourly legs. The backup has the first five. */
+const LEGS = Array.from(
+  { length: 8 },
+  (_, index) => buildTrip({ id: `${index}`, startTime: `1${index}:00` }).legs[0],
+);
+const COMPLETE_UNTIL = LEGS[4].endedAt;
+
+function buildSummary(id, legIndexes, fields = {}) {
+  return summarizeTrip(buildTrip({ id, legs: legIndexes.map((index) => LEGS[index]), ...fields }));
+}
+
+function selectIds(phoneTrips, backupTrips) {
+  const { retainedTrips, copiedTrips } = selectTripsForRestore(
+    phoneTrips,
+    backupTrips,
+    COMPLETE_UNTIL,
+  );
+  return {
+    retained: retainedTrips.map(({ id }) => id).sort(),
+    copied: copiedTrips.map(({ id }) => id),
+  };
+}
+
+/** Generates every way to merge and split the first `legCount` legs into trips. */
+function createTripsArbitrary(legCount) {
+  return fc.array(fc.boolean(), { minLength: legCount, maxLength: legCount }).map((startsTrip) => {
+    const groups = [];
+    for (const index of startsTrip.keys()) {
+      if (index === 0 || startsTrip[index]) groups.push([]);
+      groups.at(-1).push(index);
+    }
+    return groups.map((legIndexes) => buildSummary(`trip-${legIndexes[0]}`, legIndexes));
+  });
+}
+
+test('replaces a trip that ended at completeUntil, and retains the next', () => {
+  expect(selectIds([buildSummary('a', [4]), buildSummary('b', [5])], [])).toEqual({
+    retained: ['b'],
+    copied: [],
+  });
+});
+
+test('retains a recording trip that started before the backup', () => {
+  const phoneTrips = [buildSummary('a', [4], { status: 'recording' })];
+
+  expect(selectIds(phoneTrips, [buildSummary('a', [4])])).toEqual({ retained: ['a'], copied: [] });
+});
+
+test('retains both parts of a split trip if one was merged with a later trip', () => {
+  const phoneTrips = [buildSummary('a', [3]), buildSummary('b', [4, 5])];
+  const backupTrips = [buildSummary('other', [2]), buildSummary('a', [3, 4])];
+
+  expect(selectIds(phoneTrips, backupTrips)).toEqual({ retained: ['a', 'b'], copied: ['other'] });
+});
+
+test('counts once a drive that two phones recorded under different ids', () => {
+  const backupTrips = [
+    summarizeTrip(buildTrip({ id: 'other-phone', startTime: '14:01', durationMinutes: 18 })),
+  ];
+
+  expect(selectIds([buildSummary('a', [4, 5])], backupTrips)).toEqual({
+    retained: ['a'],
+    copied: [],
+  });
+});
+
+test('selects each leg exactly once after any merges and splits', async () => {
+  const property = fc.asyncProperty(
+    createTripsArbitrary(8),
+    createTripsArbitrary(5),
+    async (phoneTrips, backupTrips) => {
+      const { retainedTrips, copiedTrips } = selectTripsForRestore(
+        phoneTrips,
+        backupTrips,
+        COMPLETE_UNTIL,
+      );
+
+      expect(collectLegIds([...retainedTrips, ...copiedTrips]).sort()).toEqual(
+        LEGS.map(({ id }) => id),
+      );
+    },
+  );
+  await fc.assert(property, { seed: 5, numRuns: 500 });
+});
