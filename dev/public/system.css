@@ -115,3 +115,27 @@ dialog {
     }
   }
 }
+
+/* The look of the native switch and back button, in place of their web versions. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+  > div:nth-child(1) {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+  > div:nth-child(2) {
+    top: 2px;
+    width: 27px !important;
+    height: 27px !important;
+    margin-left: 2px !important;
+    background: white !important;
+    box-shadow: 0 2px 4px #0003 !important;
+  }
+  &:has(:checked) > div:nth-child(2) {
+    margin-left: -29px !important;
+  }
+}
+div[style*='back-icon'] {
+  background-image: url("data:image/svg+xml,<svg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24' fill='none' stroke='black' stroke-width='2.4' stroke-linecap='round' stroke-linejoin='round'><path d='m14 20-8-8 8-8'/></svg>") !important;
+}
