@@ -94,15 +94,20 @@ describe('resolvePlace', () => {
   const office = createStop({ label: 'Office', position, locationId: 'office' });
 
   test('keeps a known place whose name is typed in another letter case', () => {
-    expect(resolvePlace('office', office)).toEqual(office);
+    expect(resolvePlace({ label: 'office', knownStop: office })).toEqual(office);
   });
 
   test('drops the position when the name changes', () => {
-    expect(resolvePlace('Office Depot', office)).toEqual(createStop({ label: 'Office Depot' }));
+    expect(resolvePlace({ label: 'Office Depot', knownStop: office })).toEqual(
+      createStop({ label: 'Office Depot' }),
+    );
   });
 
   test('names an unlabelled place and keeps its position', () => {
-    expect(resolvePlace('Gym', createStop({ position }))).toMatchObject({ label: 'Gym', position });
+    expect(resolvePlace({ label: 'Gym', knownStop: createStop({ position }) })).toMatchObject({
+      label: 'Gym',
+      position,
+    });
   });
 });
 

@@ -19,29 +19,39 @@ import {
   resolveTimeSpan,
 } from './tripSchedule';
 
-/**
- * Returns the stop for `label`. It keeps the position of `knownStop`, which was prefilled or chosen
- * earlier, unless `label` has since become the name of another place.
- */
-export function resolvePlace(label: string | null, knownStop: Stop | null): Stop {
-  if (!knownStop) return createStop({ label });
-  if (knownStop.label === null) return { ...knownStop, label };
-  const isSamePlace = getTextKey(label ?? '') === getTextKey(knownStop.label);
-  return isSamePlace ? knownStop : createStop({ label });
+interface PlaceInput {
+  label: string | null;
+  /** The stop that was last prefilled, chosen or typed in full. */
+  knownStop: Stop | null;
+}
+
+/** Returns `knownStop`, or null if `label` has since become the name of another place. */
+export function getLinkedStop({ label, knownStop }: PlaceInput): Stop | null {
+  if (!knownStop?.label) return knownStop;
+  return getTextKey(label ?? '') === getTextKey(knownStop.label) ? knownStop : null;
+}
+
+export function resolvePlace(place: PlaceInput): Stop {
+  const stop = getLinkedStop(place);
+  return createStop({ ...stop, label: stop?.label ?? place.label });
 }
 
 function createPlaceField(emptyError: string) {
   return z
     .object({ label: optionalLabelField, knownStop: stopSchema.nullable() })
-    .transform(({ label, knownStop }) => resolvePlace(label, knownStop))
+    .transform(resolvePlace)
     .refine((stop) => stop.label !== null || stop.position !== null, {
       path: ['label'],
       message: emptyError,
     });
 }
 
-export function computeTotalMiles(miles: string, isRoundTrip: boolean): Big {
-  return new Big(miles).times(isRoundTrip ? 2 : 1);
+/** Returns null if `oneWayMilesText` is not valid or the total is over the limit. */
+export function parseTotalMiles(oneWayMilesText: string, isRoundTrip: boolean): Big | null {
+  const oneWayMiles = tripMilesField.safeParse(oneWayMilesText).data;
+  if (oneWayMiles === undefined) return null;
+  const totalMiles = new Big(oneWayMiles).times(isRoundTrip ? 2 : 1);
+  return totalMiles.lte(MAX_TRIP_MILES) ? totalMiles : null;
 }
 
 export const manualTripSchema = tripDetailsSchema
@@ -58,7 +68,7 @@ export const manualTripSchema = tripDetailsSchema
         if (message !== null) context.addIssue({ code: 'custom', message });
       }),
   })
-  .refine(({ miles, isRoundTrip }) => computeTotalMiles(miles, isRoundTrip).lte(MAX_TRIP_MILES), {
+  .refine(({ miles, isRoundTrip }) => parseTotalMiles(miles, isRoundTrip) !== null, {
     path: ['miles'],
     message: `A trip can be at most ${formatInteger(MAX_TRIP_MILES)} miles, there and back.`,
     when: ({ issues }) => issues.every((issue) => issue.path?.[0] !== 'miles'),

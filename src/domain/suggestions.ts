@@ -17,12 +17,12 @@ export interface PlaceSuggestion extends Suggestion {
 }
 
 /** Keeps the first of the `items` that share a text key, and omits those without text. */
-function collectSuggestions<Item extends { text: string | null }>(
+export function createSuggestions<Item extends { text: string | null }>(
   items: readonly Item[],
 ): (Item & Suggestion)[] {
   const suggestionsByKey = new Map<string, Item & Suggestion>();
   for (const item of items) {
-    if (item.text === null) continue;
+    if (!item.text) continue;
     const key = getTextKey(item.text);
     if (!suggestionsByKey.has(key)) suggestionsByKey.set(key, { ...item, text: item.text, key });
   }
@@ -35,7 +35,7 @@ export function collectNames(
   field: 'clientName' | 'propertyAddress',
 ): Suggestion[] {
   const businessTrips = tripsNewestFirst.filter((trip) => trip.status === 'business');
-  return collectSuggestions(businessTrips.map((trip) => ({ text: trip[field] })));
+  return createSuggestions(businessTrips.map((trip) => ({ text: trip[field] })));
 }
 
 /** Returns the named locations, then the labelled stops of the trips. */
@@ -47,19 +47,23 @@ export function collectPlaces(
     createStop({ label: name, position, locationId: id }),
   );
   const stops = [...locationStops, ...tripsNewestFirst.flatMap(getStops)];
-  return collectSuggestions(stops.map((stop) => ({ text: stop.label, stop })));
+  return createSuggestions(stops.map((stop) => ({ text: stop.label, stop })));
 }
 
-/** Returns the first few suggestions that complete `text`, from the start of any of their words. */
+/**
+ * Returns the first few suggestions that complete `text` from the start of any of their words, and
+ * none once `text` equals one of them.
+ */
 export function filterSuggestions<Item extends Suggestion>(
   suggestions: readonly Item[],
   text: string,
 ): Item[] {
   const prefix = getTextKey(text);
   const wordPrefix = ` ${prefix}`;
-  return suggestions
-    .filter(({ key }) => key !== prefix && (key.startsWith(prefix) || key.includes(wordPrefix)))
-    .slice(0, MAX_MATCH_COUNT);
+  const matches = suggestions.filter(
+    ({ key }) => key.startsWith(prefix) || key.includes(wordPrefix),
+  );
+  return matches.some(({ key }) => key === prefix) ? [] : matches.slice(0, MAX_MATCH_COUNT);
 }
 
 /** Returns the suggestion that differs from `text` at most in letter case and spacing. */

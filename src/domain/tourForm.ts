@@ -2,7 +2,9 @@
 import { z } from 'zod';
 import type { TripEdit } from './applyUserEdit';
 import { idSchema } from './fieldSchemas';
+import { formatDate, formatRelativeDate } from './formatDate';
 import { optionalLabelField } from './formFields';
+import { type LocalDate, shiftLocalDate } from './localDate';
 import type { PropertyMemory } from './propertyMemory';
 import { SHOWING_PURPOSE_ID } from './purpose';
 import type { StopRelabeling } from './relabelStop';
@@ -17,6 +19,14 @@ export const tourSchema = z.object({
 
 export type TourValues = z.input<typeof tourSchema>;
 export type TourOutput = z.output<typeof tourSchema>;
+
+/** Returns `Today’s Tour`, `Yesterday’s Tour` or `Nov 3 Tour`. */
+export function formatTourTitle(date: LocalDate, today: LocalDate): string {
+  const isRecent = date === today || date === shiftLocalDate(today, -1);
+  return isRecent
+    ? `${formatRelativeDate(date, today)}’s Tour`
+    : `${formatDate(date, 'MMM d')} Tour`;
+}
 
 /** A named location has a name already and takes no address. */
 export function hasAddressInput(trip: Trip): boolean {

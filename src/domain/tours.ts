@@ -5,7 +5,7 @@ import { getEndStop, getStartStop, type Trip } from './trip';
 const MIN_TOUR_TRIP_COUNT = 3;
 const MAX_STOP_DURATION_MS = 90 * MINUTE_MS;
 /** Wider than one spot, because moving the car less than the minimum trip distance is not logged. */
-const CONTINUATION_RADIUS_METERS = 500;
+export const CONTINUATION_RADIUS_METERS = 500;
 
 /** The `trips` of a tour are in time order. */
 export type TripGroup = { kind: 'trip'; trip: Trip } | { kind: 'tour'; trips: Trip[] };

@@ -1,6 +1,6 @@
 // The Trip Detail form.
 import { z } from 'zod';
-import type { TripEdit } from './applyUserEdit';
+import { applyUserEdit, type TripEdit } from './applyUserEdit';
 import { apportionDecimal } from './apportionDecimal';
 import { getItemAt } from './arrays';
 import { localDateSchema, timeOfDaySchema } from './fieldSchemas';
@@ -18,10 +18,16 @@ import { findScheduleError, getTripSchedule, hasSameTimes, rescheduleTrip } from
 
 const SUGGESTED_FIELDS = ['clientName', 'propertyAddress', 'purposeId'] as const;
 
+const milesOverrideField = createOptionalField(tripMilesField);
+
+/** The optional override of a recorded trip, and the distance of any other. */
+function getMilesField(trip: Trip) {
+  return trip.source === 'auto' ? milesOverrideField : tripMilesField;
+}
+
 export function createTripEditSchema(trip: Trip) {
   return tripDetailsSchema.extend({
-    /** The optional override of a recorded trip, and the distance of any other. */
-    miles: trip.source === 'auto' ? createOptionalField(tripMilesField) : tripMilesField,
+    miles: getMilesField(trip),
     schedule: z
       .object({
         date: localDateSchema,
@@ -93,6 +99,16 @@ function getMilesEdit(trip: Trip, miles: string | null): TripEdit {
       estimatedMiles: '0',
     })),
   };
+}
+
+/** Returns `trip` with the unsaved values that change its figures. Invalid miles are ignored. */
+export function createDraftTrip(
+  trip: Trip,
+  { status, miles, schedule }: Pick<TripEditValues, 'status' | 'miles' | 'schedule'>,
+): Trip {
+  const parsedMiles = getMilesField(trip).safeParse(miles);
+  const milesEdit = parsedMiles.success ? getMilesEdit(trip, parsedMiles.data) : {};
+  return { ...applyUserEdit(trip, milesEdit, trip.updatedAt), status, localDate: schedule.date };
 }
 
 /** Returns only what the user changed or accepted. */

@@ -7,7 +7,7 @@ import { getTripMiles, isCommuteTrip, type Trip } from './trip';
 import { resolveVehicle, type Vehicle } from './vehicle';
 
 /** The details of which a trip has one value, so that the user must choose if the trips differ. */
-const MERGE_FIELDS = [
+export const MERGE_FIELDS = [
   'classification',
   'purposeId',
   'clientName',
@@ -24,7 +24,11 @@ export interface MergeConflict {
   values: string[];
 }
 
-function getFieldValue(trip: Trip, field: MergeField, vehicles: readonly Vehicle[]): string | null {
+export function getFieldValue(
+  trip: Trip,
+  field: MergeField,
+  vehicles: readonly Vehicle[],
+): string | null {
   if (field === 'vehicleId') return resolveVehicle(vehicles, trip.vehicleId)?.id ?? null;
   if (field !== 'classification') return trip[field];
   if (trip.status === 'unclassified') return null;

@@ -1,5 +1,6 @@
 import type { Core } from '../app/Core';
 import type { TripChange } from '../database/Database';
+import { compareTrips } from '../domain/compareTrips';
 import { findMergeRefusal } from '../domain/mergeChecks';
 import type { Trip } from '../domain/trip';
 import {
@@ -20,17 +21,13 @@ export interface MergeSelection {
   loggedTrips: Trip[];
 }
 
-function getSortKey({ localDate, startedAt, id }: Trip): string {
-  return localDate + startedAt + id;
-}
-
 export async function loadMergeSelection(
   { database }: Core,
   tripIds: readonly string[],
 ): Promise<MergeSelection> {
   const trips = (await database.trips.findByIds(tripIds))
     .filter((trip) => trip.status !== 'recording')
-    .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
+    .sort(compareTrips);
   const startDate = trips.at(0)?.localDate;
   const endDate = trips.at(-1)?.localDate;
   if (!startDate || !endDate) return { trips, loggedTrips: [] };

@@ -1,5 +1,6 @@
 // Each form stores a known client under its existing spelling.
 import type { Core } from '../app/Core';
+import { getItemAt } from '../domain/arrays';
 import { createManualTrip, type ManualTripOutput } from '../domain/manualTripForm';
 import type { PropertyMemory } from '../domain/propertyMemory';
 import { getTextKey } from '../domain/textKey';
@@ -39,10 +40,12 @@ export async function saveTripEdit(
   trip: Trip,
   memory: PropertyMemory | null,
   output: TripEditOutput,
-): Promise<void> {
+): Promise<Trip> {
   const edit = getTripEdit(trip, memory, output, core.services.clock);
   if (edit.clientName) edit.clientName = await resolveFormClient(core, edit.clientName, [trip]);
-  if (Object.keys(edit).length > 0) await editTrips(core, [trip.id], () => edit);
+  if (Object.keys(edit).length === 0) return trip;
+  const { nextTrips } = await editTrips(core, [trip.id], () => edit);
+  return getItemAt(nextTrips, 0);
 }
 
 export async function saveTour(

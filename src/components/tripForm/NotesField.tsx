@@ -1,0 +1,10 @@
+import { useFormContext } from 'react-hook-form';
+import type { TripDetailsValues } from '../../domain/tripDetailsForm';
+import { TextField } from '../TextField';
+
+export function NotesField() {
+  const { control } = useFormContext<TripDetailsValues>();
+  return (
+    <TextField control={control} name="notes" label="Notes" placeholder="Optional" multiline />
+  );
+}

@@ -1,0 +1,34 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useCore } from '../../app/AppContext';
+import { PickerRow } from '../../components/PickerRow';
+import { PurposeSheet } from '../../components/PurposeSheet';
+import type { TourValues } from '../../domain/tourForm';
+
+export const PurposeRow = observer(function PurposeRow({ emptyLabel }: { emptyLabel: string }) {
+  const { purposes } = useCore().settingsStore;
+  const { field } = useController<TourValues, 'purposeId'>({ name: 'purposeId' });
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <PickerRow
+        label="Purpose"
+        value={purposes.find(({ id }) => id === field.value)?.label ?? null}
+        placeholder={emptyLabel}
+        onPress={() => {
+          setIsSheetOpen(true);
+        }}
+      />
+      <PurposeSheet
+        isOpen={isSheetOpen}
+        value={field.value}
+        emptyLabel={emptyLabel}
+        onChange={field.onChange}
+        onClose={() => {
+          setIsSheetOpen(false);
+        }}
+      />
+    </>
+  );
+});

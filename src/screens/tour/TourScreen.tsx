@@ -1,0 +1,80 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useCallback, useLayoutEffect } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useCore } from '../../app/AppContext';
+import type { ScreenProps } from '../../app/routes';
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/Card';
+import { ClientField } from '../../components/ClientField';
+import { FormScreen } from '../../components/FormScreen';
+import { MissingTripState } from '../../components/MissingTripState';
+import { ReadFallback } from '../../components/ReadFallback';
+import { RouteCard } from '../../components/RouteCard';
+import { Screen } from '../../components/Screen';
+import { useSnackbar } from '../../components/SnackbarProvider';
+import { formatCount } from '../../domain/formatNumber';
+import { formatTourTitle, getTourValues, listTourValues, tourSchema } from '../../domain/tourForm';
+import { useAsyncRead } from '../../hooks/useAsyncRead';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useSuggestions } from '../../hooks/useSuggestions';
+import { getToday } from '../../operations/currentTime';
+import { loadTour, type Tour } from '../../operations/loadTour';
+import { saveTour } from '../../operations/saveTripForms';
+import { PurposeRow } from './PurposeRow';
+import { TourStops } from './TourStops';
+
+const UNCHANGED_LABEL = 'Keep each trip’s own';
+
+export function TourScreen({ navigation, route }: ScreenProps<'Tour'>) {
+  const core = useCore();
+  const { tripIds } = route.params;
+  // Read once: the form's addresses are matched to these trips by index.
+  const read = useAsyncRead(useCallback(() => loadTour(core, tripIds), [core, tripIds]));
+  const date = read.value?.trips[0]?.localDate;
+
+  useLayoutEffect(() => {
+    if (date)
+      navigation.setOptions({ title: formatTourTitle(date, getToday(core.services.clock)) });
+  }, [navigation, core, date]);
+
+  if (read.value && date) return <TourForm tour={read.value} />;
+  return <Screen>{read.value ? <MissingTripState /> : <ReadFallback read={read} />}</Screen>;
+}
+
+function TourForm({ tour }: { tour: Tour }) {
+  const { trips, memories } = tour;
+  const core = useCore();
+  const { showSnackbar } = useSnackbar();
+  const { clients, properties } = useSuggestions();
+  const tripCountText = formatCount(trips.length, 'trip');
+  const form = useForm({
+    resolver: zodResolver(tourSchema),
+    defaultValues: getTourValues(trips, memories),
+  });
+  const { submitForm, isSaving } = useFormSubmit(form, async (output) => {
+    await saveTour(core, trips, output);
+    showSnackbar(`Saved ${tripCountText}`);
+  });
+  const hasSeveralClients = listTourValues(trips, 'clientName').length > 1;
+  return (
+    <FormProvider {...form}>
+      <FormScreen
+        footer={
+          <Button label={`Save ${tripCountText}`} isLoading={isSaving} onPress={submitForm} />
+        }
+      >
+        <RouteCard trips={trips} />
+        <ListCard>
+          <ClientField
+            control={form.control}
+            name="clientName"
+            placeholder={hasSeveralClients ? UNCHANGED_LABEL : 'Name'}
+            suggestions={clients}
+          />
+          <PurposeRow emptyLabel={UNCHANGED_LABEL} />
+        </ListCard>
+        <TourStops tour={tour} properties={properties} />
+      </FormScreen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,44 @@
+import { useFormContext } from 'react-hook-form';
+import { useServices } from '../../app/AppContext';
+import { useSnackbar } from '../../components/SnackbarProvider';
+import { formatCount } from '../../domain/formatNumber';
+import { parseAddressList } from '../../domain/parseAddressList';
+import type { TourValues } from '../../domain/tourForm';
+import { UserError } from '../../domain/UserError';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+
+function describePaste(addressCount: number, stopCount: number): string {
+  const stops = formatCount(stopCount, 'stop');
+  if (addressCount <= stopCount) return `Filled ${addressCount} of ${stops}`;
+  return `Filled ${stops}. ${formatCount(addressCount - stopCount, 'address', 'addresses')} left over.`;
+}
+
+/** Returns a function that fills the addresses at `tripIndexes`, in order, from the clipboard. */
+export function usePasteAddresses(tripIndexes: readonly number[]): () => void {
+  const { clipboard } = useServices();
+  const { showSnackbar } = useSnackbar();
+  const { getValues, setValue } = useFormContext<TourValues>();
+
+  function setAddresses(addresses: string[]): void {
+    setValue('addresses', addresses, { shouldDirty: true, shouldValidate: true });
+  }
+
+  return useAsyncAction(async () => {
+    const pastedAddresses = parseAddressList(await clipboard.readText());
+    if (pastedAddresses.length === 0) {
+      throw new UserError('Copy your list of addresses first, with one address on each line.');
+    }
+    const previousAddresses = [...getValues('addresses')];
+    setAddresses(
+      previousAddresses.map(
+        (address, tripIndex) => pastedAddresses[tripIndexes.indexOf(tripIndex)] ?? address,
+      ),
+    );
+    showSnackbar(describePaste(pastedAddresses.length, tripIndexes.length), {
+      label: 'Undo',
+      onPress: () => {
+        setAddresses(previousAddresses);
+      },
+    });
+  }, 'Nothing to paste').run;
+}

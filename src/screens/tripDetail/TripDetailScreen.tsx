@@ -1,0 +1,27 @@
+import { useCallback, useLayoutEffect } from 'react';
+import { useCore } from '../../app/AppContext';
+import type { ScreenProps } from '../../app/routes';
+import { MissingTripState } from '../../components/MissingTripState';
+import { ReadFallback } from '../../components/ReadFallback';
+import { Screen } from '../../components/Screen';
+import { formatRelativeDate } from '../../domain/formatDate';
+import { useTripRead } from '../../hooks/useTripRead';
+import { getToday } from '../../operations/currentTime';
+import { loadTripDetail } from '../../operations/loadTripDetail';
+import { TripDetailForm } from './TripDetailForm';
+
+export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'>) {
+  const core = useCore();
+  const { tripId, editedStopIndex = null } = route.params;
+  const read = useTripRead(useCallback(() => loadTripDetail(core, tripId), [core, tripId]));
+  const detail = read.isLoading ? undefined : read.value;
+  const date = detail?.trip.localDate;
+
+  useLayoutEffect(() => {
+    if (date)
+      navigation.setOptions({ title: formatRelativeDate(date, getToday(core.services.clock)) });
+  }, [navigation, core, date]);
+
+  if (detail) return <TripDetailForm detail={detail} initialStopIndex={editedStopIndex} />;
+  return <Screen>{detail === null ? <MissingTripState /> : <ReadFallback read={read} />}</Screen>;
+}

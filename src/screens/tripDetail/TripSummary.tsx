@@ -1,0 +1,32 @@
+import { AppText } from '../../components/AppText';
+import { RouteCard } from '../../components/RouteCard';
+import { StopTimeline } from '../../components/StopTimeline';
+import { getTripStopRows } from '../../domain/stopRows';
+import { getStops, type Trip } from '../../domain/trip';
+import { describeMiles } from '../../domain/tripNotes';
+
+interface TripSummaryProps {
+  trip: Trip;
+  onStopPress: (stopIndex: number) => void;
+}
+
+export function TripSummary({ trip, onStopPress }: TripSummaryProps) {
+  const stops = getTripStopRows(trip).map((row, stopIndex) => ({
+    ...row,
+    onPress: () => {
+      onStopPress(stopIndex);
+    },
+  }));
+  const hasUnnamedStop = getStops(trip).some((stop) => stop.label === null);
+  const notes = [...describeMiles(trip), ...(hasUnnamedStop ? ['Tap a stop to name it.'] : [])];
+  return (
+    <RouteCard trips={[trip]}>
+      <StopTimeline stops={stops} />
+      {notes.length > 0 && (
+        <AppText variant="caption" color="textMuted">
+          {notes.join(' ')}
+        </AppText>
+      )}
+    </RouteCard>
+  );
+}

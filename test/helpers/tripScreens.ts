@@ -1,0 +1,46 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { fillField, pressButton } from './formControls';
+import { waitForRoute } from './nativeControls';
+import { renderApp } from './renderApp';
+
+/** Renders the app with Trip Detail open on `trip`. `options` are those of `renderApp`. */
+export async function renderTripDetail(trip, options = {}) {
+  const app = await renderApp({
+    trips: [trip],
+    route: 'TripDetail',
+    params: { tripId: trip.id },
+    ...options,
+  });
+  await screen.findByRole('button', { name: 'Save' });
+  return app;
+}
+
+export function readTrips(core) {
+  return core.database.trips.findTrips({ order: 'oldestFirst' });
+}
+
+/** Presses `buttonName`, waits for the return to the Inbox, and resolves to the stored trips. */
+export async function submitForm({ core, user }, buttonName = 'Save') {
+  await pressButton(user, buttonName);
+  await waitForRoute('Inbox');
+  return readTrips(core);
+}
+
+export async function chooseTripAction(user, name) {
+  await pressButton(user, 'Trip actions');
+  await pressButton(user, name);
+}
+
+export async function chooseRadio(user, name) {
+  await user.press(await screen.findByRole('radio', { name }));
+}
+
+export async function setSwitch(name, value) {
+  await fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
+}
+
+export async function fillManualTrip(user, miles = '12.4') {
+  await fillField(user, 'From', 'Office');
+  await fillField(user, 'To', '36 Dover Street');
+  await fillField(user, 'Miles', miles);
+}

@@ -1,0 +1,74 @@
+import { screen } from '@testing-library/react-native';
+import { SAMPLE_PLACES } from '../../dev/fakes/samplePlaces';
+import { buildTrip } from '../helpers/buildTrip';
+import { fillField, pressButton } from '../helpers/formControls';
+import { goBack, performSwipe, waitForRoute } from '../helpers/nativeControls';
+import { renderApp } from '../helpers/renderApp';
+import { readTrips, renderTripDetail, submitForm } from '../helpers/tripScreens';
+
+const end = { position: SAMPLE_PLACES.alderCourt.position };
+const DETAILS = {
+  status: 'business',
+  clientName: 'Sample Buyer',
+  propertyAddress: '418 Alder Court',
+};
+const FIRST_VISIT = buildTrip({ ...DETAILS, date: '2026-03-03', purposeId: 'showing', end });
+
+function renderReturnVisit() {
+  const trip = buildTrip({ status: 'business', end });
+  return renderTripDetail(trip, { trips: [FIRST_VISIT, trip] });
+}
+
+test('a return visit takes one swipe and one tap', async () => {
+  const trip = buildTrip({ end });
+  const app = await renderApp({ trips: [FIRST_VISIT, trip] });
+
+  await performSwipe(`swipe-${trip.id}`, 'right');
+  const [, savedTrip] = await submitForm(app);
+
+  expect(savedTrip).toMatchObject({ ...DETAILS, purposeId: 'second-showing' });
+});
+
+test('a suggestion is visible, and is not stored unless it is saved', async () => {
+  const { core } = await renderReturnVisit();
+  expect(screen.getByText('Here Mar 3')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Client')).toHaveDisplayValue('Sample Buyer');
+
+  await goBack();
+
+  await waitForRoute('Inbox');
+  expect((await readTrips(core))[1]).toMatchObject({ clientName: null, purposeId: null });
+});
+
+test('typing another client withdraws Second Showing', async () => {
+  const app = await renderReturnVisit();
+
+  await fillField(app.user, 'Client', 'Sample Investor');
+
+  expect((await submitForm(app))[1]).toMatchObject({
+    clientName: 'Sample Investor',
+    purposeId: null,
+  });
+});
+
+test('typing another client keeps the purpose that the user chose', async () => {
+  const app = await renderReturnVisit();
+
+  await pressButton(app.user, 'Inspection');
+  await fillField(app.user, 'Client', 'Sample Investor');
+
+  expect((await submitForm(app))[1].purposeId).toBe('inspection');
+});
+
+test('an earlier client is completed without a database read', async () => {
+  const trip = buildTrip({ status: 'business' });
+  const { services, user } = await renderTripDetail(trip, { trips: [FIRST_VISIT, trip] });
+  await screen.findByRole('button', { name: 'Sample Buyer' });
+  services.sqlite.onStatement = jest.fn();
+
+  await user.type(screen.getByLabelText('Client'), 'buy');
+  await pressButton(user, 'Sample Buyer');
+
+  expect(screen.getByLabelText('Client')).toHaveDisplayValue('Sample Buyer');
+  expect(services.sqlite.onStatement).not.toHaveBeenCalled();
+});
