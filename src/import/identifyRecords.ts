@@ -52,3 +52,8 @@ export async function identifyRecords(
 export function getImportedLegId(tripId: string, legIndex: number): string {
   return `${tripId}-i${legIndex}`;
 }
+
+/** The inverse of `getImportedLegId`. Returns the id of any other leg unchanged. */
+export function getImportedLegTripId(legId: string): string {
+  return legId.replace(/-i\d+$/, '');
+}

@@ -41,7 +41,9 @@ export function readRowSchedule(row: RowReader, timeZone: TimeZone): RowSchedule
   const rowOffsetMinutes = row.readValue('utcOffset', 'like UTC-06:00', parseUtcOffsetCell);
 
   // Spreadsheets write a date alone as midnight.
-  if (start.time === null || (start.time === MIDNIGHT && (end.time ?? MIDNIGHT) === MIDNIGHT)) {
+  const isDateAlone =
+    rowOffsetMinutes === null && start.time === MIDNIGHT && (end.time ?? MIDNIGHT) === MIDNIGHT;
+  if (start.time === null || isDateAlone) {
     const { date } = start;
     const utcOffsetMinutes = resolveUtcOffsetMinutes(date, NOON, timeZone);
     const startTimestamp = computeTimestamp(date, NOON, utcOffsetMinutes);

@@ -1,8 +1,18 @@
 import type { Core } from '../app/Core';
+import type { DateRange } from '../domain/localDate';
 import type { ProgressListener } from '../domain/processInBatches';
 import type { Classification, Trip } from '../domain/trip';
+import { classifyTotals, type ImportTotals } from '../import/summarizeImport';
 import type { ImportPreview } from './previewImport';
-import { visitTripMonths } from './visitTripMonths';
+
+/** What an import added. It holds ids only, so that the trips can be freed before an undo. */
+export interface ImportResult {
+  tripIds: string[];
+  purposeIds: string[];
+  vehicleIds: string[];
+  totals: ImportTotals;
+  range: DateRange | null;
+}
 
 /**
  * Stores all of `preview` or none of it. `classification`, the user's answer for a file that has
@@ -13,8 +23,10 @@ export async function importTrips(
   preview: ImportPreview,
   classification: Classification | null,
   onProgress?: ProgressListener,
-): Promise<void> {
-  const { newPurposes, newVehicles } = preview;
+): Promise<ImportResult> {
+  const { newPurposes, newVehicles, range } = preview;
+  const purposeIds = newPurposes.map(({ id }) => id);
+  const vehicleIds = newVehicles.map(({ id }) => id);
   const trips = preview.trips.map((trip): Trip =>
     classification && trip.status === 'unclassified'
       ? { ...trip, status: classification, classifiedBy: 'user' }
@@ -25,34 +37,10 @@ export async function importTrips(
     await database.vehicles.saveItems(newVehicles);
     await database.trips.insertTrips(trips, onProgress);
   } catch (error) {
-    await database.vehicles.deleteItems(newVehicles.map(({ id }) => id));
-    await database.purposes.deleteItems(newPurposes.map(({ id }) => id));
+    await database.vehicles.deleteItems(vehicleIds);
+    await database.purposes.deleteItems(purposeIds);
     throw error;
   }
-}
-
-/** Deletes what importing `preview` added, except what other trips have come to depend on. */
-export async function undoImport(core: Core, preview: ImportPreview): Promise<void> {
-  const importedLegIds = new Set(preview.trips.flatMap((trip) => trip.legs.map(({ id }) => id)));
-  const isMergedWithOtherTrip = (trip: Trip) => trip.legs.some(({ id }) => !importedLegIds.has(id));
-  await core.database.trips.replaceTrips(
-    preview.trips.map(({ id }) => id),
-    (trips) => trips.filter(isMergedWithOtherTrip),
-  );
-  await deleteUnusedItems(core, preview);
-  await core.database.purgeDeletedRecords();
-}
-
-async function deleteUnusedItems(core: Core, preview: ImportPreview): Promise<void> {
-  const { newPurposes, newVehicles } = preview;
-  if (newPurposes.length === 0 && newVehicles.length === 0) return;
-  const usedIds = new Set([core.settingsStore.settings.defaultVehicleId]);
-  await visitTripMonths(core, {}, (trips) => {
-    for (const { purposeId, vehicleId } of trips) usedIds.add(purposeId).add(vehicleId);
-    return 'continue';
-  });
-  const getUnusedIds = (items: readonly { id: string }[]) =>
-    items.map(({ id }) => id).filter((id) => !usedIds.has(id));
-  await core.database.vehicles.deleteItems(getUnusedIds(newVehicles));
-  await core.database.purposes.deleteItems(getUnusedIds(newPurposes));
+  const totals = classifyTotals(preview.totals, classification);
+  return { tripIds: trips.map(({ id }) => id), purposeIds, vehicleIds, totals, range };
 }

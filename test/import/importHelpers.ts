@@ -34,11 +34,10 @@ export async function previewCsv(core, csvText) {
   return previewImport(core, table, { mapping: matchColumns(table.columns) });
 }
 
-/** Resolves to the preview that was imported. */
+/** Resolves to the fields of both the preview and the result. */
 export async function importCsv(core, csvText, classification = null) {
   const preview = await previewCsv(core, csvText);
-  await importTrips(core, preview, classification);
-  return preview;
+  return { ...preview, ...(await importTrips(core, preview, classification)) };
 }
 
 export function findAllTrips(core) {

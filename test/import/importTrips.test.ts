@@ -1,7 +1,8 @@
 import { BUILT_IN_PURPOSES } from '../../src/domain/purpose';
 import { editTrips } from '../../src/operations/editTrips';
-import { importTrips, undoImport } from '../../src/operations/importTrips';
+import { importTrips } from '../../src/operations/importTrips';
 import { mergeTrips } from '../../src/operations/mergeTrips';
+import { undoImport } from '../../src/operations/undoImport';
 import { buildTrip } from '../helpers/buildTrip';
 import { createTestCore } from '../helpers/createTestCore';
 import { findAllTrips, importCsv, previewCsv, readFixture } from './importHelpers';

@@ -41,16 +41,15 @@ export function ImportScreen() {
             setStep({ name: 'mapping', source: step.source });
           }}
           onChooseFile={chooseFile}
-          onImported={(classification) => {
-            setStep({ name: 'result', preview: step.preview, classification });
+          onImported={(result) => {
+            setStep({ name: 'result', result });
           }}
         />
       );
     case 'result':
       return (
         <ResultStep
-          preview={step.preview}
-          classification={step.classification}
+          result={step.result}
           onUndone={() => {
             setStep({ name: 'intro' });
           }}

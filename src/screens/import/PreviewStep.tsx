@@ -11,7 +11,7 @@ import type { Classification } from '../../domain/trip';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { assignColumn } from '../../import/matchColumns';
 import { classifyTotals } from '../../import/summarizeImport';
-import { importTrips } from '../../operations/importTrips';
+import { type ImportResult, importTrips } from '../../operations/importTrips';
 import type { ImportPreview } from '../../operations/previewImport';
 import { AddedItems } from './AddedItems';
 import { ClassificationQuestion } from './ClassificationQuestion';
@@ -23,7 +23,7 @@ import { TotalsCard } from './TotalsCard';
 
 interface PreviewStepProps extends FileOptionsProps {
   preview: ImportPreview;
-  onImported: (classification: Classification | null) => void;
+  onImported: (result: ImportResult) => void;
 }
 
 export function PreviewStep({ preview, onImported, ...fileProps }: PreviewStepProps) {
@@ -38,9 +38,9 @@ export function PreviewStep({ preview, onImported, ...fileProps }: PreviewStepPr
 
   const { run: startImport, isPending } = useAsyncAction(async () => {
     setFraction(0);
-    await importTrips(core, preview, classification, setFraction);
+    const result = await importTrips(core, preview, classification, setFraction);
     haptics.playSuccess();
-    onImported(classification);
+    onImported(result);
   }, 'Nothing was imported');
 
   // Leaving would not stop the write, and would lose its result and Undo.

@@ -11,29 +11,25 @@ import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { useSnackbar } from '../../components/SnackbarProvider';
 import { formatCount } from '../../domain/formatNumber';
-import type { Classification } from '../../domain/trip';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { classifyTotals } from '../../import/summarizeImport';
-import { undoImport } from '../../operations/importTrips';
-import type { ImportPreview } from '../../operations/previewImport';
+import type { ImportResult } from '../../operations/importTrips';
+import { undoImport } from '../../operations/undoImport';
 import { TotalsCard } from './TotalsCard';
 
 interface ResultStepProps {
-  preview: ImportPreview;
-  classification: Classification | null;
+  result: ImportResult;
   onUndone: () => void;
 }
 
-export function ResultStep({ preview, classification, onUndone }: ResultStepProps) {
+export function ResultStep({ result, onUndone }: ResultStepProps) {
   const core = useCore();
   const navigation = useNavigation();
   const { showSnackbar } = useSnackbar();
-  const { range } = preview;
-  const totals = classifyTotals(preview.totals, classification);
+  const { range, totals } = result;
   const unclassifiedCount = totals.unclassified.tripCount;
 
   const { run: startUndo, isPending } = useAsyncAction(async () => {
-    await undoImport(core, preview);
+    await undoImport(core, result);
     onUndone();
     showSnackbar('Import undone');
   }, 'Couldn’t undo the import');

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useCore, useServices } from '../../app/AppContext';
 import { getErrorMessage } from '../../domain/errorMessage';
-import type { Classification } from '../../domain/trip';
 import { UserError } from '../../domain/UserError';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { describeMissingColumns, matchColumns } from '../../import/matchColumns';
 import type { CsvTable } from '../../import/readCsvTable';
 import type { ReadOptions } from '../../import/readTripRecords';
+import type { ImportResult } from '../../operations/importTrips';
 import { type ImportPreview, previewImport } from '../../operations/previewImport';
 import { readImportFile } from '../../operations/readImportFile';
 
@@ -23,7 +23,7 @@ type ImportStep =
   | { name: 'refused'; fileName: string; message: string }
   | { name: 'mapping'; source: ImportSource }
   | { name: 'preview'; source: ImportSource; preview: ImportPreview }
-  | { name: 'result'; preview: ImportPreview; classification: Classification | null };
+  | { name: 'result'; result: ImportResult };
 
 export function useImportFlow() {
   const core = useCore();
