@@ -10,6 +10,11 @@ export function computeDeduction(miles: Big, centsPerMile: Big | string): Big {
   return miles.times(centsPerMile).times(DOLLARS_PER_CENT).round(2, Big.roundHalfUp);
 }
 
+/** Returns `deduction` - `reimbursed`, floored at 0. */
+export function computeOutstanding(deduction: Big, reimbursed: Big | string): Big {
+  return deduction.gt(reimbursed) ? deduction.minus(reimbursed) : ZERO;
+}
+
 export interface TripAmounts {
   miles: Big;
   rate: AppliedRate;
@@ -18,7 +23,6 @@ export interface TripAmounts {
   // The next three amounts are 0 unless the trip is business.
   deduction: Big;
   reimbursed: Big;
-  /** `deduction` - `reimbursed`, floored at 0. */
   outstanding: Big;
 }
 
@@ -33,6 +37,6 @@ export function computeTripAmounts(trip: Trip, ratePeriods: readonly RatePeriod[
     return { miles, rate, potentialDeduction, deduction, reimbursed: ZERO, outstanding: deduction };
   }
   const reimbursed = new Big(trip.reimbursedAmount);
-  const outstanding = deduction.gt(reimbursed) ? deduction.minus(reimbursed) : ZERO;
+  const outstanding = computeOutstanding(deduction, reimbursed);
   return { miles, rate, potentialDeduction, deduction, reimbursed, outstanding };
 }
