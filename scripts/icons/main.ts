@@ -1,6 +1,6 @@
 // Renders the app's icons to assets/.
-import { chromium } from 'playwright-core';
 import { LIGHT_COLORS } from '../../src/theme/colors';
+import { launchChromium } from '../browser/launchChromium';
 import { drawMark, type MarkColors } from './drawMark';
 
 const BRAND_COLORS = { wall: LIGHT_COLORS.background, accent: LIGHT_COLORS.headerAccent };
@@ -40,7 +40,7 @@ function renderIconHtml({ scale, colors, background = 'none' }: IconSpecificatio
     </body>`;
 }
 
-const browser = await chromium.launch({ executablePath: '/usr/bin/chromium' });
+const browser = await launchChromium();
 try {
   const page = await browser.newPage();
   for (const icon of ICONS) {

@@ -29,7 +29,11 @@ export function Banner({ icon, title, message, tone = 'warning', action, onDismi
       </View>
       <View style={[styles.content, action && styles.contentWithAction]}>
         {title !== undefined && (
-          <AppText variant="bodyStrong" color={foreground} style={styles.title}>
+          <AppText
+            variant="bodyStrong"
+            color={foreground}
+            style={[styles.title, onDismiss && styles.titleBesideDismiss]}
+          >
             {title}
           </AppText>
         )}
@@ -46,7 +50,7 @@ export function Banner({ icon, title, message, tone = 'warning', action, onDismi
         )}
       </View>
       {onDismiss && (
-        <View style={styles.dismiss}>
+        <View style={title === undefined ? styles.dismiss : styles.cornerDismiss}>
           <IconButton icon={X} label="Dismiss" color={foreground} onPress={onDismiss} />
         </View>
       )}
@@ -68,5 +72,7 @@ const styles = StyleSheet.create({
     marginTop: -SPACING.xs,
   },
   actionLabel: { flexShrink: 1 },
+  titleBesideDismiss: { paddingRight: SPACING.xl },
+  cornerDismiss: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
   dismiss: { marginTop: SPACING.xs, marginRight: -SPACING.md },
 });

@@ -11,7 +11,7 @@ const VARIANT_COLORS = {
   soft: TONES.accent,
   personal: TONES.personal,
   danger: TONES.danger,
-  neutral: TONES.neutral,
+  neutral: { foreground: 'text', background: 'sunken' },
 } satisfies Record<string, ColorPair>;
 
 interface ButtonProps {
@@ -37,7 +37,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
-  const { foreground, background } = VARIANT_COLORS[isDisabled ? 'neutral' : variant];
+  const { foreground, background } = isDisabled ? TONES.neutral : VARIANT_COLORS[variant];
   return (
     <Touchable
       aria-label={label}

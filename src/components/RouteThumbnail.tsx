@@ -6,6 +6,8 @@ import type { Trip } from '../domain/trip';
 import { useTripRoutes } from '../hooks/useTripRoutes';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADIUS } from '../theme/metrics';
+import { useIsLargeText } from '../theme/useIsLargeText';
+import { useIsNarrowScreen } from '../theme/useIsNarrowScreen';
 import { IconTile } from './IconTile';
 import { RoutePath } from './RoutePath';
 import { SOURCE_ICONS } from './tripIcons';
@@ -15,8 +17,15 @@ interface RouteThumbnailProps {
   size?: number;
 }
 
+/** Renders nothing where the addresses beside it need its width. */
+export function RouteThumbnail(props: RouteThumbnailProps) {
+  const isLargeText = useIsLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
+  return isLargeText || isNarrowScreen ? null : <RouteTile {...props} />;
+}
+
 /** A small drawing of the route of `trips`, or the icon of their source if they have none. */
-export function RouteThumbnail({ trips, size = 48 }: RouteThumbnailProps) {
+function RouteTile({ trips, size = 48 }: RouteThumbnailProps) {
   const styles = useStyles();
   const routes = useTripRoutes(trips);
   if (routes?.length === 0) {

@@ -54,7 +54,7 @@ export const TripRow = observer(function TripRow({ trip, onPress, isSelected }: 
       style={styles.row}
     >
       {isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
-      {!isLargeText && <RouteThumbnail trips={[trip]} />}
+      <RouteThumbnail trips={[trip]} />
       <View style={styles.lines}>
         <View style={!isLargeText && styles.line}>
           <AppText variant="bodyStrong" numberOfLines={3} style={!isLargeText && styles.fill}>

@@ -7,18 +7,16 @@ import { useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../theme/metrics';
+import { useIsNarrowScreen } from '../../theme/useIsNarrowScreen';
 import { ShortcutButton } from './ShortcutButton';
 import { TrackingRow } from './TrackingRow';
 import { YearDeduction } from './YearDeduction';
 
-/** Below this width, the three buttons fit on one line only without the first two icons. */
-const MIN_WIDTH_FOR_ICONS = 360;
-
 export function InboxHeader() {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { width, height } = useWindowDimensions();
-  const hasIcons = width >= MIN_WIDTH_FOR_ICONS;
+  const { height } = useWindowDimensions();
+  const hasIcons = !useIsNarrowScreen();
   const createRouteHandler = (name: 'Settings' | 'AllTrips' | 'Reports' | 'ManualTrip') => () => {
     navigation.navigate(name);
   };
@@ -36,7 +34,9 @@ export function InboxHeader() {
             onPress={createRouteHandler('Settings')}
           />
         </View>
-        <TrackingRow />
+        <View style={styles.trackingRow}>
+          <TrackingRow />
+        </View>
         <View style={styles.shortcuts}>
           <ShortcutButton
             label="All Trips"
@@ -72,5 +72,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.header,
   },
   figureRow: { flexDirection: 'row', paddingLeft: SPACING.xs },
+  trackingRow: { paddingLeft: SPACING.xs },
   shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 }));

@@ -17,7 +17,6 @@ import type { TripSelection } from '../../hooks/useTripSelection';
 import { dismissSwipeHint } from '../../operations/dismissSwipeHint';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SPACING } from '../../theme/metrics';
-import { useIsLargeText } from '../../theme/useIsLargeText';
 import { CardHeading } from './CardHeading';
 import { CardHints } from './CardHints';
 import { CardStops } from './CardStops';
@@ -42,7 +41,6 @@ export const TripCard = observer(function TripCard({
   const styles = useStyles();
   const core = useCore();
   const navigation = useNavigation();
-  const isLargeText = useIsLargeText();
   const classifyTrips = useClassifyTrips();
   const firstTrip = getItemAt(trips, 0);
   const tripIds = trips.map((trip) => trip.id);
@@ -88,7 +86,7 @@ export const TripCard = observer(function TripCard({
         )}
       </CardHeading>
       <View style={styles.route}>
-        {!isLargeText && <RouteThumbnail trips={trips} size={56} />}
+        <RouteThumbnail trips={trips} size={56} />
         <View style={styles.stops}>
           <CardStops trips={trips} canNameStops={!isSelecting && !isTour} />
         </View>
