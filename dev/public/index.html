@@ -7,7 +7,7 @@
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="/system.css" />
     <script>
-      if (self === top && innerWidth >= 760) location.replace('/preview.html');
+      if (self === top && innerWidth >= 760) location.replace(`/preview.html${location.search}`);
     </script>
   </head>
   <body>

@@ -8,7 +8,10 @@
     <link rel="stylesheet" href="/preview.css" />
   </head>
   <body>
-    <iframe title="Phone" name="phone" src="/?systemBars"></iframe>
+    <iframe title="Phone"></iframe>
     <aside id="panel"><p>Building the app. The first time takes about a minute.</p></aside>
+    <script>
+      document.querySelector('iframe').src = `/?systemBars&${location.search.slice(1)}`;
+    </script>
   </body>
 </html>

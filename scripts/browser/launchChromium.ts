@@ -2,10 +2,13 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { type Browser, chromium } from 'playwright-core';
 
+// Expo's global types declare each variable as `any`.
+const environment: Record<string, string | undefined> = process.env;
+
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromiumPath(): string {
-  const directories = process.env.PATH?.split(delimiter) ?? [];
+  const directories = environment.PATH?.split(delimiter) ?? [];
   const executablePath = directories
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => join(directory, name)))
     .find(existsSync);
@@ -17,7 +20,7 @@ function findChromiumPath(): string {
 
 export function launchChromium(): Promise<Browser> {
   return chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? findChromiumPath(),
+    executablePath: environment.CHROMIUM_PATH ?? findChromiumPath(),
     // Hinting rounds glyph widths, so text would wrap differently than on a phone.
     args: ['--disable-gpu', '--font-render-hinting=none'],
   });
