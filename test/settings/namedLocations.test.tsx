@@ -25,7 +25,7 @@ test('saves a location at its typed address', async () => {
   await fillField(user, 'Address', '100 Main Street, Frisco');
   await pressButton(user, 'Save');
 
-  await screen.findByRole('button', { name: /^Office, 100 Main Street, Frisco · 150\sm$/ });
+  await screen.findByRole('button', { name: /^Office, 100 Main Street, Frisco · 150\sm radius$/ });
   expect(core.settingsStore.namedLocations[0].position).toEqual(SAMPLE_PLACES.office.position);
 });
 

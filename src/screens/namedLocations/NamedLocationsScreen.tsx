@@ -65,6 +65,6 @@ export const NamedLocationsScreen = observer(function NamedLocationsScreen({
 });
 
 function describeLocation({ address, radiusMeters, defaultStatus }: NamedLocation): string {
-  const defaultText = defaultStatus && `Always ${defaultStatus}`;
-  return [address, `${radiusMeters}\u00A0m`, defaultText].filter(Boolean).join(' · ');
+  const areaText = [address, `${radiusMeters}\u00A0m radius`].filter(Boolean).join(' · ');
+  return defaultStatus ? `${areaText}\nAlways ${defaultStatus}` : areaText;
 }
