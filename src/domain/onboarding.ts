@@ -1,4 +1,4 @@
-import type { PermissionSnapshot } from '../services/Permissions';
+import type { PermissionKind, PermissionSnapshot } from '../services/Permissions';
 
 /** A step that asks for a permission has the id of its `PermissionKind`. */
 export const ONBOARDING_STEP_IDS = [
@@ -12,6 +12,10 @@ export const ONBOARDING_STEP_IDS = [
 ] as const;
 
 export type OnboardingStepId = (typeof ONBOARDING_STEP_IDS)[number];
+
+export function isPermissionStep(stepId: OnboardingStepId): stepId is PermissionKind {
+  return stepId !== 'welcome' && stepId !== 'privacy' && stepId !== 'stopNames';
+}
 
 /** Returns the step after `stepId`, or before it if `direction` is -1. Returns null at either end. */
 export function findAdjacentStep(

@@ -1,8 +1,7 @@
 import type { PermissionSnapshot } from '../services/Permissions';
-import { DAY_MS } from './localDate';
 
 /** With auto-tracking on, this long without a location event means that tracking has stopped. */
-export const SIGNAL_TIMEOUT_MS = 3 * DAY_MS;
+export const SILENCE_TIMEOUT_DAYS = 3;
 
 /** A problem that loses drives. The Inbox shows the first one. */
 export type BlockingProblem =
@@ -18,16 +17,17 @@ export type TrackingProblem =
   | 'noSignal'
   | 'batteryOptimized'
   | 'motionOff'
-  | 'notificationsOff';
+  | 'notificationsOff'
+  | 'notificationFailure';
 
 export interface TrackingConditions {
   permissions: PermissionSnapshot;
   autoTracking: boolean;
   isLocationBannerDismissed: boolean;
   isRecording: boolean;
-  failure: 'storage' | 'registration' | null;
-  /** The time since the last location event, or null if none has arrived. */
-  signalAgeMs: number | null;
+  failure: 'storage' | 'registration' | 'notification' | null;
+  /** Calendar days since the last location event, or null if none has arrived. */
+  signalAgeDays: number | null;
 }
 
 export function hasAlwaysAccess(permissions: PermissionSnapshot): boolean {
@@ -54,16 +54,17 @@ function findBlockingProblems(conditions: TrackingConditions): BlockingProblem[]
   if (permissions.foregroundLocation === 'granted' && !permissions.isLocationPrecise) {
     problems.push('locationApproximate');
   }
-  if (failure) problems.push(`${failure}Failure`);
+  if (failure === 'storage') problems.push('storageFailure');
+  if (failure === 'registration') problems.push('registrationFailure');
   return problems;
 }
 
 /** Returns every problem that the Tracking check lists, in order of urgency. */
 export function findTrackingProblems(conditions: TrackingConditions): TrackingProblem[] {
-  const { permissions, autoTracking, signalAgeMs } = conditions;
+  const { permissions, autoTracking, signalAgeDays } = conditions;
   const problems: TrackingProblem[] = findBlockingProblems(conditions);
   // A blocking problem already explains a missing signal.
-  if (autoTracking && problems.length === 0 && (signalAgeMs ?? 0) >= SIGNAL_TIMEOUT_MS) {
+  if (autoTracking && problems.length === 0 && (signalAgeDays ?? 0) >= SILENCE_TIMEOUT_DAYS) {
     problems.push('noSignal');
   }
   // Granting Always also turns auto-tracking on, so the two are one problem.
@@ -71,6 +72,7 @@ export function findTrackingProblems(conditions: TrackingConditions): TrackingPr
   if (permissions.isBatteryOptimized) problems.push('batteryOptimized');
   if (permissions.motion !== 'granted') problems.push('motionOff');
   if (permissions.notifications !== 'granted') problems.push('notificationsOff');
+  else if (conditions.failure === 'notification') problems.push('notificationFailure');
   return problems;
 }
 
@@ -78,7 +80,9 @@ export function findBannerProblem(conditions: TrackingConditions): BlockingProbl
   const { permissions, autoTracking, isRecording, isLocationBannerDismissed, failure } = conditions;
   const isSetupPending = !hasAlwaysAccess(permissions) && !isLocationBannerDismissed;
   // A user who enters trips by hand needs no location.
-  if (!autoTracking && !isRecording && !isSetupPending) return failure && `${failure}Failure`;
+  if (!autoTracking && !isRecording && !isSetupPending) {
+    return failure === 'storage' ? 'storageFailure' : null;
+  }
   // Start now records without Always.
   const isRelevant = (problem: BlockingProblem) => !isRecording || problem !== 'locationNotAlways';
   return findBlockingProblems(conditions).find(isRelevant) ?? null;

@@ -42,6 +42,7 @@ export function useTrackingRemedy(problem: TrackingProblem): LabeledAction {
         return createSettingsRemedy('app');
       case 'storageFailure':
       case 'registrationFailure':
+      case 'notificationFailure':
         return { label: 'Try again', applyRemedy: () => core.tracker.synchronize() };
       case 'noSignal':
         return { label: 'Restart tracking', applyRemedy: () => restartTracking(core) };

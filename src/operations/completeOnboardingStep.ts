@@ -1,5 +1,5 @@
 import type { Core } from '../app/Core';
-import { findAdjacentStep, type OnboardingStepId } from '../domain/onboarding';
+import { findAdjacentStep, isPermissionStep, type OnboardingStepId } from '../domain/onboarding';
 import { enableAutoTracking } from './enableAutoTracking';
 import { requestPermission } from './requestPermission';
 import { updateSettings } from './updateSettings';
@@ -12,7 +12,7 @@ export async function completeOnboardingStep(
 ): Promise<OnboardingStepId | null> {
   if (stepId === 'stopNames') {
     await updateSettings(core, { autoNameStops: isAccepted, onboarded: true });
-  } else if (isAccepted && stepId !== 'welcome' && stepId !== 'privacy') {
+  } else if (isAccepted && isPermissionStep(stepId)) {
     await requestPermission(core, stepId);
     if (stepId === 'backgroundLocation') await enableAutoTracking(core);
   }

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createAppServices } from './createAppServices';
+import { createServicesWithPermissions } from './permissions';
 
 /** Waits for the onboarding step whose title matches `titlePattern`, and presses `buttonName`. */
 export async function answerOnboardingStep(user, titlePattern, buttonName) {
@@ -19,12 +19,10 @@ export async function skipOnboarding(user) {
 
 /** Returns services on which no permission has been requested yet. */
 export function createFreshInstallServices() {
-  const services = createAppServices();
-  services.permissions.updateSnapshot({
+  return createServicesWithPermissions({
     foregroundLocation: 'undetermined',
     backgroundLocation: 'undetermined',
     motion: 'undetermined',
     notifications: 'undetermined',
   });
-  return services;
 }

@@ -15,6 +15,7 @@ import { updateSettings } from '../../operations/updateSettings';
 import { DARK_COLORS } from '../../theme/colors';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { useIsLargeText } from '../../theme/useIsLargeText';
+import { useIsNarrowScreen } from '../../theme/useIsNarrowScreen';
 import { RecordingStatus } from './RecordingStatus';
 import { useRecordingControls } from './useRecordingControls';
 
@@ -41,7 +42,7 @@ export function TrackingRow() {
     isOn ? setUpAutoTracking() : updateSettings(core, { autoTracking: false }),
   );
   return (
-    <View style={!isLargeText && styles.row}>
+    <View style={[styles.container, !isLargeText && styles.row]}>
       <View style={!isLargeText && styles.statusColumn}>
         {isRecording ? <RecordingStatus /> : <IdleStatus status={status} />}
       </View>
@@ -58,17 +59,19 @@ export function TrackingRow() {
 }
 
 function IdleStatus({ status }: { status: AutoTrackingStatus }) {
+  const subject = useIsNarrowScreen() || status === 'paused' ? 'Tracking' : 'Auto-tracking';
   return (
     <View style={styles.idleStatus}>
       <View style={[styles.dot, { backgroundColor: DOT_COLORS[status] }]} />
       <AppText variant="bodyStrong" color="headerText" style={styles.statusColumn}>
-        {`Auto-tracking is ${status}`}
+        {`${subject} is ${status}`}
       </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { paddingLeft: SPACING.xs },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

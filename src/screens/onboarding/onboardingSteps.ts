@@ -29,8 +29,6 @@ export interface OnboardingStep {
   Illustration: ComponentType;
   title: string;
   points: { icon: IconComponent; title: string; detail: string }[];
-  acceptLabel?: string;
-  isOptional?: boolean;
 }
 
 const MAP_PROVIDER = Platform.OS === 'android' ? 'Google' : 'Apple';
@@ -48,7 +46,6 @@ export const ONBOARDING_STEPS: Record<OnboardingStepId, OnboardingStep> = {
       },
       { icon: Lock, title: 'Stored only on this phone', detail: 'No account. No ads. Free.' },
     ],
-    acceptLabel: 'Get started',
   },
   privacy: {
     Illustration: PrivacyIllustration,
@@ -81,7 +78,6 @@ export const ONBOARDING_STEPS: Record<OnboardingStepId, OnboardingStep> = {
         detail: 'Your phone asks next. Keep the location precise, so your miles are too.',
       },
     ],
-    isOptional: true,
   },
   backgroundLocation: {
     Illustration: AlwaysIllustration,
@@ -103,7 +99,6 @@ export const ONBOARDING_STEPS: Record<OnboardingStepId, OnboardingStep> = {
         detail: 'GPS turns off between drives.',
       },
     ],
-    isOptional: true,
   },
   motion: {
     Illustration: MotionIllustration,
@@ -120,7 +115,6 @@ export const ONBOARDING_STEPS: Record<OnboardingStepId, OnboardingStep> = {
         detail: 'The app doesn’t read your steps or workouts.',
       },
     ],
-    isOptional: true,
   },
   notifications: {
     Illustration: NotificationIllustration,
@@ -137,7 +131,6 @@ export const ONBOARDING_STEPS: Record<OnboardingStepId, OnboardingStep> = {
         detail: 'So you find out in days, not at tax time.',
       },
     ],
-    isOptional: true,
   },
   stopNames: {
     Illustration: StopNamesIllustration,
@@ -154,7 +147,5 @@ export const ONBOARDING_STEPS: Record<OnboardingStepId, OnboardingStep> = {
         detail: 'They show the nearest town until you do. You can change this in Settings.',
       },
     ],
-    acceptLabel: 'Name stops automatically',
-    isOptional: true,
   },
 };

@@ -29,9 +29,7 @@ export const TrackingSummary = observer(function TrackingSummary({
           {problemCount === 0 ? 'You’re all set' : `${formatCount(problemCount, 'thing')} to check`}
         </AppText>
         <AppText color="textMuted">
-          {status === 'on'
-            ? 'Your drives are recorded automatically.'
-            : 'Drives aren’t being recorded automatically.'}
+          {status === 'on' ? 'Auto-tracking is on.' : 'Drives aren’t being recorded automatically.'}
         </AppText>
       </View>
       <Separator />

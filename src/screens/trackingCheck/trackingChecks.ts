@@ -23,6 +23,7 @@ export const PROBLEM_HEADINGS: Record<TrackingProblem, { icon: IconComponent; ti
   batteryOptimized: { icon: BatteryMedium, title: 'Battery optimization is on' },
   motionOff: { icon: Activity, title: 'Motion access is off' },
   notificationsOff: { icon: Bell, title: 'Notifications are off' },
+  notificationFailure: { icon: Bell, title: 'Reminders aren’t working' },
 };
 
 export interface PassedCheck {

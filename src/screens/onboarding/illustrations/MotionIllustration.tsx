@@ -1,5 +1,5 @@
 import { Circle } from 'react-native-svg';
-import { PALETTE, SCENERY_OPACITY } from './palette';
+import { PALETTE } from './palette';
 import { Car, Stroke } from './shapes';
 
 export function MotionIllustration() {
@@ -9,8 +9,6 @@ export function MotionIllustration() {
       <Stroke path="M103 260a130 130 0 1 1 184 0" width={12} color={PALETTE.raised} />
       <Stroke path="M103 260A130 130 0 0 1 287 76" width={12} />
       <Circle cx={287} cy={76} r={13} fill={PALETTE.light} />
-      <Stroke path="M-400 168H4l10-18 12 38 10-28 6 8h4" width={4} opacity={SCENERY_OPACITY} />
-      <Stroke path="M344 168h4l8-24 12 48 10-32 6 8H800" width={4} opacity={SCENERY_OPACITY} />
       <Stroke path="M118 146h22M106 162h26M116 178h14" width={5} opacity={0.6} />
       <Car x={211} y={202} scale={0.95} />
     </>

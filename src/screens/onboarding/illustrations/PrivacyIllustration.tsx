@@ -6,7 +6,7 @@ export function PrivacyIllustration() {
   return (
     <>
       <Circle cx={195} cy={160} r={124} fill={PALETTE.raised} />
-      <Stroke path="M195 16a144 144 0 1 1-.1 0" width={3} isDashed opacity={SCENERY_OPACITY} />
+      <Stroke path="M195 15a145 145 0 1 1-11 .4" width={3} isDashed opacity={SCENERY_OPACITY} />
       <Rect x={134} y={52} width={122} height={216} rx={22} fill={PALETTE.light} />
       <Rect x={179} y={62} width={32} height={8} rx={4} fill={PALETTE.dark} />
       {[88, 130, 172, 214].map((top) => (

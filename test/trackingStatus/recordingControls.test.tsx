@@ -1,0 +1,84 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { offsetPosition } from '../../dev/fakes/buildRoadPath';
+import { buildTrack } from '../../dev/fakes/buildTrack';
+import { SAMPLE_PLACES } from '../../dev/fakes/samplePlaces';
+import { MINUTE_MS } from '../../src/domain/localDate';
+import { pressDialogButton } from '../helpers/nativeControls';
+import { createFreshInstallServices } from '../helpers/onboarding';
+import { createServicesWithPermissions, LOCATION_DENIED } from '../helpers/permissions';
+import { renderApp } from '../helpers/renderApp';
+
+async function pressStartNow(options) {
+  const app = await renderApp(options);
+  await app.user.press(await screen.findByRole('button', { name: 'Start now' }));
+  return app;
+}
+
+/** Delivers 2 km (1.2 mi) of driving, which takes 135 s. */
+async function deliverDrive({ clock, location }) {
+  const { position } = SAMPLE_PLACES.home;
+  const drive = { type: 'drive', to: offsetPosition(position, 2_000, 0), isStraight: true };
+  const fixes = buildTrack(position, clock.getTimestamp(), [drive]);
+  clock.setTimestamp(fixes.at(-1).timestamp);
+  await act(() => location.getTaskHandlers().handleFixes(fixes));
+}
+
+test('Start now shows live miles and minutes', async () => {
+  const { services } = await pressStartNow();
+  await screen.findByText('Recording');
+
+  await deliverDrive(services);
+
+  expect(await screen.findByText('1.2 mi · 2 min')).toBeOnTheScreen();
+});
+
+test('the minutes advance while no fix arrives', async () => {
+  const { services } = await pressStartNow();
+  await screen.findByText('Recording');
+
+  await act(() => services.clock.advanceTime(MINUTE_MS));
+
+  expect(screen.getByText('0.0 mi · 1 min')).toBeOnTheScreen();
+});
+
+test.each([true, false])('Stop saves the trip with autoTracking %s', async (autoTracking) => {
+  const { services, user } = await pressStartNow({ settings: { autoTracking } });
+  await screen.findByText('Recording');
+  await deliverDrive(services);
+
+  await user.press(screen.getByRole('button', { name: 'Stop' }));
+
+  expect(await screen.findByText('1 trip to classify')).toBeOnTheScreen();
+});
+
+test('Stop explains why a short drive was not saved', async () => {
+  const { user } = await pressStartNow();
+
+  await user.press(await screen.findByRole('button', { name: 'Stop' }));
+
+  expect(await screen.findByText('Too short to save. The minimum is 0.3 mi.')).toBeOnTheScreen();
+});
+
+test('Start now asks only for foreground location', async () => {
+  const { services } = await pressStartNow({ services: createFreshInstallServices() });
+
+  await pressDialogButton(services, 'Continue');
+
+  await waitFor(() => expect(services.location.configuration.mode).toBe('gps'));
+  expect(services.permissions.requestedKinds).toEqual(['foregroundLocation']);
+});
+
+test.each([
+  [LOCATION_DENIED, 'app'],
+  [{ isLocationPrecise: false }, 'app'],
+  [{ isLocationServiceEnabled: false }, 'locationServices'],
+])('Start now with %j offers system settings instead', async (permissions, expectedPage) => {
+  const { services } = await pressStartNow({
+    services: createServicesWithPermissions(permissions),
+  });
+
+  await pressDialogButton(services, 'Open Settings');
+
+  expect(services.permissions.openedPages).toEqual([expectedPage]);
+  expect(screen.queryByText('Recording')).toBeNull();
+});
