@@ -47,6 +47,9 @@ module.exports = {
       setupFilesAfterEnv: [CONSOLE_SETUP_PATH],
     },
     createPlatformProject('ios', SOURCE_DIRECTORIES),
-    createPlatformProject('android', '<rootDir>/{src/app,src/device,test/acceptance}'),
+    createPlatformProject(
+      'android',
+      '<rootDir>/{src/app,src/device,test/acceptance,test/onboarding}',
+    ),
   ],
 };

@@ -1,6 +1,6 @@
 import type { AppRuntime } from '../src/app/AppRuntime';
 import { navigationRef } from '../src/app/navigationRef';
-import { shiftLocalDate } from '../src/domain/localDate';
+import { getMonthRange, getYearMonth, shiftLocalDate } from '../src/domain/localDate';
 import { UserError } from '../src/domain/UserError';
 import { getToday } from '../src/operations/currentTime';
 import { GeocoderError } from '../src/services/Geocoder';
@@ -33,12 +33,13 @@ export class Preview {
     await storeSampleData(await this.runtime.getCore(), data);
   }
 
-  /** Fills each of the last 365 days that has no trip, and resolves to the number of trips added. */
+  /** Fills the empty days since this month last year. Resolves to the number of trips added. */
   async loadSampleYear(): Promise<number> {
     const { clock, permissions } = this.services;
     const { database } = await this.runtime.getCore();
     const today = getToday(clock);
-    const range = { startDate: shiftLocalDate(today, -365), endDate: shiftLocalDate(today, -1) };
+    const { startDate } = getMonthRange(getYearMonth(shiftLocalDate(today, -365)));
+    const range = { startDate, endDate: shiftLocalDate(today, -1) };
     const storedTrips = await database.trips.findTrips({ range, order: 'oldestFirst' });
     const storedDates = new Set(storedTrips.map((trip) => trip.localDate));
     const log = generateSampleLog({

@@ -13,8 +13,8 @@ const DESTINATIONS: PlaceName[] = ['home', 'alderCourt', 'office', 'gardenPath',
 const SHOWINGS_START_TIME = '09:30';
 /** Longer than the 10 minutes after which a trip ends. */
 const PARKED_MS = 11 * MINUTE_MS;
-const BATCH_COUNT = 40;
-const BATCH_INTERVAL_MS = 80;
+const BATCH_COUNT = 20;
+const BATCH_INTERVAL_MS = 200;
 
 /** Delivers generated fixes to the location task in a few seconds, and moves the clock with them. */
 export class DriveSimulator {
@@ -54,12 +54,13 @@ export class DriveSimulator {
     }
     const batchSize = Math.ceil(fixes.length / BATCH_COUNT);
     for (let index = 0; index < fixes.length; index += batchSize) {
+      const interval = new Promise((resolve) => setTimeout(resolve, BATCH_INTERVAL_MS));
       const batch = fixes.slice(index, index + batchSize);
       clock.advanceToTimestamp(getItemAt(batch, -1).timestamp);
       await location.getTaskHandlers().handleFixes(batch);
       // The app reads the date, which the first batch can change, on entering the foreground.
       if (index === 0) await lifecycle.enterForeground();
-      await new Promise((resolve) => setTimeout(resolve, BATCH_INTERVAL_MS));
+      await interval;
     }
     await lifecycle.enterForeground();
   }

@@ -22,7 +22,8 @@ const OPEN_FAILURE_STATUS: PanelStatus = {
 
 export const Panel = observer(function Panel({ preview }: { preview: Preview }) {
   const [actionStatus, setActionStatus] = useState(INITIAL_STATUS);
-  const status = preview.runtime.coreState.status === 'failed' ? OPEN_FAILURE_STATUS : actionStatus;
+  const { coreState } = preview.runtime;
+  const status = coreState.status === 'failed' ? OPEN_FAILURE_STATUS : actionStatus;
 
   async function runAction(action: PanelAction): Promise<void> {
     setActionStatus({ kind: 'running', message: 'Working…' });
@@ -37,7 +38,7 @@ export const Panel = observer(function Panel({ preview }: { preview: Preview }) 
   }
 
   const renderActions = (actions: PanelAction[]) => (
-    <fieldset disabled={status.kind === 'running'}>
+    <fieldset disabled={status.kind === 'running' || coreState.status === 'opening'}>
       {actions.map((action) => (
         <button key={action.label} onClick={() => void runAction(action)}>
           <action.icon size={18} />

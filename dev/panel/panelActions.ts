@@ -41,7 +41,11 @@ export const DATA_ACTIONS: PanelAction[] = [
   {
     label: 'Load a sample year',
     icon: CalendarRange,
-    run: async (preview) => `Added ${(await preview.loadSampleYear()).toLocaleString()} trips.`,
+    async run(preview) {
+      const tripCount = await preview.loadSampleYear();
+      if (tripCount === 0) return 'The sample year is already loaded.';
+      return `Added ${tripCount.toLocaleString()} trips from the last 12 months.`;
+    },
   },
   {
     label: 'Reset to a fresh install',

@@ -106,6 +106,7 @@ export function generateSampleLog({ seed, tripCount, range, timeZone }: SampleLo
       onboarded: true,
       hasSeenSwipeHint: true,
       autoTracking: true,
+      autoNameStops: true,
       isHomePrincipalPlaceOfBusiness: false,
       defaultVehicleId: SEDAN_ID,
       agentName: 'Sample Agent',

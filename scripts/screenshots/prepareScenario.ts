@@ -24,7 +24,13 @@ function buildScenarioData(scenario: Scenario, date: string): Partial<SampleData
     vehicles,
     purposes,
     ratePeriods,
-    settings: { onboarded: true, hasSeenSwipeHint: true, autoTracking: true, ...settings },
+    settings: {
+      onboarded: true,
+      hasSeenSwipeHint: true,
+      autoTracking: true,
+      autoNameStops: false,
+      ...settings,
+    },
   };
 }
 
