@@ -26,7 +26,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       onPress={onPress}
-      style={[styles.button, background && { backgroundColor: colors[background] }]}
+      style={[styles.button, background !== undefined && { backgroundColor: colors[background] }]}
     >
       <Icon icon={icon} color={color} size={21} />
     </Touchable>

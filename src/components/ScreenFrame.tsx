@@ -20,13 +20,14 @@ export function ScreenFrame({ footer, children }: ScreenFrameProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [measuredHeight, setMeasuredHeight] = useState(0);
-  const footerHeight = footer ? measuredHeight : null;
+  const hasFooter = Boolean(footer);
+  const footerHeight = hasFooter ? measuredHeight : null;
   return (
     <View style={[styles.frame, { paddingLeft: insets.left, paddingRight: insets.right }]}>
       <FooterHeightContext value={footerHeight}>
         <View style={styles.content}>{children}</View>
       </FooterHeightContext>
-      {footerHeight !== null && (
+      {hasFooter && (
         <KeyboardStickyView
           offset={{ opened: insets.bottom }}
           style={[styles.footer, { paddingBottom: insets.bottom }]}

@@ -10,8 +10,7 @@ import { formatCount } from '../domain/formatNumber';
 import type { SelectionActions } from '../hooks/useSelectionActions';
 import { Button } from './Button';
 import { OptionSheet, type SheetOption } from './OptionSheet';
-import { SelectionClientForm } from './SelectionClientForm';
-import { Sheet } from './Sheet';
+import { SelectionClientSheet } from './SelectionClientSheet';
 
 type SheetName = 'menu' | 'purpose' | 'client';
 
@@ -81,13 +80,12 @@ export const SelectionMenu = observer(function SelectionMenu({
         onSelect={actions.setDetails}
         onClose={closeSheet}
       />
-      <Sheet
+      <SelectionClientSheet
         isOpen={openSheet === 'client'}
         title={`Client for ${tripCountText}`}
         onClose={closeSheet}
-      >
-        <SelectionClientForm onSave={actions.saveClient} />
-      </Sheet>
+        onSave={actions.saveClient}
+      />
     </>
   );
 });

@@ -4,16 +4,23 @@ import type { Classification } from '../domain/trip';
 import { classifyTrips, undoClassification } from '../operations/classifyTrips';
 import { useUndoSnackbar } from './useUndoSnackbar';
 
-/** Returns a function that classifies trips and offers Undo. */
+/** Returns a function that classifies trips and offers Undo. `onUndone` runs after an undo. */
 export function useClassifyTrips() {
   const core = useCore();
   const showUndoSnackbar = useUndoSnackbar();
-  return async (tripIds: readonly string[], classification: Classification): Promise<void> => {
+  return async (
+    tripIds: readonly string[],
+    classification: Classification,
+    onUndone?: () => void,
+  ): Promise<void> => {
     const change = await classifyTrips(core, tripIds, classification);
     const message =
       tripIds.length === 1
         ? `Marked ${classification}`
         : `Marked ${formatCount(tripIds.length, 'trip')} ${classification}`;
-    showUndoSnackbar(message, () => undoClassification(core, change));
+    showUndoSnackbar(message, async () => {
+      await undoClassification(core, change);
+      onUndone?.();
+    });
   };
 }

@@ -55,6 +55,17 @@ test('Undo returns a swiped trip to the Inbox', async () => {
   expect(await getStoredStatus(core)).toBe('unclassified');
 });
 
+test('Undo after a swipe right also closes Trip Detail', async () => {
+  const { user } = await renderInbox();
+  await performSwipe(GESTURE_ID, 'right');
+  await screen.findByRole('button', { name: 'Save' });
+
+  await user.press(screen.getByRole('button', { name: 'Undo' }));
+
+  await waitForRoute('Inbox');
+  expect(await screen.findByText('1 trip to classify')).toBeOnTheScreen();
+});
+
 test('a swipe below the threshold does not classify', async () => {
   const { core, user } = await renderInbox();
 

@@ -69,6 +69,17 @@ test('sets the client of the selected trips', async () => {
   expect(await getStoredTrips()).toMatchObject([expected, expected, TRIPS[2]]);
 });
 
+test('closing the client sheet asks before it discards a typed name', async () => {
+  const { services, user } = await renderSelection();
+  await pressButtons(user, 'More', 'Set client');
+  await user.paste(await screen.findByLabelText('Client'), 'Sample Buyer');
+
+  await pressButtons(user, 'Close');
+  await pressDialogButton(services, 'Keep editing');
+
+  expect(screen.getByLabelText('Client')).toHaveDisplayValue('Sample Buyer');
+});
+
 test('deletes the selected trips after confirmation', async () => {
   const { services, user, getStoredTrips } = await renderSelection();
 

@@ -12,11 +12,11 @@ export function CardHints({ trip }: { trip: Trip }) {
   const core = useCore();
   const read = useTripRead(useCallback(() => findRouteSuggestion(core, trip), [core, trip]));
   // While a recycled card loads, `read.value` belongs to its previous trip.
-  const suggestion = read.isLoading ? null : read.value;
+  const suggestion = read.isLoading ? null : (read.value ?? null);
   return (
     <>
       {trip.isLowSpeed && <Badge label="Might not be a drive" tone="warning" icon={Footprints} />}
-      {suggestion && (
+      {suggestion !== null && (
         <Badge
           label={`You usually mark this route ${suggestion}`}
           tone={suggestion === 'business' ? 'accent' : 'personal'}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { View } from 'react-native';
 import { useCore } from '../../app/AppContext';
@@ -10,11 +9,9 @@ import { getItemAt } from '../../domain/arrays';
 import { sumDecimals } from '../../domain/decimal';
 import { formatRelativeDate } from '../../domain/formatDate';
 import { formatDollars, formatMiles } from '../../domain/formatNumber';
-import type { Classification, Trip } from '../../domain/trip';
+import type { Trip } from '../../domain/trip';
 import { attachAmounts } from '../../domain/tripTotals';
-import { useClassifyTrips } from '../../hooks/useClassifyTrips';
 import type { TripSelection } from '../../hooks/useTripSelection';
-import { dismissSwipeHint } from '../../operations/dismissSwipeHint';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SPACING } from '../../theme/metrics';
 import { CardHeading } from './CardHeading';
@@ -22,6 +19,7 @@ import { CardHints } from './CardHints';
 import { CardStops } from './CardStops';
 import { SwipeableCard } from './SwipeableCard';
 import { TourBadge } from './TourBadge';
+import { useCardClassification } from './useCardClassification';
 import { useCardSwipe } from './useCardSwipe';
 
 interface TripCardProps {
@@ -40,8 +38,6 @@ export const TripCard = observer(function TripCard({
 }: TripCardProps) {
   const styles = useStyles();
   const core = useCore();
-  const navigation = useNavigation();
-  const classifyTrips = useClassifyTrips();
   const firstTrip = getItemAt(trips, 0);
   const tripIds = trips.map((trip) => trip.id);
   const isTour = trips.length > 1;
@@ -52,15 +48,7 @@ export const TripCard = observer(function TripCard({
     sumDecimals(rows.map((row) => row.amounts.potentialDeduction)),
   );
 
-  async function saveClassification(classification: Classification): Promise<void> {
-    await classifyTrips(tripIds, classification);
-    if (classification === 'business' && navigation.isFocused()) {
-      if (isTour) navigation.navigate('Tour', { tripIds });
-      else navigation.navigate('TripDetail', { tripId: firstTrip.id });
-    }
-    await dismissSwipeHint(core);
-  }
-
+  const saveClassification = useCardClassification(tripIds);
   const testID = `swipe-${firstTrip.id}`;
   const swipe = useCardSwipe({ itemKey, testID, isEnabled: !isSelecting, saveClassification });
 

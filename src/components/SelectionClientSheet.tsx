@@ -5,25 +5,44 @@ import { useCore } from '../app/AppContext';
 import { createTextField } from '../domain/formFields';
 import { MAX_LABEL_LENGTH } from '../domain/limits';
 import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useConfirm } from '../hooks/useConfirm';
+import { DISCARD_PROMPT } from '../hooks/useDiscardGuard';
 import { useSuggestions } from '../hooks/useSuggestions';
 import { resolveClientName } from '../operations/suggestions';
 import { Button } from './Button';
 import { ListCard } from './Card';
 import { ClientField } from './ClientField';
+import { Sheet, type SheetProps } from './Sheet';
 
 const formSchema = z.object({
   clientName: createTextField(MAX_LABEL_LENGTH, 'Enter the client’s name.'),
 });
 
-export function SelectionClientForm({ onSave }: { onSave: (clientName: string) => Promise<void> }) {
+interface SelectionClientSheetProps extends Pick<SheetProps, 'isOpen' | 'title' | 'onClose'> {
+  onSave: (clientName: string) => Promise<void>;
+}
+
+export function SelectionClientSheet({
+  isOpen,
+  title,
+  onClose,
+  onSave,
+}: SelectionClientSheetProps) {
   const core = useCore();
+  const confirm = useConfirm();
   const { clients } = useSuggestions();
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { clientName: '' } });
   const save = useAsyncAction(
     form.handleSubmit(async ({ clientName }) => onSave(await resolveClientName(core, clientName))),
   );
+  const { isDirty } = form.formState;
+  const dismiss = useAsyncAction(async () => {
+    if (isDirty && !(await confirm(DISCARD_PROMPT))) return;
+    form.reset();
+    onClose();
+  });
   return (
-    <>
+    <Sheet isOpen={isOpen} title={title} onClose={dismiss.run}>
       <ListCard>
         <ClientField
           control={form.control}
@@ -34,6 +53,6 @@ export function SelectionClientForm({ onSave }: { onSave: (clientName: string) =
         />
       </ListCard>
       <Button label="Save" isLoading={save.isPending} onPress={save.run} />
-    </>
+    </Sheet>
   );
 }
