@@ -51,3 +51,13 @@ test('opens the database at the next event after a failure', async () => {
 
   expect(runtime.coreState.status).toBe('open');
 });
+
+test('opens the database at the next foreground after a failure', async () => {
+  failNextOpen();
+  runtime = startRuntime(services);
+  await runtime.openCore();
+
+  await services.lifecycle.enterForeground();
+
+  expect(runtime.coreState.status).toBe('open');
+});

@@ -30,6 +30,8 @@ export function startRuntime(services: Services): AppRuntime {
     },
   });
 
+  // The cause of a failed open, such as a full disk, may be gone when the user returns.
+  services.lifecycle.addForegroundListener(() => runtime.openCore());
   void runtime.openCore();
   return runtime;
 }
