@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import type { ColorName } from '../theme/colors';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { useIsLargeText } from '../theme/useIsLargeText';
@@ -11,7 +12,8 @@ const TRACK_PADDING = 3;
 interface SegmentedControlProps<Value> {
   /** Read by screen readers. */
   label: string;
-  options: readonly { value: Value; label: string; icon?: IconComponent }[];
+  /** An option's `color` applies while it is selected. */
+  options: readonly { value: Value; label: string; icon?: IconComponent; color?: ColorName }[];
   /** No segment is selected if no option has this value. */
   value: Value | null;
   onChange: (value: Value) => void;
@@ -29,7 +31,7 @@ export function SegmentedControl<Value>({
     <View role="radiogroup" aria-label={label} style={[styles.track, !isLargeText && styles.row]}>
       {options.map((option) => {
         const isSelected = option.value === value;
-        const color = isSelected ? 'accent' : 'textMuted';
+        const color = isSelected ? (option.color ?? 'accent') : 'textMuted';
         return (
           <Touchable
             key={option.label}

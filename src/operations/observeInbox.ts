@@ -10,6 +10,7 @@ import type { Trip } from '../domain/trip';
 export const INBOX_PAGE_SIZE = 50;
 /** Older gaps are not offered: the user can no longer be expected to remember the drive. */
 const MISSED_DRIVE_DAY_COUNT = 30;
+const ROUTE_HISTORY_TRIP_COUNT = 1_000;
 
 const UNCLASSIFIED_QUERY = { statuses: ['unclassified'], order: 'newestFirst' } as const;
 
@@ -18,6 +19,8 @@ interface Inbox {
   loadedTripCount: number;
   /** Includes the trips of pages that are not loaded. */
   unclassifiedCount: number;
+  /** The newest classified trips, for frequent-route suggestions with no query for each card. */
+  routeHistory: Trip[];
 }
 
 /** Emits the newest unclassified trips, about `limit` of them, as tours and single trips. */
@@ -27,11 +30,17 @@ export function observeInbox(core: Core, today: LocalDate, limit: number): Obser
     observeWholeDays(core, limit),
     observeMissedDrives(core, today),
     trips.observeRead(() => trips.countTrips(UNCLASSIFIED_QUERY)),
+    trips.observeTrips({
+      statuses: ['business', 'personal'],
+      order: 'newestFirst',
+      limit: ROUTE_HISTORY_TRIP_COUNT,
+    }),
   ]).pipe(
-    map(([loadedTrips, missedDrives, unclassifiedCount]) => ({
+    map(([loadedTrips, missedDrives, unclassifiedCount, routeHistory]) => ({
       items: buildInboxItems(groupTours(loadedTrips), missedDrives),
       loadedTripCount: loadedTrips.length,
       unclassifiedCount,
+      routeHistory,
     })),
   );
 }

@@ -7,7 +7,7 @@ const TEXT_COLORS_BY_BACKGROUND = {
   background: ['text', 'textMuted', 'accent', 'personal', 'warning', 'danger'],
   surface: ['text', 'textMuted', 'accent', 'personal', 'warning', 'danger'],
   sunken: ['text', 'accent', 'personal'],
-  raised: ['accent'],
+  raised: ['accent', 'personal'],
   accentSoft: ['textMuted'],
   accent: ['onAccent'],
   personal: ['onAccent'],

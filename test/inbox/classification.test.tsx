@@ -66,14 +66,15 @@ test('Undo after a swipe right also closes Trip Detail', async () => {
   expect(await screen.findByText('1 trip to classify')).toBeOnTheScreen();
 });
 
-test('a swipe below the threshold does not classify', async () => {
-  const { core, user } = await renderInbox();
+test('a swipe below the threshold returns the card unclassified', async () => {
+  const { core } = await renderInbox();
+  const cardContent = screen.getByTestId(`card-${TRIP.id}-content`);
 
-  await performSwipe(GESTURE_ID, 'right', 30);
-  await user.press(screen.getByRole('button', { name: 'Personal' }));
+  await performSwipe(GESTURE_ID, 'right', 100);
+  await new Promise(requestAnimationFrame);
 
-  await screen.findByText('Marked personal');
-  expect(await getStoredStatus(core)).toBe('personal');
+  await waitFor(() => expect(cardContent).toHaveAnimatedStyle({ transform: [{ translateX: 0 }] }));
+  expect(await getStoredStatus(core)).toBe('unclassified');
 });
 
 test('a swipe plays one haptic at the threshold', async () => {

@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 import { SAMPLE_PLACES } from '../../../dev/fakes/samplePlaces';
 import { shiftLocalDate } from '../../../src/domain/localDate';
+import { pressButtons } from '../pageActions';
 import type { Scenario } from '../Scenario';
 
 type Trips = NonNullable<Scenario['trips']>;
@@ -43,12 +44,6 @@ const LONG_STOP = {
   label: '12840 Northwest Meadowbrook Crossing Boulevard, Building C, Unit 2204',
 };
 const RECENT_BACKUP = { lastBackupAt: '2026-11-09T12:00:00.000Z' };
-
-function pressButtons(...names: string[]) {
-  return async (page: Page) => {
-    for (const name of names) await page.getByRole('button', { name, exact: true }).first().click();
-  };
-}
 
 function holdSwipe(distance: number) {
   return async (page: Page) => {

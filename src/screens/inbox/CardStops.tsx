@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { AppText } from '../../components/AppText';
 import { StopTimeline, type TimelineStop } from '../../components/StopTimeline';
 import { getItemAt } from '../../domain/arrays';
@@ -9,8 +8,8 @@ import { getStartStop, type Trip } from '../../domain/trip';
 
 interface CardStopsProps {
   trips: readonly Trip[];
-  /** Makes each unnamed stop open its label editor. It requires a single trip. */
-  canNameStops: boolean;
+  /** Null shows no prompt under unnamed stops. */
+  onNameStop: ((stopIndex: number) => void) | null;
 }
 
 /** Returns the departure time, the length of each stay, and the arrival time. */
@@ -30,8 +29,7 @@ function getStopTimes(trips: readonly Trip[]): string[] {
   return [startTime, ...laterTimes];
 }
 
-export function CardStops({ trips, canNameStops }: CardStopsProps) {
-  const navigation = useNavigation();
+export function CardStops({ trips, onNameStop }: CardStopsProps) {
   const firstTrip = getItemAt(trips, 0);
   const times = getStopTimes(trips);
   const stops = [
@@ -41,13 +39,13 @@ export function CardStops({ trips, canNameStops }: CardStopsProps) {
 
   function createTimelineStop(stop: Stop, index: number): TimelineStop {
     const time = times[index];
-    if (stop.label !== null || !canNameStops) return { label: getExportLabel(stop), time };
+    if (stop.label !== null || !onNameStop) return { label: getExportLabel(stop), time };
     return {
       label: getStopLabel(stop),
       time,
       detail: <NamePrompt townLabel={getNearestTownLabel(stop)} />,
       onPress: () => {
-        navigation.navigate('TripDetail', { tripId: firstTrip.id, editedStopIndex: index });
+        onNameStop(index);
       },
     };
   }

@@ -1,4 +1,5 @@
 import type { InboxItem } from '../../domain/inboxItems';
+import type { Trip } from '../../domain/trip';
 import type { TripSelection } from '../../hooks/useTripSelection';
 import { ExpandedTourHeading } from './ExpandedTourHeading';
 import { MissedDriveCard } from './MissedDriveCard';
@@ -6,12 +7,13 @@ import { TripCard } from './TripCard';
 
 interface InboxRowProps {
   item: InboxItem;
+  routeHistory: readonly Trip[];
   selection: TripSelection;
   /** Receives the key of the tour to expand, or null to collapse it. */
   onExpandTour: (tourKey: string | null) => void;
 }
 
-export function InboxRow({ item, selection, onExpandTour }: InboxRowProps) {
+export function InboxRow({ item, routeHistory, selection, onExpandTour }: InboxRowProps) {
   switch (item.kind) {
     case 'missedDrive':
       return <MissedDriveCard missedDrive={item.missedDrive} />;
@@ -30,6 +32,7 @@ export function InboxRow({ item, selection, onExpandTour }: InboxRowProps) {
         <TripCard
           itemKey={item.key}
           trips={item.trips}
+          routeHistory={routeHistory}
           selection={selection}
           onExpand={onExpandTour}
         />

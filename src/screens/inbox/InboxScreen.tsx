@@ -46,7 +46,12 @@ export const InboxScreen = observer(function InboxScreen({ navigation }: ScreenP
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.kind}
         renderItem={({ item }) => (
-          <InboxRow item={item} selection={selection} onExpandTour={setExpandedTourKey} />
+          <InboxRow
+            item={item}
+            routeHistory={read.value?.routeHistory ?? []}
+            selection={selection}
+            onExpandTour={setExpandedTourKey}
+          />
         )}
         onEndReached={loadNextPage}
         // Otherwise a new or restored first card would be inserted above the visible area.

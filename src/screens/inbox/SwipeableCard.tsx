@@ -40,7 +40,9 @@ export function SwipeableCard({ testID, swipe, deductionText, children }: Swipea
       />
       <SwipeBackground classification="personal" detail="$0.00" translateX={translateX} />
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <Animated.View style={slideStyle}>{children}</Animated.View>
+        <Animated.View testID={`${testID}-content`} style={slideStyle}>
+          {children}
+        </Animated.View>
       </GestureDetector>
     </Animated.View>
   );

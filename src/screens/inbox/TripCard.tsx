@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { View } from 'react-native';
 import { useCore } from '../../app/AppContext';
@@ -26,6 +27,7 @@ interface TripCardProps {
   itemKey: string;
   /** One trip, or the trips of a tour in time order. */
   trips: readonly Trip[];
+  routeHistory: readonly Trip[];
   selection: TripSelection;
   onExpand: (itemKey: string) => void;
 }
@@ -33,11 +35,13 @@ interface TripCardProps {
 export const TripCard = observer(function TripCard({
   itemKey,
   trips,
+  routeHistory,
   selection,
   onExpand,
 }: TripCardProps) {
   const styles = useStyles();
   const core = useCore();
+  const navigation = useNavigation();
   const firstTrip = getItemAt(trips, 0);
   const tripIds = trips.map((trip) => trip.id);
   const isTour = trips.length > 1;
@@ -51,6 +55,10 @@ export const TripCard = observer(function TripCard({
   const saveClassification = useCardClassification(tripIds);
   const testID = `swipe-${firstTrip.id}`;
   const swipe = useCardSwipe({ itemKey, testID, isEnabled: !isSelecting, saveClassification });
+
+  const openStopEditor = swipe.ignoreWhileMoving((editedStopIndex: number) => {
+    navigation.navigate('TripDetail', { tripId: firstTrip.id, editedStopIndex });
+  });
 
   const card = (
     <Card style={[styles.card, isSelected && styles.selected]}>
@@ -76,11 +84,13 @@ export const TripCard = observer(function TripCard({
       <View style={styles.route}>
         <RouteThumbnail trips={trips} size={56} />
         <View style={styles.stops}>
-          <CardStops trips={trips} canNameStops={!isSelecting && !isTour} />
+          <CardStops trips={trips} onNameStop={isSelecting || isTour ? null : openStopEditor} />
         </View>
       </View>
-      {!isTour && <CardHints trip={firstTrip} />}
-      {!isSelecting && <ClassifyButtons isTour={isTour} onClassify={swipe.classifyCard} />}
+      {!isTour && <CardHints trip={firstTrip} routeHistory={routeHistory} />}
+      {!isSelecting && (
+        <ClassifyButtons isTour={isTour} onClassify={swipe.ignoreWhileMoving(swipe.classifyCard)} />
+      )}
     </Card>
   );
 

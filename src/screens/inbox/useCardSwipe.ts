@@ -89,5 +89,12 @@ export function useCardSwipe({ itemKey, testID, isEnabled, saveClassification }:
     },
   });
 
-  return { gesture, translateX, collapseFraction, classifyCard };
+  /** A control moves with the card, so the release of a drag can arrive as its press. */
+  function ignoreWhileMoving<Argument>(handler: (argument: Argument) => void) {
+    return (argument: Argument) => {
+      if (translateX.get() === 0) handler(argument);
+    };
+  }
+
+  return { gesture, translateX, collapseFraction, classifyCard, ignoreWhileMoving };
 }
