@@ -33,8 +33,11 @@ export function createActiveLeg(startPoint: TrackPoint, isConfirmedDrive: boolea
 
 /** Makes `point` the end of `leg`, and stores it if it is far enough from the last stored point. */
 export function appendPoint(leg: ActiveLeg, point: TrackPoint, batterySaver: boolean): ActiveLeg {
-  const spacing = batterySaver ? BATTERY_SAVER_SPACING : STANDARD_SPACING;
-  const lastStoredPoint = getItemAt(leg.odometer.recentPoints, -1);
+  const { recentPoints } = leg.odometer;
+  // The first fix is always kept, because it tells a late start from a covered one.
+  const spacing =
+    batterySaver && recentPoints.length > 1 ? BATTERY_SAVER_SPACING : STANDARD_SPACING;
+  const lastStoredPoint = getItemAt(recentPoints, -1);
   const isStored =
     computeElapsedSeconds(lastStoredPoint, point) >= spacing.seconds &&
     computeDistanceMeters(lastStoredPoint, point) >= spacing.meters;

@@ -44,8 +44,8 @@ function openLeg(
     movementDeliveredAt: context.timestamp,
     previousLegsMeters: 0,
   };
-  const openState = extendLeg({ ...nextState, leg, trip, startRequest: null }, path, context);
-  return recordMovement(openState, firstSample, context);
+  const openState = { ...nextState, leg, trip, startRequest: null, gpsCheck: null };
+  return recordMovement(extendLeg(openState, path, context), firstSample, context);
 }
 
 /** Handles an accurate `point` while there is no leg. */

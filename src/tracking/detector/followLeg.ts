@@ -12,7 +12,7 @@ import {
   isReachable,
   recordSample,
 } from './samples';
-import { STOP_TIMEOUT_MS } from './thresholds';
+import { MAX_GAP_MS, STOP_TIMEOUT_MS } from './thresholds';
 import type { EventContext } from './TrackerEvent';
 import { finalizeLeg } from './transitions';
 
@@ -24,6 +24,7 @@ function hasSamePosition(left: TrackPoint | null, right: TrackPoint): boolean {
 }
 
 function isOutlier(leg: ActiveLeg, lastSample: TrackPoint, point: TrackPoint): boolean {
+  if (point.timestamp - lastSample.timestamp > MAX_GAP_MS) return false;
   // A cached position repeats exactly. Given enough time, any such position becomes reachable.
   if (hasSamePosition(leg.rejectedPoint, point)) return true;
   if (hasSamePosition(lastSample, point)) return isMoving(point);

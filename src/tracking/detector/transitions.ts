@@ -1,6 +1,7 @@
 // The transitions of a leg and of a trip. Each one queues the writes that it needs.
 import type { ActiveLeg, PendingWrite, TrackerState } from '../../domain/trackerState';
 import { getLegSnapshot } from './activeLeg';
+import { isMoving } from './samples';
 import { MIN_LEG_METERS } from './thresholds';
 
 /** Bounds the size of the state, which holds the open chunk and is written for each batch. */
@@ -41,7 +42,7 @@ export function reopenLeg(state: TrackerState): TrackerState {
 
 /** Closes the leg permanently. */
 export function finalizeLeg(state: TrackerState): TrackerState {
-  const { leg, trip } = state;
+  const { leg, trip, lastSample } = state;
   if (!leg || !trip) return state;
   const { meters } = getLegSnapshot(leg);
   return {
@@ -50,10 +51,10 @@ export function finalizeLeg(state: TrackerState): TrackerState {
     trip: { ...trip, previousLegsMeters: trip.previousLegsMeters + meters },
     // After a leg that is too short to save, the next leg starts where that one did.
     parkedPoint: meters >= MIN_LEG_METERS ? leg.endPoint : state.parkedPoint,
-    pedestrianPoint: leg.endPoint,
+    pedestrianPoint: lastSample && !isMoving(lastSample) ? lastSample : leg.endPoint,
     // The samples of this leg must not start the next one.
     previousSamples: [],
-    lastSample: state.lastSample && { ...state.lastSample, speedMps: 0 },
+    lastSample: lastSample && { ...lastSample, speedMps: 0 },
   };
 }
 

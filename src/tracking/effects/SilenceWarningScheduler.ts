@@ -1,10 +1,10 @@
 import { DAY_MS } from '../../domain/localDate';
 import type { TrackerState } from '../../domain/trackerState';
+import { SILENCE_TIMEOUT_DAYS } from '../../domain/trackingHealth';
 import { PARKED_WRITE_INTERVAL_MS } from '../detector/isSignificantChange';
 import type { TrackerDependencies } from '../TrackerDependencies';
 
 const SILENCE_WARNING_ID = 'tracking-silence';
-const SILENCE_TIMEOUT_DAYS = 3;
 
 /** Keeps a warning scheduled 3 days after the last fix, so it fires only if the fixes stop. */
 export class SilenceWarningScheduler {

@@ -1,0 +1,177 @@
+import { when } from 'mobx';
+import { METERS_PER_MILE } from '../../src/domain/geo';
+import { MINUTE_MS } from '../../src/domain/localDate';
+import { buildTrip } from '../helpers/buildTrip';
+import { deliverFixes } from '../helpers/deliverFixes';
+import { buildRoadTrack, driveTo, stopForMinutes } from '../helpers/trackSteps';
+import {
+  createTrackingCore,
+  deliverSteps,
+  findVisibleTrips,
+  getLegMiles,
+  openAppAfterMinutes,
+  recordTrips,
+  restartCore,
+  suspendForMinutes,
+} from './trackerHelpers';
+
+async function countRows(services, tableNamePart) {
+  const connection = await services.sqlite.openConnection();
+  const [table] = await connection.getAllAsync(
+    "SELECT name FROM sqlite_schema WHERE type = 'table' AND name LIKE ?",
+    [`%${tableNamePart}%`],
+  );
+  const [{ rowCount }] = await connection.getAllAsync(
+    `SELECT count(*) AS rowCount FROM "${table.name}"`,
+    [],
+  );
+  await connection.closeAsync();
+  return rowCount;
+}
+
+test('saves the trip by a timer while the app runs and no fix arrives', async () => {
+  const { core, services } = await createTrackingCore();
+  await deliverSteps(core, [driveTo(3_000)]);
+
+  services.clock.advanceTime(3 * MINUTE_MS);
+  await when(() => core.trackerStore.recording === null);
+
+  expect(getLegMiles(await findVisibleTrips(core))).toEqual([['1.86']]);
+});
+
+test('closes the leg at its last point at a launch after the stop timeout', async () => {
+  const { core } = await createTrackingCore();
+  await deliverFixes(core, buildRoadTrack([driveTo(6_000)]).slice(0, 41));
+  suspendForMinutes(core, 3);
+
+  const trips = await findVisibleTrips(await restartCore(core));
+
+  expect(trips).toMatchObject([{ distanceMiles: '1.86', endedAt: '2026-03-10T22:03:20.000Z' }]);
+});
+
+test('keeps recording at a launch before the stop timeout', async () => {
+  const { core } = await createTrackingCore();
+  await deliverSteps(core, [driveTo(3_000)]);
+  suspendForMinutes(core, 2.9);
+
+  const { trackerStore } = await restartCore(core);
+
+  expect(trackerStore.recording).toMatchObject({ miles: 1.86 });
+});
+
+test('publishes the start, the miles of all legs and the last signal', async () => {
+  const { core, services } = await createTrackingCore();
+  const startedAt = services.clock.getTimestamp();
+
+  await deliverSteps(core, [driveTo(3_000), stopForMinutes(6), driveTo(5_000)]);
+
+  expect(core.trackerStore.recording).toEqual({ startedAt, miles: 3.1 });
+  expect(core.trackerStore.lastSignalAt).toBe(services.clock.getTimestamp());
+});
+
+test.each([
+  [0.29, []],
+  [0.3, [['0.3']]],
+])('applies minTripMiles 0.3 to a drive of %d miles', async (miles, expectedLegMiles) => {
+  const trips = await recordTrips(buildRoadTrack([driveTo(miles * METERS_PER_MILE)]));
+
+  expect(getLegMiles(trips)).toEqual(expectedLegMiles);
+});
+
+test('saves two legs that reach minTripMiles only together', async () => {
+  const trips = await recordTrips(buildRoadTrack([driveTo(320), stopForMinutes(6), driveTo(640)]));
+
+  expect(getLegMiles(trips)).toEqual([['0.2', '0.2']]);
+});
+
+test.each([
+  [79, [['1.86']]],
+  [81, [['1.86', '0.05']]],
+])('applies the minimum leg length to a second leg of %d m', async (meters, expectedLegMiles) => {
+  const trips = await recordTrips(
+    buildRoadTrack([driveTo(3_000), stopForMinutes(6), driveTo(3_000 + meters, 5)]),
+  );
+
+  expect(getLegMiles(trips)).toEqual(expectedLegMiles);
+});
+
+test('leaves no route or point of a discarded trip', async () => {
+  const { core, services } = await createTrackingCore();
+  await deliverSteps(core, [driveTo(320), stopForMinutes(4)]);
+  const { draft } = await core.database.trackerState.getState();
+
+  await openAppAfterMinutes(core);
+
+  expect(await core.database.routes.findByIds([draft.legs[0].id])).toEqual([]);
+  expect(await countRows(services, 'chunk')).toBe(0);
+});
+
+test('stores the simplified route of a leg', async () => {
+  const { core } = await createTrackingCore();
+  await deliverSteps(core, [driveTo(3_000)]);
+  const [trip] = await openAppAfterMinutes(core);
+
+  const [route] = await core.database.routes.findByIds([trip.legs[0].id]);
+
+  expect(route.points).toEqual([
+    [33.1032, -96.7714],
+    [33.13018, -96.7714],
+  ]);
+});
+
+test('starts a new trip before one reaches 1,000 miles', async () => {
+  const { core, services } = await createTrackingCore({ batterySaver: true });
+  const fixes = buildRoadTrack([driveTo(1_100 * METERS_PER_MILE, 40)]);
+  services.clock.setTimestamp(fixes.at(-1).timestamp);
+
+  await core.tracker.handleFixes(fixes);
+
+  const [first, second] = await openAppAfterMinutes(core);
+  expect(Number(first.distanceMiles)).toBeCloseTo(990, 0);
+  expect(Number(first.distanceMiles) + Number(second.distanceMiles)).toBeCloseTo(1_100, 1);
+  expect(second.startedAt).toBe(first.endedAt);
+});
+
+test('dates a trip by the local time of its start', async () => {
+  const fixes = buildRoadTrack([driveTo(3_000)], Date.parse('2026-12-31T23:59:00-06:00'));
+
+  expect(await recordTrips(fixes)).toMatchObject([
+    { localDate: '2026-12-31', utcOffsetMinutes: -360 },
+  ]);
+});
+
+test('assigns the default vehicle', async () => {
+  const trips = await recordTrips(buildRoadTrack([driveTo(3_000)]), { defaultVehicleId: 'sedan' });
+
+  expect(trips).toMatchObject([{ vehicleId: 'sedan' }]);
+});
+
+test.each([
+  [8.9, { isLowSpeed: true, status: 'unclassified' }],
+  [9, { isLowSpeed: false, status: 'business' }],
+])('stores a trip at %d m/s during work hours as %j', async (speedMps, expectedFields) => {
+  const trips = await recordTrips(buildRoadTrack([driveTo(1_000, speedMps)]), {
+    autoClassify: true,
+  });
+
+  expect(trips).toMatchObject([expectedFields]);
+});
+
+test('does not flag a slow trip that had automotive activity', async () => {
+  const { core, services } = await createTrackingCore();
+  await deliverSteps(core, [driveTo(1_000, 6)]);
+
+  await services.motion.reportAutomotiveActivity();
+
+  expect(await openAppAfterMinutes(core)).toMatchObject([{ isLowSpeed: false }]);
+});
+
+test('makes a recording trip from a restored backup visible', async () => {
+  const { core } = await createTrackingCore();
+
+  await core.tracker.runExclusive(() =>
+    core.database.trips.insertTrips([buildTrip({ status: 'recording' })]),
+  );
+
+  expect(await findVisibleTrips(core)).toMatchObject([{ status: 'unclassified' }]);
+});
