@@ -25,9 +25,17 @@ const METADATA = {
 };
 const LONG_ADDRESS =
   '12845 North Meadowbrook Crossing Boulevard, Building 14, Suite 2200, McKinney, TX 75071';
-const EXTREME_LABELS = ['W', '東', '🏠', 'Щ', 'WWWW ', 'il', 'mm-m', '<b>A & B</b> '].map((unit) =>
-  unit.repeat(Math.floor(MAX_LABEL_LENGTH / unit.length)).trim(),
-);
+const EXTREME_LABELS = [
+  'W',
+  '東',
+  '🏠',
+  'Щ',
+  'WWWW ',
+  'il',
+  'ESTATES DR ',
+  'mm-m',
+  '<b>A & B</b> ',
+].map((unit) => unit.repeat(Math.floor(MAX_LABEL_LENGTH / unit.length)).trim());
 
 function replaceLabels(trip: Trip, label: string, legCount = 1): Trip {
   const stop = createStop({ label });
@@ -81,6 +89,6 @@ function renderAccountantPdf(): Promise<string> {
 
 export const DOCUMENTS = [
   { name: 'long-addresses', expectedTripCount: 300, renderHtml: renderLongAddressLog },
-  { name: 'extreme-text', expectedTripCount: 16, renderHtml: renderExtremeLog },
+  { name: 'extreme-text', expectedTripCount: 18, renderHtml: renderExtremeLog },
   { name: 'accountant', expectedTripCount: 140, renderHtml: renderAccountantPdf },
 ];

@@ -4,7 +4,11 @@ import { formatCount, formatDollars, formatMiles } from '../domain/formatNumber'
 import type { Report } from '../domain/report';
 import { AppText } from './AppText';
 
+/** A longer amount already fills the width of a small phone. */
+const MAX_SCALED_LENGTH = '$9,999.99'.length;
+
 export function ReportHeadline({ report: { criteria, totals } }: { report: Report }) {
+  const deduction = formatDollars(totals.deduction);
   return (
     <View>
       <AppText variant="captionStrong" color="textMuted">
@@ -15,9 +19,10 @@ export function ReportHeadline({ report: { criteria, totals } }: { report: Repor
         color="accent"
         numberOfLines={1}
         adjustsFontSizeToFit
-        aria-label={`Deduction, ${formatDollars(totals.deduction)}`}
+        allowFontScaling={deduction.length <= MAX_SCALED_LENGTH}
+        aria-label={`Deduction, ${deduction}`}
       >
-        {formatDollars(totals.deduction)}
+        {deduction}
       </AppText>
       <AppText color="textMuted">
         {formatMiles(totals.businessMiles)} business miles · {formatCount(totals.tripCount, 'trip')}

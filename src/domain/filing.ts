@@ -10,6 +10,8 @@ import { computeVehicleUsages, type VehicleUsage } from './vehicleUsage';
 /** One tax year as Ready to File and the accountant's PDF show it. */
 export interface Filing {
   year: number;
+  /** True if the year has a trip of any status. */
+  hasTrips: boolean;
   /** The year's business trips. */
   report: Report;
   vehicleUsages: VehicleUsage[];
@@ -70,6 +72,7 @@ export function computeFiling(
   const problemRows = new Set(tripProblems.flatMap((problem) => problem.rows));
   return {
     year,
+    hasTrips: yearTrips.length > 0,
     report,
     vehicleUsages,
     problems: [...tripProblems, ...odometerProblems, ...rateProblems],

@@ -29,14 +29,9 @@ function formatSubtotalLabel(subtotal: RateSubtotal, reportRange: DateRange): st
   const { range, year, totals, rate } = subtotal;
   const yearSuffix =
     getYear(reportRange.startDate) === getYear(reportRange.endDate) ? '' : ` ${year}`;
-  // No-break spaces keep the miles, their unit and their rate on one line.
-  const calculation = [
-    formatMiles(totals.businessMiles),
-    'mi',
-    'at',
-    formatRate(rate.period.centsPerMile),
-  ].join('\u00a0');
-  return `${formatShortRange(range)}${yearSuffix} · ${calculation}`;
+  const miles = `${formatMiles(totals.businessMiles)}\u00a0mi`;
+  const rateText = `at\u00a0${formatRate(rate.period.centsPerMile)}`;
+  return `${formatShortRange(range)}${yearSuffix} · ${miles} ${rateText}`;
 }
 
 function listMileageFigures(report: Report): ReportFigure[] {

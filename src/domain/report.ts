@@ -28,8 +28,8 @@ export interface Report {
   lookups: ReportLookups;
   /** The client, property or purpose to which the report is limited. */
   group: BreakdownGroup | null;
-  /** Every trip in the range, before the other criteria are applied. */
-  rangeTrips: readonly Trip[];
+  /** The names to redact unless `criteria.includesClientNames`, those of unlisted trips too. */
+  clientNames: readonly string[];
   /** Oldest first. */
   rows: TripWithAmounts[];
   totals: TripTotals;
@@ -62,7 +62,12 @@ export function computeReport(
   const rows = selection ? (group?.rows ?? []) : matchingRows;
   const commuteMiles = sumDecimals(vehicleTrips.filter(isCommuteTrip).map(getTripMiles));
   const sums = sumRows(rows, criteria, lookups);
-  return { criteria, lookups, group, rangeTrips, rows, commuteMiles, ...sums };
+  const clientNames = listClientNames(rangeTrips);
+  return { criteria, lookups, group, clientNames, rows, commuteMiles, ...sums };
+}
+
+export function listClientNames(trips: readonly Trip[]): string[] {
+  return [...new Set(trips.map((trip) => trip.clientName))].filter((name) => name !== null);
 }
 
 function findGroup(

@@ -12,6 +12,7 @@ import { renderLogHtml } from '../reports/pdf/renderLogHtml';
 import { PAGE_SIZE } from '../reports/pdf/stylesheet';
 import { renderCsv } from '../reports/renderCsv';
 import { getToday } from './currentTime';
+import { addNearbyClientNames } from './loadReport';
 
 function assertWithinPdfLimit({ rows }: Report): void {
   if (rows.length <= MAX_PDF_TRIP_COUNT) return;
@@ -36,7 +37,8 @@ export async function exportPdf(
   onProgress?: ProgressListener,
 ): Promise<void> {
   assertWithinPdfLimit(report);
-  const html = await renderLogHtml(report, getPdfMetadata(core), onProgress);
+  const exportedReport = await addNearbyClientNames(core, report);
+  const html = await renderLogHtml(exportedReport, getPdfMetadata(core), onProgress);
   await sharePdf(core, html, getReportFileName(report, 'pdf'));
 }
 
@@ -51,11 +53,12 @@ export async function exportAccountantPdf(
 }
 
 export async function exportCsv(
-  { services }: Core,
+  core: Core,
   report: Report,
   onProgress?: ProgressListener,
 ): Promise<void> {
-  const text = await renderCsv(report, onProgress);
+  const { services } = core;
+  const text = await renderCsv(await addNearbyClientNames(core, report), onProgress);
   const uri = await services.files.writeTextFile(getReportFileName(report, 'csv'), text);
   await services.sharer.shareFile(uri, 'csv');
 }

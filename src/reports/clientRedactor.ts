@@ -51,13 +51,12 @@ function createPhraseRedactor(phrases: readonly string[][]): (text: string) => s
   };
 }
 
-/** Returns a redactor of every client in the range. It changes nothing if names are included. */
-export function createClientRedactor({ criteria, rangeTrips }: Report): ClientRedactor {
+/** Returns a redactor of `clientNames`. It changes nothing if names are included. */
+export function createClientRedactor({ criteria, clientNames }: Report): ClientRedactor {
   if (criteria.includesClientNames) {
     return { redactText: (text) => text, redactPlace: (text) => text };
   }
-  const clientNames = new Set(rangeTrips.flatMap((trip) => trip.clientName ?? []));
-  const fullNames = [...clientNames].map((name) => tokenizeText(name).words);
+  const fullNames = clientNames.map((name) => tokenizeText(name).words);
   const nameParts = fullNames
     .flat()
     .filter((word) => word.length >= MIN_NAME_PART_LENGTH && !GENERIC_WORDS.has(word))

@@ -41,7 +41,7 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'Custom');
       await pressButton(page, 'From');
       await page.locator('input[type=date]').fill('2023-01-01');
-      await page.keyboard.press('Enter');
+      await pressButton(page, 'Done');
       await pressButton(page, 'Apply range');
     },
   },
@@ -54,6 +54,23 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'Trips to include');
       await page.getByRole('radio', { name: 'Personal' }).click();
     },
+  },
+  {
+    name: 'loading',
+    preparePage: (page) =>
+      page.evaluate(() => {
+        preview.services.sqlite.onStatement = () => new Promise(() => undefined);
+        preview.navigation.navigate('Reports');
+      }),
+  },
+  {
+    name: 'read-failure',
+    expectedErrorPattern: /read failed/,
+    preparePage: (page) =>
+      page.evaluate(() => {
+        preview.services.sqlite.onStatement = () => Promise.reject(new Error('disk I/O error'));
+        preview.navigation.navigate('Reports');
+      }),
   },
   { name: 'empty', route: { name: 'Reports' } },
   { ...oneTripReport, name: 'unconfirmed-rate', fixedTime: '2027-01-12T15:00:00-06:00' },
@@ -74,7 +91,7 @@ export const scenarios: Scenario[] = [
     expectedErrorPattern: /export failed/,
     async preparePage(page) {
       await page.evaluate(() => {
-        preview.services.printer.printToFile = () => Promise.reject(new Error('ENOSPC'));
+        preview.services.printer.error = new Error('ENOSPC');
       });
       await pressButton(page, 'Export PDF');
     },

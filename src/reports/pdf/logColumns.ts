@@ -17,7 +17,7 @@ export interface LogColumn {
   formatCell: (row: ExportRow) => string;
   /** Set on the numeric columns, which come last. */
   formatTotal?: (totals: TripTotals) => string;
-  /** The column's share of the free width. Without it, the column is as wide as its text. */
+  /** The column's share of the width that is left once every column has its minimum. */
   flex?: number;
   /** The widest cell of a column that has neither `flex` nor a total. */
   widestText?: string;
@@ -68,16 +68,16 @@ function sumParkingAndTolls({ trip }: ExportRow): Big | null {
 }
 
 const COLUMNS = {
-  route: { title: 'Route', flex: 2.6, formatCell: ({ text }) => text.stops.join(' → ') },
+  route: { title: 'Route', flex: 15, formatCell: ({ text }) => text.stops.join(' → ') },
   type: {
     title: 'Type',
     widestText: 'Unclassified',
     formatCell: ({ trip, text }) => (isCommuteTrip(trip) ? 'Commute' : text.classification),
   },
-  purpose: { title: 'Purpose', flex: 1.25, formatCell: ({ text }) => text.purpose },
-  client: { title: 'Client', flex: 1.15, formatCell: ({ text }) => text.client },
-  property: { title: 'Property', flex: 1.4, formatCell: ({ text }) => text.property },
-  vehicle: { title: 'Vehicle', flex: 0.7, formatCell: ({ text }) => text.vehicle },
+  purpose: { title: 'Purpose', flex: 4, formatCell: ({ text }) => text.purpose },
+  client: { title: 'Client', flex: 5, formatCell: ({ text }) => text.client },
+  property: { title: 'Property', flex: 6, formatCell: ({ text }) => text.property },
+  vehicle: { title: 'Vehicle', flex: 1, formatCell: ({ text }) => text.vehicle },
   source: { title: 'Source', widestText: 'Recorded†', formatCell: formatSource },
   miles: {
     title: 'Miles',

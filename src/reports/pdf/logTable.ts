@@ -17,8 +17,8 @@ function selectFontSizePx(columnCount: number): number {
   return columnCount <= 12 ? 10 : 9;
 }
 
-/** Returns the width at which no cell of `column` wraps. No amount is wider than its total. */
-function computeFixedWidthPx(column: LogColumn, totals: TripTotals, fontSizePx: number): number {
+/** Returns the width that fits each title word, `widestText`, and the total and so any amount. */
+function computeMinWidthPx(column: LogColumn, totals: TripTotals, fontSizePx: number): number {
   const boldTexts = [...column.title.split(' '), column.formatTotal?.(totals) ?? ''];
   const widthEm = Math.max(
     estimateWidthEm(column.widestText ?? ''),
@@ -33,7 +33,7 @@ function createLogTable(columns: readonly LogColumn[], totals: TripTotals): Tabl
     title: column.title,
     isRightAligned: column.formatTotal !== undefined,
     flex: column.flex ?? 0,
-    widthPx: column.flex ? 0 : computeFixedWidthPx(column, totals, fontSizePx),
+    widthPx: computeMinWidthPx(column, totals, fontSizePx),
   }));
   const freeWidthPx = sizedColumns.reduce((rest, { widthPx }) => rest - widthPx, CONTENT_WIDTH_PX);
   const flexSum = sizedColumns.reduce((sum, { flex }) => sum + flex, 0);

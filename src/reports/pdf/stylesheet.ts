@@ -40,7 +40,7 @@ export const STYLESHEET = `
 body {
   width: ${CONTENT_WIDTH_PX + 2 * PAGE_MARGIN_PX}px; margin: 0 auto;
   background: #fff; color: #12211b; overflow-wrap: anywhere;
-  font-family: -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif;
+  font-family: Helvetica, Roboto, Arial, sans-serif; font-size-adjust: ch-width 0.556;
   -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact;
 }
 .page {

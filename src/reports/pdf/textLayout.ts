@@ -1,16 +1,16 @@
-// The printer's font is unknown, so each width is an upper bound for the common sans-serif fonts.
-// A narrower font needs no more lines than these widths give.
+// The printer's font is unknown, so the stylesheet scales it until its digits are as wide as
+// Helvetica's. Each width here is an upper bound for the common sans-serif fonts at that scale.
 
 const WIDTH_CLASSES: readonly [characters: string, widthEm: number][] = [
-  [" ',./:;Iijl|’·", 0.35],
-  ['!()-[]frt', 0.42],
-  ['*†–csz', 0.55],
-  ['aekovxyFL', 0.62],
-  ['0123456789$¢bdghnpqu', 0.65],
-  ['EPSTY', 0.67],
-  ['ABCJKRVXZ', 0.73],
-  ['&wDGHNOQU', 0.82],
-  ['mMW→', 1],
+  [" ',.:;Iijl|’·", 0.31],
+  ['!()-[]frt', 0.39],
+  ['*/cksvxyz', 0.53],
+  ['0123456789$¢†abdeghnopqu', 0.58],
+  ['FJLTZ', 0.62],
+  ['&–ABEKPSVXY', 0.69],
+  ['wCDGHNOQRU', 0.78],
+  ['mM', 0.9],
+  ['W→', 1],
 ];
 const CHARACTER_WIDTHS_EM = new Map(
   WIDTH_CLASSES.flatMap(([characters, widthEm]) =>

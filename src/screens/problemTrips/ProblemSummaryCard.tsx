@@ -7,7 +7,7 @@ import { formatProblemDetail, formatProblemTitle } from '../../domain/formatFili
 const INSTRUCTIONS: Record<TripProblemKind, string> = {
   unclassified: 'Only business trips are deducted. Open a trip, or tap Select to classify several.',
   missingPurpose:
-    'The IRS expects a business purpose for each trip. Open a trip, or tap Select to set several.',
+    'The IRS expects a business purpose for each trip. Open a trip, or tap Select, then More, to set several.',
   missingDestination:
     'The IRS expects a destination for each trip. Open a trip, then name its last stop or add the property.',
   overlapping:

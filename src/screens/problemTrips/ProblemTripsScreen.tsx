@@ -30,7 +30,6 @@ export function ProblemTripsScreen({ navigation, route }: ScreenProps<'ProblemTr
 
   useLayoutEffect(() => {
     navigation.setOptions({
-      title: 'Trips to Fix',
       headerRight: () =>
         hasTrips && (
           <HeaderButton
@@ -53,7 +52,7 @@ export function ProblemTripsScreen({ navigation, route }: ScreenProps<'ProblemTr
           <EmptyState
             icon={Check}
             title="All fixed"
-            message={`${PASSED_CHECK_TITLES[kind]} in ${year}.`}
+            message={`${PASSED_CHECK_TITLES[kind]}.`}
             action={{
               label: 'Back to Ready to File',
               onPress: () => {

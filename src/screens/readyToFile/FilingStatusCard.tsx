@@ -5,8 +5,16 @@ import { ProgressBar } from '../../components/ProgressBar';
 import type { Filing } from '../../domain/filing';
 import { formatCount, formatInteger } from '../../domain/formatNumber';
 
+function formatCompletion({ completeTripCount, report, year }: Filing): string {
+  const { tripCount } = report.totals;
+  if (tripCount === 0) return `No business trips in ${year} yet.`;
+  const share = `${formatInteger(completeTripCount)} of ${formatCount(tripCount, 'business trip')}`;
+  const verb = completeTripCount === 1 || tripCount === 1 ? 'is' : 'are';
+  return `${share} in ${year} ${verb} complete.`;
+}
+
 export function FilingStatusCard({ filing }: { filing: Filing }) {
-  const { problems, completeTripCount, year } = filing;
+  const { problems, completeTripCount } = filing;
   const { tripCount } = filing.report.totals;
   return (
     <Card>
@@ -16,11 +24,7 @@ export function FilingStatusCard({ filing }: { filing: Filing }) {
             ? `${formatCount(problems.length, 'thing')} to fix`
             : 'Nothing to fix'}
         </AppText>
-        <AppText color="textMuted">
-          {tripCount === 0
-            ? `No business trips in ${year} yet.`
-            : `${formatInteger(completeTripCount)} of ${formatCount(tripCount, 'business trip')} in ${year} ${completeTripCount === 1 || tripCount === 1 ? 'is' : 'are'} complete.`}
-        </AppText>
+        <AppText color="textMuted">{formatCompletion(filing)}</AppText>
       </View>
       {tripCount > 0 && (
         <ProgressBar label="Complete trips" fraction={completeTripCount / tripCount} />

@@ -52,11 +52,11 @@ function PartIvFigures({ usage }: { usage: VehicleUsage }) {
   return (
     <View style={styles.figures}>
       {lines.map(({ lineNumber, label, formatValue, getNote }) => {
-        const note = getNote?.(usage);
+        const note = getNote?.(usage) ?? null;
         return (
           <FigureRow
             key={lineNumber}
-            label={`${lineNumber} · ${label}${note ? ` (${note})` : ''}`}
+            label={`${lineNumber} · ${label}${note === null ? '' : ` (${note})`}`}
             value={formatValue(usage) ?? 'Not entered'}
           />
         );

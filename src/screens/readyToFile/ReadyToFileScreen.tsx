@@ -34,7 +34,7 @@ export function ReadyToFileScreen({ navigation, route }: ScreenProps<'ReadyToFil
 
 function FilingDetails({ filing }: { filing: Filing }) {
   const navigation = useNavigation();
-  if (filing.report.rangeTrips.length === 0) {
+  if (!filing.hasTrips) {
     return (
       <EmptyState
         icon={ClipboardCheck}

@@ -13,7 +13,8 @@ interface RangeChipsProps {
 
 export function RangeChips({ today, range, onChange }: RangeChipsProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const presets = getDateRangePresets(today);
+  // The sheet has every preset. A fourth chip here would push Custom off the screen.
+  const presets = getDateRangePresets(today).filter(({ label }) => label !== 'This month');
   const selectedPreset = presets.find((preset) => isSameDateRange(preset.range, range));
   return (
     <>
