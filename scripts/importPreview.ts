@@ -40,7 +40,7 @@ function describeTrip(trip: Trip, namesById: ReadonlyMap<string | null, string>)
 async function previewFile(core: Core, pathArgument: string | undefined) {
   if (!pathArgument) throw new UserError('Usage: npm run --silent import:preview -- FILE');
   // npm runs scripts in the project root, and INIT_CWD is the directory of the caller.
-  const path = resolve(process.env.INIT_CWD ?? '', pathArgument);
+  const path = resolve(String(process.env.INIT_CWD ?? ''), pathArgument);
   const stats = statSync(path, { throwIfNoEntry: false });
   if (!stats?.isFile()) throw new UserError(`${path} is not a file.`);
 

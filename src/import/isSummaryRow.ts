@@ -1,3 +1,4 @@
+import { isPlaceholderCell } from './cellText';
 import { isDateCell } from './parseDateCell';
 
 /** `Total`, `Grand total:`, `March subtotal` or `Total miles`, but not `Total Wine`. */
@@ -6,8 +7,8 @@ const TOTAL_WORD_PATTERN = /total/i;
 
 /** True for a total, a section title or a footer. No trip is lost by ignoring such a row. */
 export function isSummaryRow(cells: readonly string[], dateCell: string): boolean {
-  const filledCells = cells.filter((cell) => cell !== '');
-  if (filledCells.length === 1 && !/\d/.test(filledCells.join(''))) return true;
+  const filledCells = cells.filter((cell) => !isPlaceholderCell(cell));
+  if (filledCells.length <= 1 && !/\d/.test(filledCells.join(''))) return true;
   if (TOTAL_WORD_PATTERN.test(dateCell)) return true;
   return hasOnlyTotalLabels(cells, dateCell) && !isDateCell(dateCell);
 }

@@ -145,6 +145,23 @@ test('a month’s totals follow a change to a trip', async () => {
   expect(await screen.findByRole('heading', { name: 'March, 22.4 mi, $0.00' })).toBeVisible();
 });
 
+test('Select all classifies the matches on pages that are not loaded, and no others', async () => {
+  const trips = ['2026-03-01', '2026-02-01'].flatMap((date) =>
+    Array.from({ length: 45 }, () => buildTrip({ date, status: 'personal' })),
+  );
+  const { core, user } = await renderAllTrips([...trips, TRIPS[2]]);
+  await pressButton(user, 'Personal');
+  await pressButton(user, 'Select');
+  await pressButton(user, 'Select all');
+  await screen.findByText('90 selected');
+
+  await user.press(screen.getAllByRole('button', { name: /business/i }).at(-1));
+
+  await waitFor(async () =>
+    expect(await core.database.trips.countTrips({ statuses: ['business'] })).toBe(90),
+  );
+});
+
 test('changing the search clears the selection', async () => {
   const { user } = await renderAllTrips();
   await pressButton(user, 'Select');

@@ -63,7 +63,7 @@ export function AllTripsScreen({ navigation, route }: ScreenProps<'AllTrips'>) {
   );
   return (
     <ScreenFrame footer={footer}>
-      <CriteriaBar criteria={criteria} onChange={changeCriteria} />
+      <CriteriaBar criteria={criteria} isLoading={read.isLoading} onChange={changeCriteria} />
       {list ? (
         <MonthList
           // New criteria start at the top of the list.

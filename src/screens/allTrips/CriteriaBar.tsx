@@ -16,15 +16,17 @@ const FILTER_CHIPS: readonly { filter: TripListFilter; label: string }[] = [
 
 interface CriteriaBarProps {
   criteria: TripListCriteria;
+  isLoading: boolean;
   onChange: (changes: Partial<TripListCriteria>) => void;
 }
 
-export function CriteriaBar({ criteria, onChange }: CriteriaBarProps) {
+export function CriteriaBar({ criteria, isLoading, onChange }: CriteriaBarProps) {
   return (
     <View style={styles.bar}>
       <View style={styles.searchRow}>
         <SearchField
           searchText={criteria.searchText}
+          isLoading={isLoading}
           onSearch={(searchText) => {
             onChange({ searchText });
           }}

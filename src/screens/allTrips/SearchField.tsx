@@ -1,24 +1,32 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { AppTextInput } from '../../components/AppTextInput';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../theme/metrics';
+import { useIsLargeText } from '../../theme/useIsLargeText';
+import { useIsNarrowScreen } from '../../theme/useIsNarrowScreen';
+import { useTheme } from '../../theme/useTheme';
 
 const SEARCH_DEBOUNCE_MS = 200;
+const ICON_SIZE = 18;
 
 interface SearchFieldProps {
   /** The text that the list is filtered by. */
   searchText: string;
+  isLoading: boolean;
   onSearch: (searchText: string) => void;
 }
 
 /** Holds the typed text itself, so that a keystroke does not render the list. */
-export function SearchField({ searchText, onSearch }: SearchFieldProps) {
+export function SearchField({ searchText, isLoading, onSearch }: SearchFieldProps) {
   const styles = useStyles();
+  const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
   const [typedText, setTypedText] = useState(searchText);
   const trimmedText = typedText.trim();
   const startSearch = useEffectEvent(onSearch);
@@ -35,12 +43,16 @@ export function SearchField({ searchText, onSearch }: SearchFieldProps) {
 
   return (
     <View style={styles.field}>
-      <Icon icon={Search} />
+      {isLoading && searchText !== '' ? (
+        <ActivityIndicator aria-label="Searching" color={colors.textMuted} style={styles.spinner} />
+      ) : (
+        <Icon icon={Search} size={ICON_SIZE} />
+      )}
       <AppTextInput
         role="searchbox"
         aria-label="Search by client, property, place or note"
         variant="body"
-        placeholder="Client, property or place"
+        placeholder={isNarrowScreen || isLargeText ? 'Search trips' : 'Client, property or place'}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
@@ -73,5 +85,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.sunken,
   },
+  spinner: { width: ICON_SIZE },
   input: { flex: 1, marginLeft: SPACING.sm },
 }));

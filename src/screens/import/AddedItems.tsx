@@ -20,9 +20,9 @@ function listNames(names: readonly string[]): string {
 function describeDefaults({ vehicleFallback, overflowTripCount }: ImportPreview): string[] {
   return [
     vehicleFallback !== null &&
-      `${vehicleFallback.vehicleName} gets the ${formatCount(vehicleFallback.tripCount, 'trip')} with no vehicle in the file.`,
+      `${formatCount(vehicleFallback.tripCount, 'trip')} with no vehicle will count under ${vehicleFallback.vehicleName}.`,
     overflowTripCount > 0 &&
-      `To keep your purposes short, “${OVERFLOW_PURPOSE_LABEL}” is used for ${formatCount(overflowTripCount, 'trip')}, with the file’s wording in the notes.`,
+      `To keep your list of purposes short, “${OVERFLOW_PURPOSE_LABEL}” is used for ${formatCount(overflowTripCount, 'trip')}, with the file’s wording in the notes.`,
   ].filter((sentence) => sentence !== false);
 }
 
@@ -30,7 +30,8 @@ function describeDefaults({ vehicleFallback, overflowTripCount }: ImportPreview)
 export function AddedItems({ preview }: { preview: ImportPreview }) {
   const { newPurposes, newVehicles } = preview;
   const hasItems = newPurposes.length + newVehicles.length > 0;
-  const footnote = describeDefaults(preview).join(' ') || undefined;
+  const sentences = describeDefaults(preview);
+  const footnote = sentences.length > 0 ? sentences.join(' ') : undefined;
   if (!hasItems && footnote === undefined) return null;
   return (
     <Section title={hasItems ? 'Also added' : undefined} footnote={footnote}>

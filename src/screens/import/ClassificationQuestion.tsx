@@ -4,7 +4,7 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { SelectionMark } from '../../components/SelectionMark';
 import { Touchable } from '../../components/Touchable';
-import { formatDollars } from '../../domain/formatNumber';
+import { formatCount, formatDollars } from '../../domain/formatNumber';
 import type { Classification } from '../../domain/trip';
 import type { CategoryTotals } from '../../import/summarizeImport';
 
@@ -26,7 +26,7 @@ export function ClassificationQuestion({
     { value: 'personal', title: 'Personal', subtitle: 'Kept in your log, not deducted' },
     { value: null, title: 'Decide later', subtitle: 'Swipe each one in your Inbox' },
   ] as const;
-  const question = 'What kind of trips are these?';
+  const question = `Import ${formatCount(unclassifiedTotals.tripCount, 'unclassified trip')} as`;
   return (
     <Section title={question}>
       <View role="radiogroup" aria-label={question}>

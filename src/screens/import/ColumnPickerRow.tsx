@@ -19,8 +19,8 @@ function describeColumn({ name, sampleCells }: CsvColumn, index: number) {
   const sample = sampleCells.slice(0, SAMPLE_CELL_COUNT).join(' · ').replace(/\s+/g, ' ');
   return {
     value: index,
-    label: name || `Column ${index + 1}`,
-    subtitle: truncateText(sample, MAX_SAMPLE_LENGTH) || 'Empty',
+    label: name === '' ? `Column ${index + 1}` : name,
+    subtitle: sample === '' ? 'Empty' : truncateText(sample, MAX_SAMPLE_LENGTH),
   };
 }
 

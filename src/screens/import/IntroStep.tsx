@@ -15,7 +15,7 @@ export function IntroStep({ onChooseFile }: { onChooseFile: () => void }) {
     <Screen footer={<Button label="Choose a CSV file" onPress={onChooseFile} />}>
       <Card>
         <AppText role="heading" variant="title">
-          Bring your miles with you
+          Bring your miles
         </AppText>
         <AppText color="textMuted">
           Add the trips you logged elsewhere, so one report covers your whole year.
@@ -26,7 +26,7 @@ export function IntroStep({ onChooseFile }: { onChooseFile: () => void }) {
           <ListRow
             icon={Smartphone}
             title="MileIQ, Everlance, QuickBooks"
-            subtitle="Export a CSV report and save it to this phone"
+            subtitle="Save their CSV report to this phone"
           />
           <ListRow
             icon={FileSpreadsheet}

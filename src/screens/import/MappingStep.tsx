@@ -86,8 +86,8 @@ export function MappingStep({ source, onSubmit, onChooseFile }: MappingStepProps
         <AppText role="heading" variant="figure">
           Match your columns
         </AppText>
-        <AppText color={missingColumns ? 'warning' : 'textMuted'} aria-live="polite">
-          {missingColumns
+        <AppText color={missingColumns !== null ? 'warning' : 'textMuted'} aria-live="polite">
+          {missingColumns !== null
             ? `Show us where to find ${missingColumns}.`
             : 'A date and miles are enough. The rest is optional.'}
         </AppText>

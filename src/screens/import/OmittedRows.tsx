@@ -20,8 +20,9 @@ export function OmittedRows({ preview }: { preview: ImportPreview }) {
     () => duplicateRowNumbers.map((rowNumber) => ({ rowNumber, reason: DUPLICATE_REASON })),
     [duplicateRowNumbers],
   );
+  const hasOmittedRows = skippedRows.length + duplicateRows.length > 0;
   return (
-    <Section title="Left out">
+    <Section title={hasOmittedRows ? 'Left out' : undefined}>
       <ListCard>
         {skippedRows.length > 0 && (
           <RowListButton
@@ -40,9 +41,7 @@ export function OmittedRows({ preview }: { preview: ImportPreview }) {
             rows={duplicateRows}
           />
         )}
-        {skippedRows.length + duplicateRows.length === 0 && (
-          <ListRow icon={CopyCheck} title="No duplicates or skipped rows" />
-        )}
+        {!hasOmittedRows && <ListRow icon={CopyCheck} title="No duplicates or skipped rows" />}
       </ListCard>
     </Section>
   );

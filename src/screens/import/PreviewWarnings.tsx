@@ -32,7 +32,7 @@ export function PreviewWarnings({ preview, onIgnoreVehicles }: PreviewWarningsPr
         <Banner
           icon={CarFront}
           title={`${firstVehicle.name} becomes your first vehicle`}
-          message={`The ${formatCount(reassignedTripCount, 'trip')} already in your log will count under it, and so will new ones.`}
+          message={`${formatCount(reassignedTripCount, 'trip')} already in your log will count under it, and so will new ones.`}
           action={{ label: 'Leave vehicles out', onPress: onIgnoreVehicles }}
         />
       )}

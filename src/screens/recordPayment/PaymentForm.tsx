@@ -5,10 +5,10 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { Chip } from '../../components/Chip';
-import { ChipGroup } from '../../components/ChipGroup';
 import { DateTimeField } from '../../components/DateTimeField';
 import { FigureField } from '../../components/FigureField';
 import { FormScreen } from '../../components/FormScreen';
+import { Section } from '../../components/Section';
 import { formatCount, formatDollars } from '../../domain/formatNumber';
 import { type Balances, createPaymentSchema } from '../../domain/payment';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
@@ -26,7 +26,7 @@ export function PaymentForm({ balances }: { balances: Balances }) {
   const form = useForm({
     resolver: zodResolver(createPaymentSchema(totalOutstanding)),
     defaultValues: { amount: '', date: today },
-    mode: 'onTouched',
+    mode: 'onChange',
   });
 
   const { submitForm, isSaving } = useFormSubmit(form, async (payment) => {
@@ -49,22 +49,22 @@ export function PaymentForm({ balances }: { balances: Balances }) {
     <FormScreen
       footer={<Button label="Record payment" isLoading={isSaving} onPress={submitForm} />}
     >
-      <FigureField
-        control={form.control}
-        name="amount"
-        label="Amount received"
-        prefix="$"
-        placeholder="0.00"
-        autoFocus
-      >
-        <AppText color="textMuted">
-          {formatDollars(totalOutstanding)} outstanding on{' '}
-          {formatCount(tripBalances.length, 'trip')}
-        </AppText>
-        <ChipGroup>
-          <Chip label="Full amount" onPress={enterFullAmount} />
-        </ChipGroup>
-      </FigureField>
+      <Section title="Amount received">
+        <FigureField
+          control={form.control}
+          name="amount"
+          label="Amount received"
+          prefix="$"
+          placeholder="0.00"
+          autoFocus
+          trailing={<Chip label="Full amount" onPress={enterFullAmount} />}
+        >
+          <AppText color="textMuted">
+            {formatDollars(totalOutstanding)} outstanding on{' '}
+            {formatCount(tripBalances.length, 'trip')}
+          </AppText>
+        </FigureField>
+      </Section>
       <ListCard>
         <DateTimeField
           control={form.control}
