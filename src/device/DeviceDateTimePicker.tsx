@@ -39,8 +39,8 @@ function PickerControl(props: DateTimePickerProps & { onChange: (value: string) 
       mode={mode}
       display={Platform.OS === 'ios' ? iosDisplay : 'default'}
       value={parseISO(isDate ? `${value}T12:00` : `${TIME_REFERENCE_DATE}T${value}`)}
-      minimumDate={minimumDate ? parseISO(minimumDate) : undefined}
-      maximumDate={maximumDate ? endOfDay(parseISO(maximumDate)) : undefined}
+      minimumDate={minimumDate === undefined ? undefined : parseISO(minimumDate)}
+      maximumDate={maximumDate === undefined ? undefined : endOfDay(parseISO(maximumDate))}
       is24Hour={false}
       accentColor={colors.accent}
       themeVariant={isDark ? 'dark' : 'light'}

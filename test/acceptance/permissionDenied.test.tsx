@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { pressDialogButton } from '../helpers/nativeControls';
 import {
   createServicesWithPermissions,
-  findAutoTrackingSwitch,
+  expectAutoTrackingSwitch,
   LOCATION_DENIED,
   setAutoTrackingSwitch,
 } from '../helpers/permissions';
@@ -15,7 +15,7 @@ test('check 12: with location denied, the toggle stays off and a banner links to
   await setAutoTrackingSwitch(true);
   await pressDialogButton(services, 'Not now');
 
-  expect(await findAutoTrackingSwitch()).not.toBeChecked();
+  await expectAutoTrackingSwitch(false);
   expect(core.settingsStore.settings.autoTracking).toBe(false);
   expect(screen.getByText('Drives aren’t being recorded')).toBeOnTheScreen();
   await user.press(screen.getByRole('button', { name: 'Open Settings' }));

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createAppServices } from './createAppServices';
 
 export const LOCATION_DENIED = { foregroundLocation: 'denied', backgroundLocation: 'denied' };
@@ -17,10 +17,14 @@ export async function changeSystemSettings({ lifecycle, permissions }, changes) 
   await act(() => lifecycle.enterForeground());
 }
 
-export function findAutoTrackingSwitch(state = {}) {
-  return screen.findByRole('switch', { name: 'Auto-tracking', ...state });
+/** Testing Library has no role or checked state for Android's switch, whose value prop is `on`. */
+export async function expectAutoTrackingSwitch(isOn) {
+  await waitFor(() => {
+    const { value, on } = screen.getByLabelText('Auto-tracking').props;
+    expect(value ?? on).toBe(isOn);
+  });
 }
 
 export async function setAutoTrackingSwitch(isOn) {
-  await fireEvent(await findAutoTrackingSwitch(), 'valueChange', isOn);
+  await fireEvent(await screen.findByLabelText('Auto-tracking'), 'valueChange', isOn);
 }

@@ -6,7 +6,7 @@ import {
   createFreshInstallServices,
   skipOnboarding,
 } from '../helpers/onboarding';
-import { findAutoTrackingSwitch } from '../helpers/permissions';
+import { expectAutoTrackingSwitch } from '../helpers/permissions';
 import { renderApp } from '../helpers/renderApp';
 
 const isAndroid = Platform.OS === 'android';
@@ -69,7 +69,7 @@ test('requests foreground location, background location, motion and notification
 test('granting Always turns auto-tracking on', async () => {
   const { services } = await renderOnboarding(7);
 
-  expect(await findAutoTrackingSwitch()).toBeChecked();
+  await expectAutoTrackingSwitch(true);
   expect(services.location.configuration.mode).toBe('armed');
 });
 

@@ -4,7 +4,7 @@ import { createFreshInstallServices } from '../helpers/onboarding';
 import {
   changeSystemSettings,
   createServicesWithPermissions,
-  findAutoTrackingSwitch,
+  expectAutoTrackingSwitch,
   LOCATION_DENIED,
   setAutoTrackingSwitch,
 } from '../helpers/permissions';
@@ -31,7 +31,7 @@ test('explains and requests foreground, then background location', async () => {
   await pressDialogButton(services, 'Continue');
   await pressDialogButton(services, 'Continue');
 
-  await findAutoTrackingSwitch({ checked: true });
+  await expectAutoTrackingSwitch(true);
   expect(services.permissions.requestedKinds).toEqual(['foregroundLocation', 'backgroundLocation']);
 });
 
@@ -53,7 +53,7 @@ test('stays off if Always is refused', async () => {
   await pressDialogButton(services, 'Continue');
 
   await screen.findByRole('button', { name: 'Open Settings' });
-  expect(await findAutoTrackingSwitch()).not.toBeChecked();
+  await expectAutoTrackingSwitch(false);
 });
 
 test('turns on when the user returns from system settings with Always', async () => {
@@ -65,7 +65,7 @@ test('turns on when the user returns from system settings with Always', async ()
 
   await changeSystemSettings(services, LOCATION_ALWAYS);
 
-  expect(await findAutoTrackingSwitch()).toBeChecked();
+  await expectAutoTrackingSwitch(true);
 });
 
 test('stays off after a grant that the app did not ask for', async () => {
@@ -75,5 +75,5 @@ test('stays off after a grant that the app did not ask for', async () => {
 
   await changeSystemSettings(services, LOCATION_ALWAYS);
 
-  expect(await findAutoTrackingSwitch()).not.toBeChecked();
+  await expectAutoTrackingSwitch(false);
 });

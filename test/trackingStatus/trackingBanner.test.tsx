@@ -5,7 +5,7 @@ import { createFreshInstallServices } from '../helpers/onboarding';
 import {
   changeSystemSettings,
   createServicesWithPermissions,
-  findAutoTrackingSwitch,
+  expectAutoTrackingSwitch,
   LOCATION_DENIED,
   setAutoTrackingSwitch,
 } from '../helpers/permissions';
@@ -45,7 +45,7 @@ test('before any request, the action leads through the prompts', async () => {
   await pressDialogButton(services, 'Continue');
   await pressDialogButton(services, 'Continue');
 
-  expect(await findAutoTrackingSwitch({ checked: true })).toBeOnTheScreen();
+  await expectAutoTrackingSwitch(true);
 });
 
 test('a dismissed banner stays hidden after a relaunch', async () => {
@@ -57,7 +57,7 @@ test('a dismissed banner stays hidden after a relaunch', async () => {
   await closeApp();
   await renderApp({ services });
 
-  await findAutoTrackingSwitch();
+  await expectAutoTrackingSwitch(false);
   expect(screen.queryByText(TITLE)).toBeNull();
 });
 

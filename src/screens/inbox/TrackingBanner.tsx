@@ -33,7 +33,7 @@ export function useTrackingProblem(): BlockingProblem | null {
 
 export function TrackingBanner() {
   const problem = useTrackingProblem();
-  return problem && <ProblemBanner problem={problem} />;
+  return problem === null ? null : <ProblemBanner problem={problem} />;
 }
 
 const ProblemBanner = observer(function ProblemBanner({ problem }: { problem: BlockingProblem }) {

@@ -5,6 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SPACING } from '../../theme/metrics';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { OnboardingHero } from './OnboardingHero';
 import { ONBOARDING_STEPS } from './onboardingSteps';
 import { StepButtons } from './StepButtons';
@@ -18,6 +19,22 @@ export function OnboardingScreen() {
   const { stepId, completeStep, showPreviousStep } = useOnboardingFlow();
   const step = ONBOARDING_STEPS[stepId];
   const isFirstStep = stepId === 'welcome';
+  // At large text sizes a fixed footer would cover the explanation, so it scrolls instead.
+  const isLargeText = useIsLargeText();
+  const footer = (
+    <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}>
+      {!isFirstStep && <StepIndicator stepId={stepId} />}
+      <StepButtons
+        stepId={stepId}
+        onAccept={() => {
+          completeStep(true);
+        }}
+        onDecline={() => {
+          completeStep(false);
+        }}
+      />
+    </View>
+  );
   return (
     <ScreenFrame>
       <View style={[styles.statusBar, { height: insets.top }]} />
@@ -37,19 +54,9 @@ export function OnboardingScreen() {
           </View>
         )}
         <StepDescription step={step} />
+        {isLargeText && footer}
       </ScrollView>
-      <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}>
-        {!isFirstStep && <StepIndicator stepId={stepId} />}
-        <StepButtons
-          stepId={stepId}
-          onAccept={() => {
-            completeStep(true);
-          }}
-          onDecline={() => {
-            completeStep(false);
-          }}
-        />
-      </View>
+      {!isLargeText && footer}
     </ScreenFrame>
   );
 }

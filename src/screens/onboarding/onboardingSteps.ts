@@ -122,7 +122,7 @@ export const ONBOARDING_STEPS: Record<OnboardingStepId, OnboardingStep> = {
     points: [
       {
         icon: Bell,
-        title: 'One notification after you park',
+        title: 'A reminder after you park',
         detail: 'Choose Business or Personal right from it.',
       },
       {
@@ -138,13 +138,13 @@ export const ONBOARDING_STEPS: Record<OnboardingStepId, OnboardingStep> = {
     points: [
       {
         icon: Send,
-        title: `This asks ${MAP_PROVIDER} for the address`,
-        detail: `Each new stop’s location is sent to ${MAP_PROVIDER}. Your routes, clients and notes never are.`,
+        title: `${MAP_PROVIDER} looks it up`,
+        detail: `Each new stop’s location is sent to ${MAP_PROVIDER}. Nothing else from your log is.`,
       },
       {
         icon: MapPin,
         title: 'Or name stops yourself',
-        detail: 'They show the nearest town until you do. You can change this in Settings.',
+        detail: 'Change this later in Settings.',
       },
     ],
   },

@@ -12,6 +12,8 @@ import { getToday } from '../../operations/currentTime';
 import type { Clock } from '../../services/Clock';
 import { SPACING } from '../../theme/metrics';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface TrackingSummaryProps {
   problemCount: number;
   status: AutoTrackingStatus;
@@ -45,5 +47,6 @@ function formatSignalTime(timestamp: number | null, clock: Clock): string {
   if (timestamp === null) return 'None yet';
   const utcOffsetMinutes = clock.getUtcOffsetMinutes(timestamp);
   const date = formatRelativeDate(getLocalDate(timestamp, utcOffsetMinutes), getToday(clock));
-  return `${date}, ${formatTime(convertToInstant(timestamp), utcOffsetMinutes)}`;
+  const time = formatTime(convertToInstant(timestamp), utcOffsetMinutes);
+  return `${date}, ${time.replace(' ', NO_BREAK_SPACE)}`;
 }

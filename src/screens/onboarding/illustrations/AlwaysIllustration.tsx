@@ -1,11 +1,10 @@
-import { Rect } from 'react-native-svg';
 import { PALETTE, SCENERY_OPACITY } from './palette';
-import { Car, House, Pill, Stroke, Tree } from './shapes';
+import { Box, Car, House, Pill, Stroke, Tree } from './shapes';
 
 export function AlwaysIllustration() {
   return (
     <>
-      <Rect x={-400} y={222} width={1200} height={72} fill={PALETTE.raised} />
+      <Box x={-400} y={222} width={1200} height={72} fill={PALETTE.raised} />
       <Stroke path="M-400 270H800" width={3} isDashed />
       <Tree x={30} y={222} scale={1.3} />
       <Tree x={68} y={222} scale={0.9} />

@@ -1,14 +1,14 @@
-import { Circle, G, Path, Rect } from 'react-native-svg';
+import { Circle, G, Path } from 'react-native-svg';
 import { PALETTE } from './palette';
-import { Label, Pill } from './shapes';
+import { Box, Label, Pill } from './shapes';
 
 export function NotificationIllustration() {
   return (
     <>
-      <Rect x={90} y={18} width={210} height={420} rx={36} fill={PALETTE.raised} />
-      <Rect x={168} y={32} width={54} height={14} rx={7} fill={PALETTE.dark} />
+      <Box x={90} y={18} width={210} height={420} rx={36} fill={PALETTE.raised} />
+      <Box x={168} y={32} width={54} height={14} rx={7} fill={PALETTE.dark} />
       <Label x={195} y={92} text="2:41" size={46} color={PALETTE.muted} />
-      <Rect x={52} y={146} width={286} height={126} rx={24} fill={PALETTE.surface} />
+      <Box x={52} y={146} width={286} height={126} rx={24} fill={PALETTE.surface} />
       <Label x={195} y={176} text="New trip: 12.4 mi" size={18} />
       <Label x={195} y={199} text="Classify it" size={13} color={PALETTE.mutedText} />
       <Pill

@@ -2,6 +2,8 @@ import { Circle, G, Path, Rect, Text } from 'react-native-svg';
 import { FONT_FAMILIES } from '../../../theme/typography';
 import { PALETTE, SCENERY_OPACITY } from './palette';
 
+const CAP_HEIGHT_RATIO = 0.72;
+
 /** `x` and `y` locate the center of the shape's base. */
 interface Placement {
   x: number;
@@ -11,6 +13,20 @@ interface Placement {
 
 function getTransform({ x, y, scale = 1 }: Placement): string {
   return `translate(${x} ${y}) scale(${scale})`;
+}
+
+/** `x` and `y` locate the top left corner. */
+interface BoxProps {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+  rx?: number;
+  fill: string;
+}
+
+export function Box({ x, y, ...rectProps }: BoxProps) {
+  return <Rect transform={getTransform({ x, y })} {...rectProps} />;
 }
 
 export function House(placement: Placement) {
@@ -50,7 +66,7 @@ export function Car(placement: Placement) {
         fill={PALETTE.light}
       />
       <Path d="M-58-46-51-58q2-3 5-3H-22V-46ZM-16-46V-61H7q4 0 7 3L26-46Z" fill={PALETTE.raised} />
-      <Rect x={60} y={-35} width={12} height={7} rx={3.5} fill={PALETTE.accent} />
+      <Box x={60} y={-35} width={12} height={7} rx={3.5} fill={PALETTE.accent} />
       {[-42, 42].map((centerX) => (
         <G key={centerX}>
           <Circle cx={centerX} cy={-13} r={17} fill={PALETTE.raised} />
@@ -96,8 +112,7 @@ interface LabelProps {
 export function Label({ x, y, text, size = 16, color = PALETTE.dark }: LabelProps) {
   return (
     <Text
-      x={x}
-      y={y + size * 0.36}
+      transform={getTransform({ x, y: y + (size * CAP_HEIGHT_RATIO) / 2 })}
       fill={color}
       fontFamily={FONT_FAMILIES.bold}
       fontSize={size}
@@ -113,14 +128,7 @@ type PillProps = LabelProps & { width: number; fill?: string };
 export function Pill({ width, fill = PALETTE.accent, ...label }: PillProps) {
   return (
     <G>
-      <Rect
-        x={label.x - width / 2}
-        y={label.y - 17}
-        width={width}
-        height={34}
-        rx={17}
-        fill={fill}
-      />
+      <Box x={label.x - width / 2} y={label.y - 17} width={width} height={34} rx={17} fill={fill} />
       <Label {...label} />
     </G>
   );
