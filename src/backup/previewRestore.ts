@@ -50,9 +50,7 @@ export function previewRestore(
     try {
       await validateHeader(services.files, file);
       await files.importSnapshot(file.uri, 'restore');
-      const backup = await files.openSnapshot('restore', (snapshot) =>
-        validateSnapshot(snapshot, services.crypto, onProgress),
-      );
+      const backup = await validateSnapshot(files, services.crypto, onProgress);
       const phoneTrips = await files.mainTables.mapRecords(COLLECTIONS.trips, summarizeTrip);
       return createPreview(backup, phoneTrips);
     } catch (error) {

@@ -5,9 +5,11 @@ import {
   createDocument,
   type RecordDocument,
 } from '../database/collections';
+import type { DatabaseFiles } from '../database/snapshots/DatabaseFiles';
 import type { StoredRow } from '../database/snapshots/RecordTables';
 import type { Snapshot } from '../database/snapshots/Snapshot';
 import type { ProgressListener } from '../domain/processInBatches';
+import type { Trip } from '../domain/trip';
 import type { CryptoProvider } from '../services/CryptoProvider';
 import { type BackupManifest, backupManifestSchema, computeChecksum } from './backupFormat';
 import { InvalidBackupError } from './InvalidBackupError';
@@ -15,7 +17,7 @@ import { summarizeTrip, type TripSummary } from './tripSummary';
 
 /** SQLite's messages for damaged content. A full disk, for one, is not the file's fault. */
 const SQLITE_CORRUPTION_PATTERN =
-  /malformed|not a database|unsupported file format|no such (table|column)/;
+  /malformed|not a database|unsupported file format|unable to open database:|text encoding|no such (table|column)|unknown function|JSON path/;
 
 const rxMetadataSchema = z.object({
   _deleted: z.literal(false),
@@ -47,29 +49,36 @@ function isCorruptionError(error: unknown): boolean {
   );
 }
 
-/** Checks every page, every record and the checksum. Rejects with an `InvalidBackupError`. */
-export async function validateSnapshot(
+async function readSnapshot(
   snapshot: Snapshot,
   crypto: CryptoProvider,
   onProgress?: ProgressListener,
 ): Promise<ValidatedBackup> {
+  if (!(await snapshot.checkIntegrity())) throw new InvalidBackupError('corrupt');
+  const manifest = backupManifestSchema.parse(await snapshot.readManifest());
   const trips: TripSummary[] = [];
   const onRow = (collection: CollectionDefinition<unknown>, row: StoredRow) => {
-    if (collection === COLLECTIONS.trips)
-      trips.push(summarizeTrip(parseRow(COLLECTIONS.trips, row)));
-    else parseRow(collection, row);
+    const record = parseRow(collection, row);
+    if (collection === COLLECTIONS.trips) trips.push(summarizeTrip(record as Trip));
   };
+  const checksum = await computeChecksum(snapshot, { crypto, times: manifest, onRow, onProgress });
+  if (checksum !== manifest.checksum) throw new InvalidBackupError('corrupt');
+  return { manifest, trips };
+}
+
+/**
+ * Checks every page, every record and the checksum of the `restore` snapshot. Rejects with an
+ * `InvalidBackupError` if it is damaged.
+ */
+export async function validateSnapshot(
+  files: DatabaseFiles,
+  crypto: CryptoProvider,
+  onProgress?: ProgressListener,
+): Promise<ValidatedBackup> {
   try {
-    if (!(await snapshot.checkIntegrity())) throw new InvalidBackupError('corrupt');
-    const manifest = backupManifestSchema.parse(await snapshot.readManifest());
-    const checksum = await computeChecksum(snapshot, {
-      crypto,
-      times: manifest,
-      onRow,
-      onProgress,
-    });
-    if (checksum !== manifest.checksum) throw new InvalidBackupError('corrupt');
-    return { manifest, trips };
+    return await files.openSnapshot('restore', (snapshot) =>
+      readSnapshot(snapshot, crypto, onProgress),
+    );
   } catch (error) {
     throw isCorruptionError(error) ? new InvalidBackupError('corrupt', { cause: error }) : error;
   }

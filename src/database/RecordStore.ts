@@ -1,15 +1,25 @@
 import { type BulkWriteRow, type MangoQuery, type RxDocument, uncacheRxQuery } from 'rxdb';
-import { map, type Observable, startWith, tap } from 'rxjs';
+import { map, type Observable, startWith } from 'rxjs';
 import type { ProgressListener } from '../domain/processInBatches';
 import type { CollectionDefinition, RecordDocument } from './collections';
 import { createDocuments, MAX_INCREMENTAL_ROW_COUNT, type StoredDocument } from './createDocuments';
-import type { RxClient } from './RxClient';
+import type { RecordCollection, RxClient } from './RxClient';
 
 export type RecordQuery<Item> = MangoQuery<RecordDocument<Item>>;
 type WriteRow<Item> = BulkWriteRow<RecordDocument<Item>>;
 
 function getRecords<Item>(documents: RxDocument<RecordDocument<Item>>[]): Item[] {
   return documents.map((document) => document.toJSON(true).record as Item);
+}
+
+/**
+ * Returns a query that RxDB's cache does not hold. A cached query keeps its whole result after its
+ * last subscriber has left, and after one failed read it rejects forever.
+ */
+function createUncachedQuery<Item>(collection: RecordCollection<Item>, query: RecordQuery<Item>) {
+  const rxQuery = collection.find(query);
+  uncacheRxQuery(collection._queryCache, rxQuery);
+  return rxQuery;
 }
 
 /**
@@ -34,7 +44,7 @@ export class RecordStore<Item> {
   async findRecords(query: RecordQuery<Item>): Promise<Item[]> {
     const collection = await this.client.getCollection(this.definition);
     const result = await collection.storageInstance.query(
-      collection.find(query).getPreparedQuery(),
+      createUncachedQuery(collection, query).getPreparedQuery(),
     );
     return result.documents.map((document) => document.record);
   }
@@ -42,26 +52,27 @@ export class RecordStore<Item> {
   async countRecords(query: RecordQuery<Item>): Promise<number> {
     const collection = await this.client.getCollection(this.definition);
     const result = await collection.storageInstance.count(
-      collection.find(query).getPreparedQuery(),
+      createUncachedQuery(collection, query).getPreparedQuery(),
     );
     return result.count;
   }
 
-  /** Resolves to every record, once the subscribers of `observeRecords({})` have received them. */
+  /** Resolves to every record, once the subscribers of `observeAll` have received them. */
   async findAll(): Promise<Item[]> {
     const collection = await this.client.getCollection(this.definition);
     return getRecords(await collection.find({}).exec());
   }
 
+  observeAll(): Observable<Item[]> {
+    return this.client.observeCollection(this.definition, (collection) =>
+      collection.find({}).$.pipe(map(getRecords)),
+    );
+  }
+
   observeRecords(query: RecordQuery<Item>): Observable<Item[]> {
-    return this.client.observeCollection(this.definition, (collection) => {
-      const rxQuery = collection.find(query);
-      // An `RxQuery` whose read has failed rejects forever, so a retry needs a new one.
-      const evictQuery = () => {
-        uncacheRxQuery(collection._queryCache, rxQuery);
-      };
-      return rxQuery.$.pipe(tap({ error: evictQuery }), map(getRecords));
-    });
+    return this.client.observeCollection(this.definition, (collection) =>
+      createUncachedQuery(collection, query).$.pipe(map(getRecords)),
+    );
   }
 
   /** Emits at subscription and after each write. */
@@ -84,8 +95,9 @@ export class RecordStore<Item> {
       const previousById = new Map(previousDocuments.map((previous) => [previous.id, previous]));
       const unreadIds = [...nextIds].filter((id) => !previousById.has(id));
       // Without its tombstone as `previous`, RxDB reinserts a deleted id in a second write.
-      for (const stored of await this.findDocuments(unreadIds, true))
+      for (const stored of await this.findDocuments(unreadIds, true)) {
         previousById.set(stored.id, stored);
+      }
       await this.writeRows([
         ...documents.map((document) => ({ document, previous: previousById.get(document.id) })),
         ...previousDocuments

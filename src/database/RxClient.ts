@@ -1,11 +1,5 @@
 import { Mutex } from 'async-mutex';
-import {
-  createRxDatabase,
-  defaultCacheReplacementPolicyMonad,
-  type RxCollection,
-  type RxDatabase,
-  type RxStorage,
-} from 'rxdb';
+import { createRxDatabase, type RxCollection, type RxDatabase, type RxStorage } from 'rxdb';
 import { BehaviorSubject, EMPTY, from, type Observable, switchMap } from 'rxjs';
 import type { CryptoProvider } from '../services/CryptoProvider';
 import {
@@ -14,9 +8,6 @@ import {
   type CollectionDefinition,
   type RecordDocument,
 } from './collections';
-
-/** A cached query holds its whole result, which can be a year of trips. RxDB's default is 100. */
-const MAX_CACHED_QUERY_COUNT = 8;
 
 export type Storage = RxStorage<unknown, unknown>;
 export type RecordCollection<Item> = RxCollection<RecordDocument<Item>>;
@@ -30,13 +21,12 @@ async function openRxDatabase(storage: Storage, crypto: CryptoProvider): Promise
     // The default needs `crypto.subtle`, which Hermes lacks. Only attachments are not strings.
     hashFunction: (input) => crypto.computeSha256(input as string),
   });
-  const cacheReplacementPolicy = defaultCacheReplacementPolicyMonad(MAX_CACHED_QUERY_COUNT, 0);
   try {
     await rxDatabase.addCollections(
       Object.fromEntries(
         ALL_COLLECTIONS.map((definition) => [
           definition.name,
-          { schema: buildJsonSchema(definition), cacheReplacementPolicy },
+          { schema: buildJsonSchema(definition) },
         ]),
       ),
     );

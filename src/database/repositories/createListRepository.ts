@@ -8,7 +8,7 @@ export function createListRepository<Item>(
 ): ListRepository<Item> {
   return {
     findAll: async () => (await store.findAll()).sort(compareItems),
-    observeAll: () => store.observeRecords({}).pipe(map((items) => items.sort(compareItems))),
+    observeAll: () => store.observeAll().pipe(map((items) => items.sort(compareItems))),
 
     async saveItems(items) {
       await store.saveRecords(items);

@@ -12,7 +12,7 @@ function selectSettings(records: Settings[]): Settings {
 export function createSettingsRepository(store: RecordStore<Settings>): SettingsRepository {
   return {
     getSettings: async () => selectSettings(await store.findAll()),
-    observeSettings: () => store.observeRecords({}).pipe(map(selectSettings)),
+    observeSettings: () => store.observeAll().pipe(map(selectSettings)),
 
     async updateSettings(changes) {
       await store.replaceRecords([SINGLETON_ID], (records) => [

@@ -2,13 +2,13 @@ import { RecordTables } from './RecordTables';
 
 /** A snapshot file while it is attached to the app's connection. */
 export class Snapshot extends RecordTables {
-  /** Resolves to false if SQLite finds a damaged page. */
+  /** Resolves to false for a damaged page or index. `quick_check` would miss a wrong index entry. */
   async checkIntegrity(): Promise<boolean> {
-    const [row] = await this.connection.getAllAsync<{ quick_check: string }>(
-      `PRAGMA ${this.schemaSql}.quick_check(1)`,
+    const [row] = await this.connection.getAllAsync<{ integrity_check: string }>(
+      `PRAGMA ${this.schemaSql}.integrity_check(1)`,
       [],
     );
-    return row?.quick_check === 'ok';
+    return row?.integrity_check === 'ok';
   }
 
   /** Sets the two fields that SQLite's file header reserves for the application. */

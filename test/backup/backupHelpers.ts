@@ -1,0 +1,73 @@
+import { copyFileSync, statSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { storeSampleData } from '../../dev/sample/storeSampleData';
+import { createBackup } from '../../src/backup/createBackup';
+import { previewRestore } from '../../src/backup/previewRestore';
+import { restoreBackup } from '../../src/backup/restoreBackup';
+import { closeTestCore, createTemporaryDirectory, createTestCore } from '../helpers/createTestCore';
+
+/** A date after the test clock, and so after each backup. */
+export const LATER_DATE = '2026-03-11';
+
+export function buildRoute(trip) {
+  return {
+    id: trip.legs[0].id,
+    points: [
+      [33.15, -96.82],
+      [33.21, -96.68],
+    ],
+  };
+}
+
+export async function createCoreWith(data) {
+  const phone = await createTestCore();
+  await storeSampleData(phone.core, data);
+  return phone;
+}
+
+/** Backs up `core`, and returns the path of a copy outside the app's directories. */
+export async function saveBackup(core) {
+  const { uri } = await createBackup(core);
+  const path = join(createTemporaryDirectory(), basename(uri));
+  copyFileSync(uri, path);
+  return path;
+}
+
+/** Returns the path of a backup of `data` from another phone. No core may be open. */
+export async function createBackupOf(data) {
+  const { core } = await createCoreWith(data);
+  const path = await saveBackup(core);
+  await closeTestCore(core);
+  return path;
+}
+
+export function previewFile(core, path, onProgress = undefined) {
+  return previewRestore(
+    core,
+    { uri: path, name: basename(path), sizeBytes: statSync(path).size },
+    onProgress,
+  );
+}
+
+export async function restoreFile(core, path) {
+  await restoreBackup(core, await previewFile(core, path));
+}
+
+export function readTrips(core) {
+  return core.database.trips.findTrips({ order: 'oldestFirst' });
+}
+
+/** Returns the stored records in the form that `storeSampleData` takes. */
+export async function readAllData(core) {
+  const { database } = core;
+  const trips = await readTrips(core);
+  return {
+    trips,
+    routes: await database.routes.findByIds(trips.flatMap((trip) => trip.legs.map(({ id }) => id))),
+    namedLocations: await database.namedLocations.findAll(),
+    vehicles: await database.vehicles.findAll(),
+    purposes: await database.purposes.findAll(),
+    ratePeriods: await database.ratePeriods.findAll(),
+    settings: await database.settings.getSettings(),
+  };
+}

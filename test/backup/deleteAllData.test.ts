@@ -1,0 +1,86 @@
+import { readdirSync } from 'node:fs';
+import { dirname } from 'node:path';
+import { deleteAllData } from '../../src/backup/deleteAllData';
+import { canUndoRestore } from '../../src/backup/restoreBackup';
+import { BUNDLED_RATE_PERIODS } from '../../src/domain/bundledRates';
+import { BUILT_IN_PURPOSES } from '../../src/domain/purpose';
+import { DEFAULT_SETTINGS } from '../../src/domain/settings';
+import { buildNamedLocation } from '../helpers/buildNamedLocation';
+import { buildTrip } from '../helpers/buildTrip';
+import { buildVehicle } from '../helpers/buildVehicle';
+import { hasStoredText } from '../helpers/sqlStatements';
+import { createCoreWith, readTrips, restoreFile, saveBackup } from './backupHelpers';
+
+const position = { lat: 33.987654, lng: -96.123456 };
+
+async function createUsedCore() {
+  const phone = await createCoreWith({
+    trips: Array.from({ length: 100 }, () =>
+      buildTrip({ clientName: 'Sample Buyer', end: { position } }),
+    ),
+    routes: [{ id: 'leg', points: [[position.lat, position.lng]] }],
+    namedLocations: [buildNamedLocation({ position })],
+    vehicles: [buildVehicle()],
+    purposes: [{ id: 'closing', label: 'Closing', builtIn: false, isArchived: false, sort: 10 }],
+    ratePeriods: [{ ...BUNDLED_RATE_PERIODS[0], centsPerMile: '40', isUserEdited: true }],
+    settings: { onboarded: true, agentName: 'Sample Agent' },
+  });
+  await phone.core.database.spotLabels.saveLabel(position, 'Sign shop');
+  return phone;
+}
+
+test('leaves only the built-in purposes and the bundled rates', async () => {
+  const { core } = await createUsedCore();
+
+  await deleteAllData(core);
+
+  expect(core.settingsStore).toMatchObject({
+    settings: DEFAULT_SETTINGS,
+    purposes: BUILT_IN_PURPOSES,
+    ratePeriods: BUNDLED_RATE_PERIODS,
+    namedLocations: [],
+    vehicles: [],
+  });
+  expect(await readTrips(core)).toEqual([]);
+});
+
+test('leaves no name or coordinate in the database file or its WAL', async () => {
+  const { core, services } = await createUsedCore();
+  const privateTexts = ['Sample Buyer', 'Sample Agent', 'Sign shop', '987654', '33987:-96124'];
+  const findStoredTexts = () =>
+    privateTexts.filter((text) => hasStoredText(services.sqlite.databasePath, text));
+  expect(findStoredTexts()).toEqual(privateTexts);
+
+  await deleteAllData(core);
+
+  expect(findStoredTexts()).toEqual([]);
+});
+
+test('removes exported files and the Undo copy', async () => {
+  const { core, services } = await createUsedCore();
+  await restoreFile(core, await saveBackup(core));
+
+  await deleteAllData(core);
+
+  expect(readdirSync(dirname(services.sqlite.databasePath))).toEqual([
+    'mileage.db',
+    'mileage.db-shm',
+    'mileage.db-wal',
+  ]);
+  expect(canUndoRestore(core)).toBe(false);
+});
+
+test('cancels reminders', async () => {
+  const { core, services } = await createUsedCore();
+  await services.notifier.scheduleNotification({
+    id: 'trip-a',
+    title: '',
+    body: '',
+    delayMs: 1_000,
+    tripId: 'a',
+  });
+
+  await deleteAllData(core);
+
+  expect(services.notifier.notificationsById.size).toBe(0);
+});

@@ -1,0 +1,191 @@
+import { filter, firstValueFrom } from 'rxjs';
+import { restoreBackup } from '../../src/backup/restoreBackup';
+import { BUNDLED_RATE_PERIODS } from '../../src/domain/bundledRates';
+import { classifyTrips } from '../../src/operations/classifyTrips';
+import { mergeTrips } from '../../src/operations/mergeTrips';
+import { splitTrip } from '../../src/operations/splitTrip';
+import { buildMultiLegTrip } from '../helpers/buildMultiLegTrip';
+import { buildTrip } from '../helpers/buildTrip';
+import { buildVehicle } from '../helpers/buildVehicle';
+import {
+  buildRoute,
+  createBackupOf,
+  createCoreWith,
+  LATER_DATE,
+  previewFile,
+  readAllData,
+  readTrips,
+  restoreFile,
+  saveBackup,
+} from './backupHelpers';
+
+const backupTrip = buildTrip({ id: 'backup', date: '2026-03-01' });
+const earlierTrip = buildTrip({ id: 'earlier', date: '2026-03-02' });
+const laterTrip = buildTrip({ id: 'later', date: LATER_DATE });
+
+test('previews the date of the backup and what happens to each trip of this phone', async () => {
+  const path = await createBackupOf({ trips: [backupTrip, buildTrip(), buildTrip()] });
+  const { core } = await createCoreWith({ trips: [backupTrip, earlierTrip, laterTrip] });
+
+  expect(await previewFile(core, path)).toMatchObject({
+    backup: { manifest: { createdAt: '2026-03-10T21:00:00.000Z' }, trips: { length: 3 } },
+    replacedTripCount: 2,
+    removedTripCount: 1,
+    retainedTripCount: 1,
+    resultingTripCount: 4,
+  });
+});
+
+test('replaces earlier trips and keeps later ones, each with its route', async () => {
+  const path = await createBackupOf({ trips: [backupTrip], routes: [buildRoute(backupTrip)] });
+  const trips = [earlierTrip, laterTrip];
+  const { core } = await createCoreWith({ trips, routes: trips.map(buildRoute) });
+
+  await restoreFile(core, path);
+
+  expect(await readTrips(core)).toEqual([backupTrip, laterTrip]);
+  expect(await core.database.routes.findByIds(['backup-leg', 'earlier-leg', 'later-leg'])).toEqual(
+    [backupTrip, laterTrip].map(buildRoute),
+  );
+});
+
+test('keeps the purpose and the vehicle of a later trip', async () => {
+  const path = await createBackupOf({ trips: [backupTrip], vehicles: [buildVehicle()] });
+  const purpose = { id: 'closing', label: 'Closing', builtIn: false, isArchived: false, sort: 10 };
+  const { core } = await createCoreWith({
+    trips: [{ ...laterTrip, purposeId: 'closing' }],
+    purposes: [purpose],
+    vehicles: [buildVehicle({ id: 'pickup', name: 'Pickup' })],
+  });
+
+  await restoreFile(core, path);
+
+  const { trips, purposes, vehicles } = await readAllData(core);
+  expect(trips).toMatchObject([{ vehicleId: null }, { purposeId: 'closing', vehicleId: 'pickup' }]);
+  expect(purposes).toContainEqual(purpose);
+  expect(vehicles).toMatchObject([{ id: 'sedan' }, { id: 'pickup' }]);
+});
+
+test('keeps a trip that was stored between the preview and the confirmation', async () => {
+  const path = await createBackupOf({ trips: [backupTrip] });
+  const { core } = await createCoreWith({});
+  const preview = await previewFile(core, path);
+  await core.database.trips.insertTrips([laterTrip]);
+
+  await restoreBackup(core, preview);
+
+  expect(await readTrips(core)).toEqual([backupTrip, laterTrip]);
+});
+
+test('keeps a trip that is stored during the restore', async () => {
+  const path = await createBackupOf({ trips: [backupTrip] });
+  const { core } = await createCoreWith({});
+  let write;
+
+  await restoreBackup(core, await previewFile(core, path), () => {
+    write ??= core.database.trips.insertTrips([laterTrip]);
+  });
+  await write;
+
+  expect(await readTrips(core)).toEqual([backupTrip, laterTrip]);
+});
+
+test('counts a trip once after it was merged with a later one', async () => {
+  const { core } = await createCoreWith({ trips: [buildTrip({ id: 'a', startTime: '14:00' })] });
+  const path = await saveBackup(core);
+  await core.database.trips.insertTrips([buildTrip({ id: 'b', startTime: '15:30', miles: '7' })]);
+  await mergeTrips(core, ['a', 'b'], {});
+
+  await restoreFile(core, path);
+
+  expect(await readTrips(core)).toMatchObject([{ distanceMiles: '12' }]);
+});
+
+test('counts a trip once after it was split', async () => {
+  const trip = buildMultiLegTrip();
+  const { core } = await createCoreWith({ trips: [trip] });
+  const path = await saveBackup(core);
+  await splitTrip(core, trip.id, 1);
+
+  await restoreFile(core, path);
+
+  expect(await readTrips(core)).toEqual([trip]);
+});
+
+test('restores a trip that was recording on another phone as unclassified', async () => {
+  const path = await createBackupOf({ trips: [{ ...backupTrip, status: 'recording' }] });
+  const { core } = await createCoreWith({});
+
+  await restoreFile(core, path);
+
+  expect(await readTrips(core)).toEqual([backupTrip]);
+});
+
+test('restores the settings, except those that need permission or consent on this phone', async () => {
+  const settings = {
+    agentName: 'Sample Agent',
+    onboarded: true,
+    autoTracking: true,
+    autoNameStops: true,
+  };
+  const path = await createBackupOf({ settings });
+  const { core } = await createCoreWith({});
+
+  await restoreFile(core, path);
+
+  expect(core.settingsStore.settings).toMatchObject({
+    agentName: 'Sample Agent',
+    lastBackupAt: '2026-03-10T21:00:00.000Z',
+    onboarded: false,
+    autoTracking: false,
+    autoNameStops: false,
+  });
+});
+
+test('restores spot labels', async () => {
+  const { core } = await createCoreWith({});
+  const position = { lat: 33.15, lng: -96.82 };
+  await core.database.spotLabels.saveLabel(position, 'Sign shop');
+  const path = await saveBackup(core);
+  await core.database.spotLabels.saveLabel(position, null);
+
+  await restoreFile(core, path);
+
+  expect(await core.database.spotLabels.findLabel(position)).toBe('Sign shop');
+});
+
+test('replaces an outdated rate of the backup with the bundled one', async () => {
+  const path = await createBackupOf({
+    ratePeriods: [{ ...BUNDLED_RATE_PERIODS[0], centsPerMile: '40' }],
+  });
+  const { core } = await createCoreWith({});
+
+  await restoreFile(core, path);
+
+  expect(core.settingsStore.ratePeriods).toEqual(BUNDLED_RATE_PERIODS);
+});
+
+test('a subscription from before the restore follows later edits', async () => {
+  const path = await createBackupOf({ trips: [backupTrip] });
+  const { core } = await createCoreWith({});
+  const businessTrips = core.database.trips.observeTrips({
+    statuses: ['business'],
+    order: 'newestFirst',
+  });
+  const firstResult = firstValueFrom(businessTrips.pipe(filter((trips) => trips.length > 0)));
+
+  await restoreFile(core, path);
+  await classifyTrips(core, ['backup'], 'business');
+
+  expect(await firstResult).toMatchObject([{ id: 'backup' }]);
+});
+
+test('refuses a preview whose file has been replaced', async () => {
+  const firstPath = await createBackupOf({ trips: [backupTrip] });
+  const secondPath = await createBackupOf({ trips: [earlierTrip] });
+  const { core } = await createCoreWith({});
+  const firstPreview = await previewFile(core, firstPath);
+  await previewFile(core, secondPath);
+
+  await expect(restoreBackup(core, firstPreview)).rejects.toThrow('Choose the file again');
+});

@@ -1,0 +1,89 @@
+import { existsSync } from 'node:fs';
+import { canUndoRestore, undoRestore } from '../../src/backup/restoreBackup';
+import { classifyTrips } from '../../src/operations/classifyTrips';
+import { buildNamedLocation } from '../helpers/buildNamedLocation';
+import { buildTrip } from '../helpers/buildTrip';
+import { buildVehicle } from '../helpers/buildVehicle';
+import { closeTestCore, createTestCore } from '../helpers/createTestCore';
+import {
+  buildRoute,
+  createBackupOf,
+  createCoreWith,
+  LATER_DATE,
+  readAllData,
+  readTrips,
+  restoreFile,
+} from './backupHelpers';
+
+const earlierTrip = buildTrip({ id: 'earlier', date: '2026-03-02' });
+const laterTrip = buildTrip({ id: 'later', date: LATER_DATE });
+
+async function createRestoredCore() {
+  const path = await createBackupOf({
+    trips: [buildTrip({ id: 'backup' })],
+    vehicles: [buildVehicle(), buildVehicle({ id: 'pickup', name: 'Pickup', sort: 1 })],
+    settings: { defaultVehicleId: 'pickup' },
+  });
+  const phone = await createCoreWith({
+    trips: [earlierTrip, laterTrip],
+    routes: [buildRoute(earlierTrip)],
+    namedLocations: [buildNamedLocation()],
+    settings: { agentName: 'Sample Agent' },
+  });
+  const previousData = await readAllData(phone.core);
+  await restoreFile(phone.core, path);
+  return { ...phone, previousData };
+}
+
+test('returns every record to its state before the restore', async () => {
+  const { core, previousData } = await createRestoredCore();
+
+  await undoRestore(core);
+
+  expect(await readAllData(core)).toEqual(previousData);
+});
+
+test('keeps the trips that were added since the restore, whatever their date', async () => {
+  const { core } = await createRestoredCore();
+  const typedTrip = buildTrip({ source: 'manual', date: '2026-01-05' });
+  const recordedTrip = buildTrip({ date: '2026-03-12' });
+  await core.database.trips.insertTrips([typedTrip, recordedTrip]);
+  await core.database.routes.saveRoute(buildRoute(recordedTrip));
+
+  await undoRestore(core);
+
+  expect(await readAllData(core)).toMatchObject({
+    trips: [typedTrip, earlierTrip, laterTrip, recordedTrip],
+    routes: [earlierTrip, recordedTrip].map(buildRoute),
+  });
+});
+
+test('keeps an edit to a trip of this phone, and drops an edited trip of the backup', async () => {
+  const { core } = await createRestoredCore();
+  await classifyTrips(core, ['backup', 'later'], 'business');
+
+  await undoRestore(core);
+
+  expect(await readTrips(core)).toMatchObject([
+    { id: 'earlier' },
+    { id: 'later', status: 'business' },
+  ]);
+});
+
+test('can be used once', async () => {
+  const { core } = await createRestoredCore();
+  await undoRestore(core);
+
+  await expect(undoRestore(core)).rejects.toThrow('no restore to undo');
+});
+
+test('ends at the next launch, which deletes the copy', async () => {
+  const { core, services } = await createRestoredCore();
+  expect(existsSync(services.sqlite.getSnapshotPath('undo'))).toBe(true);
+  await closeTestCore(core);
+
+  const relaunch = await createTestCore(services);
+
+  expect(canUndoRestore(relaunch.core)).toBe(false);
+  expect(existsSync(services.sqlite.getSnapshotPath('undo'))).toBe(false);
+});
