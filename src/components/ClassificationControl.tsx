@@ -4,7 +4,7 @@ import { CLASSIFICATION_ICONS } from './tripIcons';
 
 /** In the order of the swipe: personal to the left, business to the right. */
 const OPTIONS = [
-  { value: 'personal', label: 'Personal', icon: CLASSIFICATION_ICONS.personal },
+  { value: 'personal', label: 'Personal', icon: CLASSIFICATION_ICONS.personal, color: 'personal' },
   { value: 'business', label: 'Business', icon: CLASSIFICATION_ICONS.business },
 ] as const;
 

@@ -42,7 +42,7 @@ function createPlaceField(emptyError: string) {
     .transform(resolvePlace)
     .refine((stop) => stop.label !== null || stop.position !== null, {
       path: ['label'],
-      message: emptyError,
+      error: emptyError,
     });
 }
 
@@ -70,7 +70,7 @@ export const manualTripSchema = tripDetailsSchema
   })
   .refine(({ miles, isRoundTrip }) => parseTotalMiles(miles, isRoundTrip) !== null, {
     path: ['miles'],
-    message: `A trip can be at most ${formatInteger(MAX_TRIP_MILES)} miles, there and back.`,
+    error: `A trip can be at most ${formatInteger(MAX_TRIP_MILES)} miles, there and back.`,
     when: ({ issues }) => issues.every((issue) => issue.path?.[0] !== 'miles'),
   });
 
@@ -134,7 +134,7 @@ export function getRepeatPrefill(trip: Trip): ManualTripPrefill {
     end: turnaroundStop ?? end,
     isRoundTrip: turnaroundStop !== undefined,
     miles: miles.round(2, Big.roundDown).toFixed(),
-    status: trip.status === 'personal' ? 'personal' : 'business',
+    status: trip.status === 'personal' || trip.status === 'business' ? trip.status : undefined,
     isCommute,
     purposeId,
     clientName,

@@ -41,3 +41,16 @@ test.each([
 
   expect(describeMergeEffects(trips, mergedTrip)).toEqual([expectedEffect]);
 });
+
+test('discloses that the tolls of a business trip stop counting when it becomes personal', () => {
+  const options = [{ status: 'business', tollsAmount: '2' }, { status: 'personal' }];
+  const trips = buildTour(2, (index) => options[index]);
+  const mergedTrip = createMergedTrip(
+    trips,
+    [],
+    { classification: 'personal' },
+    trips[1].updatedAt,
+  );
+
+  expect(describeMergeEffects(trips, mergedTrip)).toContainEqual(expect.stringContaining('tolls'));
+});

@@ -70,9 +70,15 @@ export function findMergeRefusal(
 export function describeMergeEffects(trips: readonly Trip[], mergedTrip: Trip): string[] {
   const { localDate, status, source, milesOverride } = mergedTrip;
   const isChanged = (field: keyof Trip) => trips.some((trip) => trip[field] !== mergedTrip[field]);
+  const hasAmount =
+    (mergedTrip.reimbursedAmount ?? mergedTrip.parkingAmount ?? mergedTrip.tollsAmount) !== null;
   return [
     isChanged('localDate') && `All the miles will be logged on ${formatDate(localDate)}.`,
     isChanged('status') && status !== 'unclassified' && `All the miles will count as ${status}.`,
+    isChanged('status') &&
+      status === 'personal' &&
+      hasAmount &&
+      'Parking, tolls and reimbursements stay saved, but count only for a business trip.',
     milesOverride !== null && 'The total includes the miles that you corrected.',
     isChanged('source') &&
       `Your log will mark the trip as ${source === 'import' ? 'imported' : 'entered by hand'}.`,

@@ -1,8 +1,7 @@
 import { isSameStop } from './isSameStop';
 import type { LocalDate } from './localDate';
-import { findNamedLocation, type NamedLocation } from './namedLocation';
+import type { NamedLocation } from './namedLocation';
 import { SECOND_SHOWING_PURPOSE_ID, SHOWING_PURPOSE_ID } from './purpose';
-import type { Stop } from './stop';
 import { getTextKey } from './textKey';
 import { getEndStop, getStartStop, type Trip } from './trip';
 
@@ -15,9 +14,12 @@ export interface PropertyMemory {
   shownClientKeys: string[];
 }
 
-export function isHomeOrOffice(stop: Stop, namedLocations: readonly NamedLocation[]): boolean {
-  const location = stop.position && findNamedLocation(namedLocations, stop.position);
-  return Boolean(location?.role);
+/**
+ * False for Home and the Office. Any other named `location` may be either of them without being
+ * marked so, and counts only where `visit` gave it a property address.
+ */
+export function isPropertyVisit(visit: Trip, location: NamedLocation | null): boolean {
+  return !location || (location.role === null && visit.propertyAddress !== null);
 }
 
 /**

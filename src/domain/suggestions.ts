@@ -21,8 +21,11 @@ export function createSuggestions<Item extends { text: string | null }>(
   items: readonly Item[],
 ): (Item & Suggestion)[] {
   const suggestionsByKey = new Map<string, Item & Suggestion>();
+  // Most texts repeat, and a set lookup costs less than `getTextKey`.
+  const seenTexts = new Set<string>();
   for (const item of items) {
-    if (!item.text) continue;
+    if (!item.text || seenTexts.has(item.text)) continue;
+    seenTexts.add(item.text);
     const key = getTextKey(item.text);
     if (!suggestionsByKey.has(key)) suggestionsByKey.set(key, { ...item, text: item.text, key });
   }

@@ -18,6 +18,8 @@ import { findScheduleError, getTripSchedule, hasSameTimes, rescheduleTrip } from
 
 const SUGGESTED_FIELDS = ['clientName', 'propertyAddress', 'purposeId'] as const;
 
+type SuggestedField = (typeof SUGGESTED_FIELDS)[number];
+
 const milesOverrideField = createOptionalField(tripMilesField);
 
 /** The optional override of a recorded trip, and the distance of any other. */
@@ -58,9 +60,16 @@ function applyMemory(trip: Trip, memory: PropertyMemory | null): Trip {
   };
 }
 
-export function hasSuggestedDetails(trip: Trip, memory: PropertyMemory | null): boolean {
+/** Returns the fields whose `values` come from `memory` and are not saved yet. */
+export function listSuggestedFields(
+  trip: Trip,
+  memory: PropertyMemory | null,
+  values: Pick<TripDetails, SuggestedField>,
+): SuggestedField[] {
   const suggestedTrip = applyMemory(trip, memory);
-  return SUGGESTED_FIELDS.some((field) => suggestedTrip[field] !== trip[field]);
+  return SUGGESTED_FIELDS.filter(
+    (field) => suggestedTrip[field] !== trip[field] && values[field] === suggestedTrip[field],
+  );
 }
 
 export function getTripEditValues(trip: Trip, memory: PropertyMemory | null): TripEditValues {
@@ -74,11 +83,8 @@ export function getTripEditValues(trip: Trip, memory: PropertyMemory | null): Tr
 /** Only a business trip shows its suggestions, so saving any other does not accept them. */
 function removeHiddenSuggestions(trip: Trip, memory: PropertyMemory | null, details: TripDetails) {
   if (details.status === 'business') return details;
-  const suggestedTrip = applyMemory(trip, memory);
   const acceptedDetails = { ...details };
-  for (const field of SUGGESTED_FIELDS) {
-    if (details[field] === suggestedTrip[field]) acceptedDetails[field] = trip[field];
-  }
+  for (const field of listSuggestedFields(trip, memory, details)) acceptedDetails[field] = null;
   return acceptedDetails;
 }
 

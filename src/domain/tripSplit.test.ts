@@ -50,6 +50,13 @@ test('discloses that a part after midnight moves to the next tax year', () => {
   ]);
 });
 
+test('discloses that the turnaround of a typed round trip has no known time', () => {
+  const legs = [...buildTrip().legs, ...buildTrip({ startTime: '10:20' }).legs];
+  const [split] = listTripSplits(buildTrip({ source: 'manual', legs }));
+
+  expect(describeSplitEffects(split)).toEqual([expect.stringContaining('isn’t known')]);
+});
+
 test('merging the parts of any split restores the miles and amounts', () => {
   const decimal = fc.integer({ min: 100, max: 10_000 }).map((value) => String(value / 100));
   const options = fc.record({

@@ -53,6 +53,9 @@ export function describeSplitEffects({ parts: [first, second] }: TripSplit): str
     first.reimbursedAmount !== null && 'The reimbursement is shared by distance.',
     (first.parkingAmount ?? first.tollsAmount) !== null &&
       'Parking and tolls stay with the first trip.',
+    first.hasTimes &&
+      first.endedAt === second.startedAt &&
+      'The time of this stop isn’t known, so check both trips’ times afterward.',
     second.localDate !== first.localDate &&
       `The second trip is logged on ${formatDate(second.localDate)}, at that day’s rate.`,
   ].filter((effect) => effect !== false);

@@ -8,5 +8,6 @@ const NO_SUGGESTIONS: Suggestions = { clients: [], properties: [], recentTrips: 
 /** Loads the suggestions once per mount. A form works without them, so it never waits for them. */
 export function useSuggestions(): Suggestions {
   const core = useCore();
-  return useAsyncRead(useCallback(() => loadSuggestions(core), [core])).value ?? NO_SUGGESTIONS;
+  const read = useCallback(() => loadSuggestions(core), [core]);
+  return useAsyncRead(read).value ?? NO_SUGGESTIONS;
 }

@@ -1,10 +1,15 @@
+import { buildTrack } from '../../dev/fakes/buildTrack';
+import { SAMPLE_PLACES } from '../../dev/fakes/samplePlaces';
 import { buildMultiLegTrip } from '../../test/helpers/buildMultiLegTrip';
 import { buildTour } from '../../test/helpers/buildTour';
 import { createTestCore } from '../../test/helpers/createTestCore';
+import { deliverFixes } from '../../test/helpers/deliverFixes';
+import { MINUTE_MS } from '../domain/localDate';
 import { editTrips } from './editTrips';
 import { mergeTrips } from './mergeTrips';
 import { splitTrip } from './splitTrip';
 import { undoTripChange } from './undoTripChange';
+import { updateSettings } from './updateSettings';
 
 async function storeTrips(trips) {
   const { core } = await createTestCore();
@@ -77,3 +82,36 @@ describe('splitTrip', () => {
     expect(await readTrips()).toEqual(trips);
   });
 });
+
+test.each([
+  ['merge', 20, (core, tripIds) => mergeTrips(core, tripIds, {})],
+  ['split', 5, (core, tripIds) => splitTrip(core, tripIds[0], 1)],
+])(
+  'a drive that resumes 5 minutes after a %s is a new trip',
+  async (_, stopMinutes, changeTrips) => {
+    const { home, office, birchLane, canyonRoad } = SAMPLE_PLACES;
+    const { core, readTrips } = await storeTrips([]);
+    await updateSettings(core, { autoTracking: true });
+    const recordDrive = (from, to, minutes) =>
+      deliverFixes(
+        core,
+        buildTrack(from.position, core.services.clock.getTimestamp() + 1_000, [
+          { type: 'drive', to: to.position },
+          { type: 'stop', durationMs: minutes * MINUTE_MS },
+        ]),
+      );
+    await recordDrive(home, office, stopMinutes);
+    await recordDrive(office, birchLane, 5);
+    const { nextTrips } = await changeTrips(
+      core,
+      (await readTrips()).map((trip) => trip.id),
+    );
+
+    await recordDrive(birchLane, canyonRoad, 11);
+
+    expect(await readTrips()).toEqual([
+      ...nextTrips,
+      expect.objectContaining({ legs: [expect.anything()] }),
+    ]);
+  },
+);

@@ -1,5 +1,6 @@
 import { offsetPosition } from '../../dev/fakes/buildRoadPath';
 import { SAMPLE_PLACES } from '../../dev/fakes/samplePlaces';
+import { buildNamedLocation } from '../../test/helpers/buildNamedLocation';
 import { buildTour } from '../../test/helpers/buildTour';
 import { buildTrip } from '../../test/helpers/buildTrip';
 import { createTestCore } from '../../test/helpers/createTestCore';
@@ -63,16 +64,7 @@ test.each([
 });
 
 test.each(['home', 'office'])('recalls nothing at the location marked %s', async (role) => {
-  const location = {
-    id: role,
-    name: role,
-    address: '',
-    position,
-    radiusMeters: 150,
-    defaultStatus: null,
-    defaultPurposeId: null,
-    role,
-  };
+  const location = buildNamedLocation({ position, role });
 
   expect(await recallAt(position, [buildVisit()], [location])).toBeNull();
 });
@@ -81,4 +73,10 @@ test('recalls nothing at the unnamed spot where a tour started and ended', async
   const tour = buildTour(7, () => SHOWING);
 
   expect(await recallAt(SAMPLE_PLACES.office.position, tour)).toBeNull();
+});
+
+test('recalls no client at an unmarked named location that was never a property', async () => {
+  const location = buildNamedLocation({ name: 'Office', position });
+
+  expect(await recallAt(position, [buildVisit({ propertyAddress: null })], [location])).toBeNull();
 });

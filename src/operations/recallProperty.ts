@@ -1,8 +1,9 @@
 import type { Core } from '../app/Core';
 import { SAME_SPOT_RADIUS_METERS } from '../domain/geo';
+import { findNamedLocation } from '../domain/namedLocation';
 import {
   isEarlierVisit,
-  isHomeOrOffice,
+  isPropertyVisit,
   isReturnTrip,
   type PropertyMemory,
   summarizeVisits,
@@ -17,13 +18,16 @@ const MAX_VISIT_COUNT = 8;
 export async function recallProperty(core: Core, trip: Trip): Promise<PropertyMemory | null> {
   const { trips } = core.database;
   const stop = getEndStop(trip);
-  if (!stop.position || isHomeOrOffice(stop, core.settingsStore.namedLocations)) return null;
+  if (!stop.position) return null;
+  const location = findNamedLocation(core.settingsStore.namedLocations, stop.position);
   const nearbyTrips = await trips.findTripsEndingNear(
     stop.position,
     SAME_SPOT_RADIUS_METERS,
     MAX_NEARBY_TRIP_COUNT,
   );
-  const earlierVisits = nearbyTrips.filter((visit) => isEarlierVisit(visit, trip));
+  const earlierVisits = nearbyTrips.filter(
+    (visit) => isEarlierVisit(visit, trip) && isPropertyVisit(visit, location),
+  );
   const propertyVisits: Trip[] = [];
   for (const visit of earlierVisits.slice(0, MAX_VISIT_COUNT)) {
     const range = { startDate: visit.localDate, endDate: visit.localDate };

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { SAMPLE_LOCATIONS } from '../../dev/sample/sampleLocations';
 import { buildNamedLocation } from '../helpers/buildNamedLocation';
 import { buildTour } from '../helpers/buildTour';
 import { buildTrip } from '../helpers/buildTrip';
@@ -7,6 +8,7 @@ import { fillField, pressButton } from '../helpers/formControls';
 import { pickDateTime, waitForRoute } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
 import {
+  chooseRadio,
   chooseTripAction,
   fillManualTrip,
   readTrips,
@@ -135,5 +137,33 @@ test('Repeat this trip adds a copy on today’s date', async () => {
     ...details,
     localDate: '2026-03-10',
     distanceMiles: '5',
+  });
+});
+
+describe('a trip from home to the office', () => {
+  async function fillCommute(user) {
+    await fillField(user, 'From', 'home');
+    await fillField(user, 'To', 'Office');
+  }
+
+  test.each([
+    [null, { status: 'personal', isCommute: true }],
+    [true, { status: 'business', isCommute: false }],
+  ])('with isHomePrincipalPlaceOfBusiness %s defaults to %j', async (answer, expectedFields) => {
+    const settings = { isHomePrincipalPlaceOfBusiness: answer };
+    const app = await renderFilledForm({ namedLocations: SAMPLE_LOCATIONS, settings });
+
+    await fillCommute(app.user);
+
+    expect(await saveTrip(app)).toMatchObject(expectedFields);
+  });
+
+  test('keeps the classification that the user chose', async () => {
+    const app = await renderFilledForm({ namedLocations: SAMPLE_LOCATIONS });
+
+    await chooseRadio(app.user, 'Business');
+    await fillCommute(app.user);
+
+    expect((await saveTrip(app)).status).toBe('business');
   });
 });

@@ -32,6 +32,7 @@ test('a return visit takes one swipe and one tap', async () => {
 test('a suggestion is visible, and is not stored unless it is saved', async () => {
   const { core } = await renderReturnVisit();
   expect(screen.getByText('Here Mar 3')).toBeOnTheScreen();
+  expect(screen.getByText('Sample Buyer · 418 Alder Court')).toBeOnTheScreen();
   expect(screen.getByLabelText('Client')).toHaveDisplayValue('Sample Buyer');
 
   await goBack();

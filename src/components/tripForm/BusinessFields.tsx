@@ -1,5 +1,4 @@
 import type Big from 'big.js';
-import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import type { Stop } from '../../domain/stop';
 import { createSuggestions } from '../../domain/suggestions';
@@ -20,8 +19,6 @@ export interface BusinessFieldsProps {
   destination: Stop;
   /** Null while the miles are not valid. */
   deduction: Big | null;
-  /** Shown between the purpose and the client, whose suggested values it explains. */
-  memoryNote?: ReactNode;
   onClientChange?: (clientName: string) => void;
 }
 
@@ -29,7 +26,6 @@ export function BusinessFields({
   suggestions,
   destination,
   deduction,
-  memoryNote,
   onClientChange,
 }: BusinessFieldsProps) {
   const { control } = useFormContext<TripDetailsValues>();
@@ -47,7 +43,6 @@ export function BusinessFields({
         />
       </Section>
       <ListCard>
-        {memoryNote}
         <ClientField
           control={control}
           name="clientName"

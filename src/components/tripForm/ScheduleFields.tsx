@@ -80,7 +80,7 @@ export function ScheduleFields() {
         ))}
       </Card>
       <FieldError message={fieldState.error?.message} />
-      {pickedPart && (
+      {pickedPart !== null && (
         <DateTimePicker
           {...(pickedPart === 'date' ? { mode: 'date', maximumDate: today } : { mode: 'time' })}
           title={PICKER_TITLES[pickedPart]}
@@ -119,9 +119,9 @@ const styles = StyleSheet.create({
   times: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    rowGap: 0,
+    gap: 0,
     marginTop: SPACING.xs,
-    paddingVertical: 0,
+    padding: 0,
   },
   timeButton: {
     flexGrow: 1,
@@ -129,5 +129,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     minHeight: MIN_ROW_HEIGHT,
+    paddingLeft: SPACING.lg,
   },
 });

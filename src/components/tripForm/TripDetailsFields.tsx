@@ -37,7 +37,11 @@ export function TripDetailsFields({
       <Section footnote={classificationNote}>
         <ClassificationControl
           value={status.value === 'unclassified' ? null : status.value}
-          onChange={status.onChange}
+          onChange={(classification) => {
+            status.onChange(classification);
+            // Marks the classification as the user's choice, which no default replaces.
+            status.onBlur();
+          }}
         />
       </Section>
       {showsBusinessFields ? (

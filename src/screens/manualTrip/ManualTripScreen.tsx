@@ -23,6 +23,9 @@ import { useSuggestions } from '../../hooks/useSuggestions';
 import { addManualTrip } from '../../operations/saveTripForms';
 import { MilesCard } from './MilesCard';
 import { PlacesCard } from './PlacesCard';
+import { useCommuteDefault } from './useCommuteDefault';
+
+const COMMUTE_NOTE = 'Driving between home and your office is a commute, which isn’t deductible.';
 
 export const ManualTripScreen = observer(function ManualTripScreen({
   route,
@@ -49,6 +52,7 @@ export const ManualTripScreen = observer(function ManualTripScreen({
     control: form.control,
     name: ['status', 'miles', 'isRoundTrip', 'schedule', 'end'],
   });
+  const isCommute = useCommuteDefault(form, route.params?.prefill.status !== undefined);
   const totalMiles = parseTotalMiles(miles, isRoundTrip);
   const { centsPerMile } = findRate(ratePeriods, schedule.date).period;
   const deduction = totalMiles && computeDeduction(totalMiles, centsPerMile);
@@ -63,6 +67,7 @@ export const ManualTripScreen = observer(function ManualTripScreen({
         />
         <ScheduleFields />
         <TripDetailsFields
+          classificationNote={isCommute ? COMMUTE_NOTE : undefined}
           suggestions={suggestions}
           destination={resolvePlace(end)}
           deduction={deduction}

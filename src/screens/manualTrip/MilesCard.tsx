@@ -34,7 +34,7 @@ export function MilesCard({ recentTrips, totalMiles, deduction }: MilesCardProps
       control={control}
       name="miles"
       label="Miles"
-      unit={roundTrip.value ? 'mi each way' : 'mi'}
+      unit="mi"
       trailing={
         <Chip
           icon={Repeat}
@@ -71,7 +71,7 @@ function LastDrivenChip({ recentTrips }: Pick<MilesCardProps, 'recentTrips'>) {
     <ChipGroup>
       <Chip
         icon={RotateCcwClock}
-        label={`Last time: ${miles} mi`}
+        label={`Last time: ${miles}\u00a0mi`}
         onPress={() => {
           setValue('miles', miles, { shouldDirty: true, shouldValidate: true });
         }}

@@ -1,11 +1,18 @@
 import { observer } from 'mobx-react-lite';
 import { useCore } from '../../app/AppContext';
+import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { FigureRow } from '../../components/FigureRow';
 import { formatDollars } from '../../domain/formatNumber';
 import type { Trip } from '../../domain/trip';
 import { getFieldValue, MERGE_FIELDS } from '../../domain/tripMerge';
 import { FIELD_LABELS, formatFieldValue } from './mergeText';
+
+const AMOUNT_FIELDS = [
+  { field: 'reimbursedAmount', label: 'Reimbursed' },
+  { field: 'parkingAmount', label: 'Parking' },
+  { field: 'tollsAmount', label: 'Tolls' },
+] as const;
 
 /** Lists the details that the merged `trip` will have. */
 export const MergedDetails = observer(function MergedDetails({ trip }: { trip: Trip }) {
@@ -17,15 +24,25 @@ export const MergedDetails = observer(function MergedDetails({ trip }: { trip: T
       const value = getFieldValue(trip, field, vehicles);
       return {
         label: FIELD_LABELS[field],
-        value: value && formatFieldValue(field, value, settingsStore),
+        value: value === null ? null : formatFieldValue(field, value, settingsStore),
       };
     }),
-    { label: 'Reimbursed', value: trip.reimbursedAmount && formatDollars(trip.reimbursedAmount) },
-    { label: 'Parking', value: trip.parkingAmount && formatDollars(trip.parkingAmount) },
-    { label: 'Tolls', value: trip.tollsAmount && formatDollars(trip.tollsAmount) },
-    { label: 'Notes', value: trip.notes },
+    ...AMOUNT_FIELDS.map(({ field, label }) => ({
+      label,
+      value: trip[field] === null ? null : formatDollars(trip[field]),
+    })),
   ].flatMap(({ label, value }) =>
     value === null ? [] : <FigureRow key={label} label={label} value={value} />,
   );
-  return rows.length > 0 && <Card>{rows}</Card>;
+  if (rows.length === 0 && trip.notes === null) return null;
+  return (
+    <Card>
+      {rows}
+      {trip.notes !== null && (
+        <AppText color="textMuted">
+          Notes: <AppText>{trip.notes}</AppText>
+        </AppText>
+      )}
+    </Card>
+  );
 });

@@ -33,11 +33,11 @@ export function TourScreen({ navigation, route }: ScreenProps<'Tour'>) {
   const date = read.value?.trips[0]?.localDate;
 
   useLayoutEffect(() => {
-    if (date)
-      navigation.setOptions({ title: formatTourTitle(date, getToday(core.services.clock)) });
+    if (date === undefined) return;
+    navigation.setOptions({ title: formatTourTitle(date, getToday(core.services.clock)) });
   }, [navigation, core, date]);
 
-  if (read.value && date) return <TourForm tour={read.value} />;
+  if (read.value && date !== undefined) return <TourForm tour={read.value} />;
   return <Screen>{read.value ? <MissingTripState /> : <ReadFallback read={read} />}</Screen>;
 }
 

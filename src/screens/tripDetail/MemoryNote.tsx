@@ -1,30 +1,46 @@
+import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { LastVisitBadge } from '../../components/LastVisitBadge';
 import type { PropertyMemory } from '../../domain/propertyMemory';
 import type { Trip } from '../../domain/trip';
-import { hasSuggestedDetails } from '../../domain/tripEditForm';
+import { listSuggestedFields, type TripEditValues } from '../../domain/tripEditForm';
 import { SPACING } from '../../theme/metrics';
 
+/** Names the suggestions beside Save, which accepts them: their fields may be scrolled out of view. */
 export function MemoryNote({ trip, memory }: { trip: Trip; memory: PropertyMemory }) {
+  const { control } = useFormContext<TripEditValues>();
+  const [status, purposeId, clientName, propertyAddress] = useWatch({
+    control,
+    name: ['status', 'purposeId', 'clientName', 'propertyAddress'],
+  });
+  const values = { purposeId, clientName, propertyAddress };
+  const fields = listSuggestedFields(trip, memory, values);
+  if (status !== 'business' || fields.length === 0) return null;
+  const names = fields.filter((field) => field !== 'purposeId').map((field) => values[field]);
   return (
-    <View accessible style={styles.row}>
-      <AppText variant="caption" color="textMuted">
-        {hasSuggestedDetails(trip, memory) ? 'Suggested. Save to keep.' : 'Return visit'}
-      </AppText>
-      <LastVisitBadge visitDate={memory.lastVisitDate} tripDate={trip.localDate} />
+    <View accessible style={styles.note}>
+      <View style={styles.heading}>
+        <AppText variant="caption" color="textMuted" numberOfLines={1}>
+          {fields.includes('purposeId') ? 'Suggested: Second Showing' : 'Suggested'}
+        </AppText>
+        <LastVisitBadge visitDate={memory.lastVisitDate} tripDate={trip.localDate} />
+      </View>
+      {names.length > 0 && (
+        <AppText variant="labelStrong" numberOfLines={1}>
+          {names.join(' · ')}
+        </AppText>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
+  note: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs },
+  heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
   },
 });

@@ -22,7 +22,7 @@ const recordedStopSchema = z.object({ label: optionalLabelField });
 /** The label is all that is known of a stop without a position. */
 const typedStopSchema = recordedStopSchema.refine(({ label }) => label !== null, {
   path: ['label'],
-  message: 'Enter a name or an address.',
+  error: 'Enter a name or an address.',
 });
 
 interface StopSheetProps {

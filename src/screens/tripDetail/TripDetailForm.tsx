@@ -46,12 +46,15 @@ export const TripDetailForm = observer(function TripDetailForm({
     <FormProvider {...editor.form}>
       <FormScreen
         footer={
-          <Button
-            label="Save"
-            isLoading={editor.isSaving}
-            isDisabled={isRecording}
-            onPress={editor.submitForm}
-          />
+          <>
+            {memory && <MemoryNote trip={trip} memory={memory} />}
+            <Button
+              label="Save"
+              isLoading={editor.isSaving}
+              isDisabled={isRecording}
+              onPress={editor.submitForm}
+            />
+          </>
         }
       >
         <TripBanner trip={trip} />
@@ -63,7 +66,6 @@ export const TripDetailForm = observer(function TripDetailForm({
           suggestions={suggestions}
           destination={getEndStop(trip)}
           deduction={computeTripAmounts(draftTrip, ratePeriods).potentialDeduction}
-          memoryNote={memory && <MemoryNote trip={trip} memory={memory} />}
           onClientChange={editor.updateSuggestedPurpose}
         />
         <MilesField trip={trip} />

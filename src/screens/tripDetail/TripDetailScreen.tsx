@@ -18,8 +18,8 @@ export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'
   const date = detail?.trip.localDate;
 
   useLayoutEffect(() => {
-    if (date)
-      navigation.setOptions({ title: formatRelativeDate(date, getToday(core.services.clock)) });
+    if (date === undefined) return;
+    navigation.setOptions({ title: formatRelativeDate(date, getToday(core.services.clock)) });
   }, [navigation, core, date]);
 
   if (detail) return <TripDetailForm detail={detail} initialStopIndex={editedStopIndex} />;

@@ -1,9 +1,11 @@
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { RouteCard } from '../../components/RouteCard';
 import { StopTimeline } from '../../components/StopTimeline';
 import { getTripStopRows } from '../../domain/stopRows';
 import { getStops, type Trip } from '../../domain/trip';
 import { describeMiles } from '../../domain/tripNotes';
+import { SPACING } from '../../theme/metrics';
 
 interface TripSummaryProps {
   trip: Trip;
@@ -21,7 +23,9 @@ export function TripSummary({ trip, onStopPress }: TripSummaryProps) {
   const notes = [...describeMiles(trip), ...(hasUnnamedStop ? ['Tap a stop to name it.'] : [])];
   return (
     <RouteCard trips={[trip]}>
-      <StopTimeline stops={stops} />
+      <View style={notes.length === 0 && styles.lastTimeline}>
+        <StopTimeline stops={stops} />
+      </View>
       {notes.length > 0 && (
         <AppText variant="caption" color="textMuted">
           {notes.join(' ')}
@@ -30,3 +34,6 @@ export function TripSummary({ trip, onStopPress }: TripSummaryProps) {
     </RouteCard>
   );
 }
+
+// Offsets the empty lower half of the last stop's touch target.
+const styles = StyleSheet.create({ lastTimeline: { marginBottom: -SPACING.sm } });
