@@ -1,3 +1,4 @@
+import { isCommuteRoute } from './isCommuteRoute';
 import { getTimeOfDay, getWeekday } from './localDate';
 import { findNamedLocation, type NamedLocation } from './namedLocation';
 import type { Settings, WorkHours } from './settings';
@@ -17,23 +18,20 @@ export const NO_CLASSIFICATION: AutoClassification = {
   purposeId: null,
 };
 
-/** The named locations at a trip's end and start. The end is first, so that its purpose wins. */
-type EndpointLocations = readonly NamedLocation[];
-
-function classifyCommute(
-  trip: Trip,
-  locations: EndpointLocations,
-  settings: Settings,
-): AutoClassification | null {
-  if (settings.isHomePrincipalPlaceOfBusiness === true || trip.legs.length > 1) return null;
-  const roles = locations.map((location) => location.role);
-  if (!roles.includes('home') || !roles.includes('office')) return null;
+function classifyCommute(trip: Trip, rules: ClassificationRules): AutoClassification | null {
+  const isDirect = trip.legs.length === 1;
+  if (!isDirect || !isCommuteRoute(getStartStop(trip), getEndStop(trip), rules)) return null;
   return { ...NO_CLASSIFICATION, status: 'personal', classifiedBy: 'commute', isCommute: true };
 }
 
-function classifyByLocation(locations: EndpointLocations): AutoClassification | null {
-  const locationsWithDefault = locations.filter((location) => location.defaultStatus !== null);
-  const [first, second = first] = locationsWithDefault;
+function classifyByLocation(
+  trip: Trip,
+  namedLocations: readonly NamedLocation[],
+): AutoClassification | null {
+  // The end is first, so that its purpose wins.
+  const [first, second = first] = [getEndStop(trip), getStartStop(trip)]
+    .map(({ position }) => position && findNamedLocation(namedLocations, position))
+    .filter((location) => location?.defaultStatus);
   if (!first?.defaultStatus) return null;
   if (second?.defaultStatus !== first.defaultStatus) return NO_CLASSIFICATION;
   const purposeId = first.defaultPurposeId ?? second.defaultPurposeId;
@@ -61,17 +59,12 @@ function classifyByWorkHours(
 }
 
 /** Returns `trip` classified by the first rule that applies: commute, named location, work hours. */
-export function autoClassifyTrip(
-  trip: Trip,
-  { settings, namedLocations }: ClassificationRules,
-): Trip {
+export function autoClassifyTrip(trip: Trip, rules: ClassificationRules): Trip {
+  const { settings, namedLocations } = rules;
   if (!settings.autoClassify || trip.isLowSpeed) return { ...trip, ...NO_CLASSIFICATION };
-  const locations = [getEndStop(trip), getStartStop(trip)]
-    .map(({ position }) => position && findNamedLocation(namedLocations, position))
-    .filter((location) => location !== null);
   const classification =
-    classifyCommute(trip, locations, settings) ??
-    classifyByLocation(locations) ??
+    classifyCommute(trip, rules) ??
+    classifyByLocation(trip, namedLocations) ??
     classifyByWorkHours(trip, settings.workHours) ??
     NO_CLASSIFICATION;
   return { ...trip, ...classification };

@@ -42,7 +42,7 @@ const activeLegSchema = z.object({
   isConfirmedDrive: z.boolean(),
   /** The latest fix, if it was an outlier. */
   rejectedPoint: trackPointSchema.nullable(),
-  /** The first fix after a gap, until the next fix confirms or contradicts it. */
+  /** A fix after a gap or a long jump backwards, until the next fix confirms or contradicts it. */
   unconfirmedPoint: trackPointSchema.nullable(),
 });
 

@@ -38,13 +38,13 @@ export class EventProcessor {
 
   async processEvent(input: TrackerInput): Promise<void> {
     const { journal, sensors } = this;
+    const previousFixAt = journal.state.lastFixAt;
     this.reduceEvent(input);
     // Storage is first, and each step runs whether or not an earlier one failed.
     const failures = [
       await this.runStep('storage', () => journal.flushState()),
       await this.runStep('registration', () => sensors.updateLocationConfiguration(journal.state)),
-      await this.runStep('notification', () => this.reminder.updateReminder(journal.state)),
-      await this.runStep('notification', () => this.silenceWarning.updateWarning(journal.state)),
+      await this.runStep('notification', () => this.updateNotifications(previousFixAt)),
     ];
     // Detection is complete without the activity watch, so its failure is only logged.
     await this.runStep('activityWatch', () => sensors.updateActivityWatch(journal.state));
@@ -73,6 +73,12 @@ export class EventProcessor {
       batterySaver,
     });
     if (isSignificantChange(this.journal.state, nextState)) this.journal.state = nextState;
+  }
+
+  private async updateNotifications(previousFixAt: number): Promise<void> {
+    await this.reminder.updateEndedReminders(this.journal.takeEndedDrafts(), previousFixAt);
+    await this.reminder.updateCurrentReminder(this.journal.state);
+    await this.silenceWarning.updateWarning(this.journal.state);
   }
 
   /** Resolves to `stepName` if `step` fails, and to null otherwise. */

@@ -79,6 +79,14 @@ test.each([
   ]);
 });
 
+test('ignores an old position between battery saver fixes', async () => {
+  const fixes = replaceRun(36, 1, FIXES[18].coords).filter(
+    (_, index) => index === 1 || index % 6 === 0,
+  );
+
+  expect(getLegMiles(await recordTrips(fixes, { batterySaver: true }))).toEqual(EXPECTED_LEG_MILES);
+});
+
 test('records one leg when every fix arrives 30 minutes late', async () => {
   const trips = await recordWithTimestamps((timestamp) => timestamp - 30 * MINUTE_MS);
 

@@ -1,7 +1,7 @@
 import { classifyTrips } from '../../src/operations/classifyTrips';
 import { updateSettings } from '../../src/operations/updateSettings';
 import { buildNamedLocation } from '../helpers/buildNamedLocation';
-import { driveTo, getRoadPosition, stopForMinutes } from '../helpers/trackSteps';
+import { buildRoadTrack, driveTo, getRoadPosition, stopForMinutes } from '../helpers/trackSteps';
 import {
   createTrackingCore,
   deliverSteps,
@@ -40,6 +40,16 @@ describe('reminder', () => {
     const [trip] = await openAppAfterMinutes(core);
 
     expect(services.notifier.getShownNotifications()).toMatchObject([{ tripId: trip.id }]);
+  });
+
+  test('is sent for a trip that starts and ends within one late batch', async () => {
+    const { core, services } = await createTrackingCore();
+    const fixes = buildRoadTrack([driveTo(3_000), stopForMinutes(15)]);
+    services.clock.setTimestamp(fixes.at(-1).timestamp);
+
+    await core.tracker.handleFixes(fixes);
+
+    expect(getTitlesAfterMinutes(core, 1)).toEqual(['New trip: 1.9 mi — classify it']);
   });
 
   test('covers both legs of a resumed trip, once', async () => {

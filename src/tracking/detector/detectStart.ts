@@ -3,7 +3,8 @@ import { computeDistanceMeters } from '../../domain/geo';
 import type { TrackerState, TrackPoint } from '../../domain/trackerState';
 import { createActiveLeg } from './activeLeg';
 import { extendLeg, recordMovement } from './extendLeg';
-import { followPedestrian, traceLegStart } from './legOrigin';
+import { traceLegStart } from './legOrigin';
+import { followPedestrian, startsAwayFromParkedPoint } from './pedestrian';
 import {
   createSample,
   exceedsStartSpeed,
@@ -12,7 +13,7 @@ import {
   isReachable,
   recordSample,
 } from './samples';
-import { RESUME_TIMEOUT_MS, STOP_TIMEOUT_MS } from './thresholds';
+import { RESUME_TIMEOUT_MS, STOP_TIMEOUT_MS, TRAFFIC_JAM_TIMEOUT_MS } from './thresholds';
 import type { EventContext } from './TrackerEvent';
 import { finalizeTrip, queueWrites } from './transitions';
 
@@ -34,8 +35,11 @@ function openLeg(
   firstSample: TrackPoint,
   context: EventContext,
 ): TrackerState {
+  const timeoutMs = startsAwayFromParkedPoint(state, firstSample)
+    ? TRAFFIC_JAM_TIMEOUT_MS
+    : RESUME_TIMEOUT_MS;
   const resumesTrip =
-    state.trip !== null && firstSample.timestamp - state.trip.lastMovingAt <= RESUME_TIMEOUT_MS;
+    state.trip !== null && firstSample.timestamp - state.trip.lastMovingAt <= timeoutMs;
   const nextState = resumesTrip ? queueWrites(state, { type: 'reopenTrip' }) : finalizeTrip(state);
   const path = traceLegStart(nextState, firstSample);
   const leg = createActiveLeg(getItemAt(path, 0), state.startRequest !== null);

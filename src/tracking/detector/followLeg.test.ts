@@ -38,11 +38,13 @@ test.each([
 ])(
   'a gap of $seconds s at $speedMps m/s continues the leg: $isContinued',
   ({ seconds, speedMps, isContinued }) => {
-    const state = reduceFixes(createDrivingState(), [
-      buildRoadFix(seconds, seconds * speedMps, 15),
-    ]);
+    const state = reduceFixes(
+      createDrivingState(),
+      [seconds, seconds + 5].map((elapsed) => buildRoadFix(elapsed, elapsed * speedMps, speedMps)),
+    );
 
-    expect(getLastMovingSeconds(state)).toBe(isContinued ? seconds : 0);
+    const isSameLeg = state.leg?.id === createDrivingState().leg.id;
+    expect(isSameLeg && getLastMovingSeconds(state) > seconds).toBe(isContinued);
   },
 );
 

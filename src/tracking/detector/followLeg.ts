@@ -1,6 +1,6 @@
 import { computeDistanceMeters } from '../../domain/geo';
 import type { ActiveLeg, TrackerState, TrackPoint } from '../../domain/trackerState';
-import { computeAccelerationMps2 } from '../distance/kinematics';
+import { computeAccelerationMps2, computeTurnRadians } from '../distance/kinematics';
 import { isGap } from '../distance/measureSegment';
 import { detectStart } from './detectStart';
 import { extendLeg, recordMovement } from './extendLeg';
@@ -12,12 +12,14 @@ import {
   isReachable,
   recordSample,
 } from './samples';
-import { MAX_GAP_MS, STOP_TIMEOUT_MS } from './thresholds';
+import { DEPARTURE_RADIUS_METERS, MAX_GAP_MS, STOP_TIMEOUT_MS } from './thresholds';
 import type { EventContext } from './TrackerEvent';
 import { finalizeLeg } from './transitions';
 
 /** About 0.55 g. A car does not sustain more for 5 s, but a jump to an old position implies it. */
 const MAX_ACCELERATION_MPS2 = 5.5;
+/** 120 degrees: sharper than a street corner. */
+const MIN_REVERSAL_RADIANS = (2 * Math.PI) / 3;
 
 function hasSamePosition(left: TrackPoint | null, right: TrackPoint): boolean {
   return left?.lat === right.lat && left.lng === right.lng;
@@ -32,6 +34,20 @@ function isOutlier(leg: ActiveLeg, lastSample: TrackPoint, point: TrackPoint): b
   const [from, vertex] = leg.odometer.recentPoints.slice(-2);
   if (!from || !vertex || !isDrivenSegment(vertex, point)) return false;
   return computeAccelerationMps2(from, vertex, point) > MAX_ACCELERATION_MPS2;
+}
+
+/** A long jump is plausible if fixes are sparse, but after a gap or backwards it can be an outlier. */
+function needsConfirmation(
+  state: TrackerState,
+  lastSample: TrackPoint,
+  point: TrackPoint,
+): boolean {
+  const before = state.previousSamples.at(-1);
+  const isReversal =
+    before !== undefined &&
+    computeDistanceMeters(lastSample, point) > DEPARTURE_RADIUS_METERS &&
+    computeTurnRadians(before, lastSample, point) > MIN_REVERSAL_RADIANS;
+  return isDrivenSegment(lastSample, point) && (isReversal || isGap(lastSample, point));
 }
 
 function acceptPoint(state: TrackerState, point: TrackPoint, context: EventContext): TrackerState {
@@ -53,7 +69,7 @@ function acceptPoint(state: TrackerState, point: TrackPoint, context: EventConte
   return recordMovement(extendLeg(nextState, nextState.previousSamples, context), sample, context);
 }
 
-/** Accepts the leg's `unconfirmedPoint`, unless `nextPoint` is back where the gap began. */
+/** Accepts the leg's `unconfirmedPoint`, unless `nextPoint` is back where the jump began. */
 export function resolveUnconfirmedPoint(
   state: TrackerState,
   nextPoint: TrackPoint | null,
@@ -79,7 +95,7 @@ export function followLeg(
   const { leg, lastSample } = state;
   if (!leg || !lastSample) return detectStart(state, point, context);
   if (isOutlier(leg, lastSample, point)) return { ...state, leg: { ...leg, rejectedPoint: point } };
-  if (isGap(lastSample, point) && isDrivenSegment(lastSample, point) && !exceedsStartSpeed(point)) {
+  if (needsConfirmation(state, lastSample, point)) {
     return { ...state, leg: { ...leg, unconfirmedPoint: point } };
   }
   return acceptPoint({ ...state, leg: { ...leg, rejectedPoint: null } }, point, context);

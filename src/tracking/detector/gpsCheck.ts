@@ -9,7 +9,7 @@ import { DEPARTURE_RADIUS_METERS, MAX_ACCURACY_METERS } from './thresholds';
 /** Enough for a cold GPS start and one red light. */
 export const GPS_CHECK_DURATION_MS = 3 * MINUTE_MS;
 /** A drive that starts in the cooldown is still within 2 miles of the parked position after it. */
-export const GPS_CHECK_COOLDOWN_MS = 2 * MINUTE_MS;
+const GPS_CHECK_COOLDOWN_MS = 2 * MINUTE_MS;
 /** A coarse fix this near to the geofence center gives no reason to read the accelerometer. */
 const MIN_AMBIGUOUS_DISPLACEMENT_METERS = 75;
 

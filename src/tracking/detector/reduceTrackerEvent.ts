@@ -5,11 +5,17 @@ import { followLeg } from './followLeg';
 import { checkForDeparture, GPS_CHECK_DURATION_MS, isInCooldown, startGpsCheck } from './gpsCheck';
 import { CLOCK_TOLERANCE_MS, normalizeFixes } from './normalizeFixes';
 import { MAX_ACCURACY_METERS } from './thresholds';
-import { applyTripTimeouts, endTrip, resetDetection, updatePhase } from './timeouts';
+import {
+  applyResumeTimeout,
+  applyTripTimeouts,
+  endTrip,
+  resetDetection,
+  updatePhase,
+} from './timeouts';
 import type { EventContext, TrackerEvent } from './TrackerEvent';
 
 /** How long Start now waits for the car to move. */
-export const MANUAL_START_TIMEOUT_MS = 30 * MINUTE_MS;
+const MANUAL_START_TIMEOUT_MS = 30 * MINUTE_MS;
 /** After a smaller correction of the clock, fixes are only dropped until it has caught up. */
 const MAX_CLOCK_REGRESSION_MS = MINUTE_MS;
 
@@ -57,6 +63,7 @@ function applyFixes(
     state = { ...state, lastFixAt: point.timestamp, lastSignalAt: context.timestamp };
     if (point.accuracyMeters <= MAX_ACCURACY_METERS) state = followLeg(state, point, context);
   }
+  state = applyResumeTimeout(state);
   // A late batch that ends in motion says nothing about the time since. The next event decides.
   const hasMoved = state.trip?.lastMovingAt !== previousState.trip?.lastMovingAt;
   state = updatePhase(hasMoved ? state : applyTripTimeouts(state, context), context);

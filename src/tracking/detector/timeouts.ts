@@ -2,12 +2,22 @@ import type { TrackerState } from '../../domain/trackerState';
 import { getPosition } from '../distance/kinematics';
 import { resolveUnconfirmedPoint } from './followLeg';
 import { expireGpsCheck, GPS_CHECK_DURATION_MS } from './gpsCheck';
-import { MAX_GAP_MS, RESUME_TIMEOUT_MS, STOP_TIMEOUT_MS } from './thresholds';
+import { hasLeftParkedPoint } from './pedestrian';
+import { exceedsStartSpeed } from './samples';
+import {
+  MAX_GAP_MS,
+  RESUME_TIMEOUT_MS,
+  STOP_TIMEOUT_MS,
+  TRAFFIC_JAM_TIMEOUT_MS,
+} from './thresholds';
 import type { EventContext } from './TrackerEvent';
 import { closeLeg, finalizeTrip } from './transitions';
 
-/** After this time no fix can continue the trip: a gap can begin until the stop timeout. */
-const TRIP_RETENTION_MS = STOP_TIMEOUT_MS + MAX_GAP_MS;
+/** Returns the time after the last movement from which no fix can continue the trip. */
+function getRetentionMs(state: TrackerState): number {
+  // A gap can begin until the stop timeout.
+  return hasLeftParkedPoint(state) ? TRAFFIC_JAM_TIMEOUT_MS : STOP_TIMEOUT_MS + MAX_GAP_MS;
+}
 
 /** Ends the trip with everything that has been received of it. */
 export function endTrip(state: TrackerState, context: EventContext): TrackerState {
@@ -19,8 +29,15 @@ export function applyTripTimeouts(state: TrackerState, context: EventContext): T
   const { trip } = state;
   if (!trip) return state;
   const { timestamp } = context;
-  if (timestamp - trip.movementDeliveredAt >= TRIP_RETENTION_MS) return endTrip(state, context);
+  if (timestamp - trip.movementDeliveredAt >= getRetentionMs(state)) return endTrip(state, context);
   return timestamp - trip.lastMovingAt >= STOP_TIMEOUT_MS ? closeLeg(state) : state;
+}
+
+/** Ends the trip once the fixes themselves show that driving did not resume in time. */
+export function applyResumeTimeout(state: TrackerState): TrackerState {
+  const { trip, leg, lastFixAt, lastSample } = state;
+  if (!trip || leg || exceedsStartSpeed(lastSample) || hasLeftParkedPoint(state)) return state;
+  return lastFixAt - trip.lastMovingAt >= RESUME_TIMEOUT_MS ? finalizeTrip(state) : state;
 }
 
 /** Forgets where the phone and the car were, because tracking has not been continuous. */
@@ -38,7 +55,7 @@ export function resetDetection(state: TrackerState, context: EventContext): Trac
 
 function enterArmedPhase(state: TrackerState): TrackerState {
   if (state.phase === 'armed') return state;
-  const parkedPoint = state.trip && (state.leg?.endPoint ?? state.parkedPoint);
+  const parkedPoint = state.leg?.endPoint ?? state.parkedPoint;
   const geofenceCenter = parkedPoint ? getPosition(parkedPoint) : state.geofenceCenter;
   return { ...state, phase: 'armed', isManualRecording: false, geofenceCenter };
 }
@@ -68,6 +85,6 @@ export function getNextDeadline(state: TrackerState): number | null {
   if (gpsCheck?.isActive) deadlines.push(gpsCheck.startedAt + GPS_CHECK_DURATION_MS);
   if (trip && leg?.isClosed === false) deadlines.push(trip.lastMovingAt + STOP_TIMEOUT_MS);
   if (trip && phase === 'stopped') deadlines.push(trip.lastMovingAt + RESUME_TIMEOUT_MS);
-  if (trip) deadlines.push(trip.movementDeliveredAt + TRIP_RETENTION_MS);
+  if (trip) deadlines.push(trip.movementDeliveredAt + getRetentionMs(state));
   return deadlines.length > 0 ? Math.min(...deadlines) : null;
 }

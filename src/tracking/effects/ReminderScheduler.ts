@@ -1,3 +1,4 @@
+import { getItemAt } from '../../domain/arrays';
 import { autoClassifyTrip } from '../../domain/autoClassify';
 import { formatMiles } from '../../domain/formatNumber';
 import type { TrackerState, TripDraft } from '../../domain/trackerState';
@@ -13,9 +14,13 @@ import { getReminderId } from '../reminderId';
 import type { TrackerDependencies } from '../TrackerDependencies';
 
 /** Returns null if `trip` needs no reminder. */
-function getReminderTitle(trip: Trip): string | null {
-  if (trip.status !== 'unclassified' || trip.isLowSpeed) return null;
+function getReminderTitle(trip: Trip | undefined): string | null {
+  if (trip?.status !== 'unclassified' || trip.isLowSpeed) return null;
   return `New trip: ${formatMiles(getTripMiles(trip))} mi — classify it`;
+}
+
+function computeFiresAt(lastMovingAt: number, deliveredAt: number): number {
+  return Math.max(lastMovingAt + RESUME_TIMEOUT_MS, deliveredAt + LATE_DELIVERY_GRACE_MS);
 }
 
 /**
@@ -30,19 +35,33 @@ export class ReminderScheduler {
     this.dependencies = dependencies;
   }
 
-  async updateReminder(state: TrackerState): Promise<void> {
+  async updateCurrentReminder(state: TrackerState): Promise<void> {
     const draft = predictDraft(state);
     if (!state.trip || draft.legs.length === 0) return;
-    const { clock, notifier } = this.dependencies.services;
-    const tripId = getDraftTripId(draft);
-    const id = getReminderId(tripId);
     const trip =
-      state.leg?.isClosed === false ? this.predictTrip(draft) : await this.findTrip(tripId);
-    const title = trip && getReminderTitle(trip);
-    const firesAt = Math.max(
-      state.trip.lastMovingAt + RESUME_TIMEOUT_MS,
-      state.trip.movementDeliveredAt + LATE_DELIVERY_GRACE_MS,
-    );
+      state.leg?.isClosed === false ? this.predictTrip(draft) : await this.findTrip(draft);
+    const firesAt = computeFiresAt(state.trip.lastMovingAt, state.trip.movementDeliveredAt);
+    await this.applyReminder(getDraftTripId(draft), getReminderTitle(trip), firesAt);
+  }
+
+  /** Covers the trips that one late batch, of fixes after `previousFixAt`, continued and ended. */
+  async updateEndedReminders(drafts: readonly TripDraft[], previousFixAt: number): Promise<void> {
+    for (const draft of drafts) {
+      const endedAt = Date.parse(getItemAt(draft.legs, -1).endedAt);
+      if (endedAt <= previousFixAt) continue;
+      const title = getReminderTitle(await this.findTrip(draft));
+      const firesAt = computeFiresAt(endedAt, this.dependencies.services.clock.getTimestamp());
+      await this.applyReminder(getDraftTripId(draft), title, firesAt);
+    }
+  }
+
+  private async applyReminder(
+    tripId: string,
+    title: string | null,
+    firesAt: number,
+  ): Promise<void> {
+    const { clock, notifier } = this.dependencies.services;
+    const id = getReminderId(tripId);
     const reminderJson = JSON.stringify(title === null ? { id } : { id, title, firesAt });
     if (reminderJson === this.appliedReminderJson) return;
     const delayMs = firesAt - clock.getTimestamp();
@@ -55,15 +74,15 @@ export class ReminderScheduler {
     this.appliedReminderJson = reminderJson;
   }
 
-  private predictTrip(draft: TripDraft): Trip | null {
+  private predictTrip(draft: TripDraft): Trip | undefined {
     const { services, settingsStore } = this.dependencies;
-    if (!meetsMinimumDistance(draft, settingsStore.settings)) return null;
+    if (!meetsMinimumDistance(draft, settingsStore.settings)) return undefined;
     const trip = createRecordedTrip(draft, settingsStore.settings, services.clock);
     return autoClassifyTrip(trip, settingsStore);
   }
 
-  private async findTrip(tripId: string): Promise<Trip | null> {
-    const [trip] = await this.dependencies.database.trips.findByIds([tripId]);
-    return trip ?? null;
+  private async findTrip(draft: TripDraft): Promise<Trip | undefined> {
+    const [trip] = await this.dependencies.database.trips.findByIds([getDraftTripId(draft)]);
+    return trip;
   }
 }

@@ -1,4 +1,8 @@
-import { INITIAL_TRACKER_STATE, type TrackerState } from '../../domain/trackerState';
+import {
+  INITIAL_TRACKER_STATE,
+  type TrackerState,
+  type TripDraft,
+} from '../../domain/trackerState';
 import type { TrackerDependencies } from '../TrackerDependencies';
 import { applyPendingWrite } from './applyPendingWrite';
 
@@ -9,6 +13,7 @@ import { applyPendingWrite } from './applyPendingWrite';
 export class StateJournal {
   state: TrackerState = INITIAL_TRACKER_STATE;
   private storedState: TrackerState = INITIAL_TRACKER_STATE;
+  private readonly endedDrafts: TripDraft[] = [];
   private readonly dependencies: TrackerDependencies;
 
   constructor(dependencies: TrackerDependencies) {
@@ -27,10 +32,17 @@ export class StateJournal {
   async flushState(): Promise<void> {
     await this.storeState();
     for (const write of this.state.pendingWrites) {
+      const { draft } = this.state;
       const nextState = await applyPendingWrite(this.dependencies, this.state, write);
+      if (write.type === 'endTrip' && draft.isSaved) this.endedDrafts.push(draft);
       this.state = { ...nextState, pendingWrites: nextState.pendingWrites.slice(1) };
       await this.storeState();
     }
+  }
+
+  /** Returns the saved trips that have ended since the last call. */
+  takeEndedDrafts(): TripDraft[] {
+    return this.endedDrafts.splice(0);
   }
 
   private async storeState(): Promise<void> {
