@@ -34,7 +34,7 @@ export function SelectionBar({ selection, findAllIds }: SelectionBarProps) {
           color="textMuted"
           onPress={selection.endSelection}
         />
-        <AppText variant="bodyStrong" aria-live="polite" style={styles.fill}>
+        <AppText variant="bodyStrong" aria-live="polite" style={styles.count}>
           {actions.isPending ? 'Updating…' : `${formatInteger(selectedCount)} selected`}
         </AppText>
         <TextButton label="Select all" onPress={selectAll.run} />
@@ -52,11 +52,14 @@ export function SelectionBar({ selection, findAllIds }: SelectionBarProps) {
 const styles = StyleSheet.create({
   titleRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     marginTop: -SPACING.sm,
     marginBottom: -SPACING.xs,
     marginLeft: -SPACING.md,
   },
   actionRow: { flexDirection: 'row', gap: SPACING.sm },
+  count: { flexGrow: 1 },
   fill: { flex: 1 },
 });

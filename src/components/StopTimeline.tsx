@@ -72,7 +72,10 @@ function StopContent({ stop, isLast }: { stop: TimelineStop; isLast: boolean }) 
   );
   if (!onPress) return <View style={style}>{content}</View>;
   return (
-    <Touchable onPress={onPress} style={[style, styles.target]}>
+    <Touchable
+      onPress={onPress}
+      style={[style, styles.target, isLast && detail === undefined && styles.lastTarget]}
+    >
       {content}
     </Touchable>
   );
@@ -93,5 +96,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: { flex: 1 },
   spaced: { paddingBottom: SPACING.sm },
   target: { minHeight: MIN_TOUCH_SIZE },
+  // Takes back part of the blank space under a one-line touch target.
+  lastTarget: { marginBottom: -SPACING.lg },
   labelRow: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
 }));
