@@ -4,7 +4,7 @@ import { BACKUP_FILE_EXTENSION } from './backupFormat';
 
 const MESSAGES = {
   oversized: `This file is over the ${MAX_BACKUP_BYTES / 1_000_000} MB limit for a backup. Check that you chose the right file.`,
-  foreign: `This file isn’t a backup from this app. Choose a file whose name ends in ${BACKUP_FILE_EXTENSION}. For a CSV file, use Import in Settings.`,
+  foreign: `This file isn’t a backup from this app. Look for a ${BACKUP_FILE_EXTENSION} file, or use Import for a CSV.`,
   truncated:
     'This backup is incomplete: the end of the file is missing. Download or copy it again.',
   corrupt: 'This backup is damaged and can’t be read. Try another copy or an earlier backup.',

@@ -5,12 +5,12 @@ import { BUILT_IN_PURPOSES } from '../domain/purpose';
 import { replaceData } from './replaceData';
 
 /** Returns the app to its state at installation. The default settings turn tracking off. */
-export function deleteAllData(core: Core): Promise<void> {
+export async function deleteAllData(core: Core): Promise<void> {
   const {
     database: { files },
     services,
   } = core;
-  return replaceData(core, async () => {
+  await replaceData(core, async () => {
     // First, because no later launch would delete the files if the process were killed.
     await services.files.deleteAllFiles();
     await files.runTransaction(async () => {
@@ -18,10 +18,13 @@ export function deleteAllData(core: Core): Promise<void> {
       await files.mainTables.saveRecords(COLLECTIONS.purposes, BUILT_IN_PURPOSES);
       await files.mainTables.saveRecords(COLLECTIONS.ratePeriods, BUNDLED_RATE_PERIODS);
     });
-    await Promise.all([
+  });
+  // After the tracker has loaded its empty state, so that a failure here cannot leave it running.
+  await files.runExclusive(() =>
+    Promise.all([
       files.compactDatabase(),
       files.deleteAllSnapshots(),
       services.notifier.cancelAllNotifications(),
-    ]);
-  });
+    ]),
+  );
 }

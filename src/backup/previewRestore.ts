@@ -16,7 +16,8 @@ export interface RestorePreview {
   replacedTripCount: number;
   /** The replaced trips that the backup has no version of. */
   removedTripCount: number;
-  resultingTripCount: number;
+  /** The backup's trips that no retained trip supersedes. */
+  copiedTripCount: number;
 }
 
 function createPreview(backup: ValidatedBackup, phoneTrips: TripSummary[]): RestorePreview {
@@ -32,7 +33,7 @@ function createPreview(backup: ValidatedBackup, phoneTrips: TripSummary[]): Rest
     retainedTripCount,
     replacedTripCount: replacedTrips.length,
     removedTripCount: replacedTrips.filter((trip) => hasLegOutside(trip, backupLegIds)).length,
-    resultingTripCount: selection.copiedTrips.length + retainedTripCount,
+    copiedTripCount: selection.copiedTrips.length,
   };
 }
 

@@ -1,4 +1,4 @@
-// The offsets are those of https://www.sqlite.org/fileformat.html#the_database_header.
+// The offsets are those of the 100-byte header in SQLite's file format.
 import { MAX_BACKUP_BYTES } from '../domain/limits';
 import type { FileStore, PickedFile } from '../services/FileStore';
 import { BACKUP_APPLICATION_ID, BACKUP_FORMAT_VERSION } from './backupFormat';

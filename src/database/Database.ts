@@ -121,6 +121,8 @@ export interface Repositories {
 export interface Database extends Repositories {
   /** For `src/backup`. */
   files: DatabaseFiles;
+  /** Deletes the existing trips among `ids` in one statement, without reading them. Routes stay. */
+  eraseTrips(ids: readonly string[]): Promise<void>;
   /** Erases the tombstones of deleted records from the database file and its WAL. */
   purgeDeletedRecords(): Promise<void>;
   close(): Promise<void>;

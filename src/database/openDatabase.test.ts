@@ -93,6 +93,15 @@ test('purges a deleted client name from the file and its WAL', async () => {
   expect(hasStoredText(services.sqlite.databasePath, 'Sample Buyer')).toBe(false);
 });
 
+test('erases the given trips and ignores a missing id', async () => {
+  const { database } = await openTestDatabase();
+  await database.trips.insertTrips([buildTrip({ id: 'a' }), buildTrip({ id: 'b' })]);
+
+  await database.eraseTrips(['a', 'missing']);
+
+  expect(await database.trips.findByIds(['a', 'b'])).toMatchObject([{ id: 'b' }]);
+});
+
 test('runs the repositories on another RxStorage', async () => {
   const { database, services } = await openTestDatabase(createTestServices(), getRxStorageMemory());
   const statements = recordStatements(services);

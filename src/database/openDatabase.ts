@@ -2,6 +2,7 @@ import { Subject } from 'rxjs';
 import { BUNDLED_RATE_PERIODS, selectRateUpdates } from '../domain/bundledRates';
 import { BUILT_IN_PURPOSES } from '../domain/purpose';
 import type { CoreServices } from '../services/Services';
+import { COLLECTIONS } from './collections';
 import type { Database, Repositories } from './Database';
 import { createRepositories } from './repositories/createRepositories';
 import { RxClient, type Storage } from './RxClient';
@@ -58,6 +59,10 @@ export async function openDatabase(services: CoreServices, storage?: Storage): P
     return {
       ...repositories,
       files,
+      eraseTrips: (ids) =>
+        client.runExclusive(() =>
+          client.runWhileClosed(() => files.mainTables.deleteRows(COLLECTIONS.trips, ids)),
+        ),
       purgeDeletedRecords: () =>
         client.runExclusive(async () => {
           await client.deleteTombstones();

@@ -5,7 +5,7 @@ import { undoRestore } from '../../src/backup/restoreBackup';
 import { MINUTE_MS } from '../../src/domain/localDate';
 import { closeTestCore, TEST_TIMESTAMP } from '../helpers/createTestCore';
 import { deliverFixes } from '../helpers/deliverFixes';
-import { hasStoredText } from '../helpers/sqlStatements';
+import { failNextStatement, hasStoredText } from '../helpers/sqlStatements';
 import {
   createBackupOf,
   createCoreWith,
@@ -122,3 +122,12 @@ test.each(INTERRUPTIONS)(
     expect(hasStoredText(services.sqlite.databasePath, '-96.7')).toBe(false);
   },
 );
+
+test('Delete all data stops tracking although compacting the file fails', async () => {
+  const { core, services } = await createTrackingCore();
+  failNextStatement(services, /^VACUUM/);
+
+  await expect(deleteAllData(core)).rejects.toThrow('disk is full');
+
+  expect(services.location.configuration.mode).toBe('off');
+});

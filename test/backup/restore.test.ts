@@ -32,7 +32,7 @@ test('previews the date of the backup and what happens to each trip of this phon
     replacedTripCount: 2,
     removedTripCount: 1,
     retainedTripCount: 1,
-    resultingTripCount: 4,
+    copiedTripCount: 3,
   });
 });
 

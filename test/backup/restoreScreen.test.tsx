@@ -30,7 +30,7 @@ test('shows the backup and its effect before it changes anything', async () => {
   expect(await screen.findByRole('heading', { name: '3 trips' })).toBeVisible();
   expect(screen.getByText('Made Mar 10, 2026 at 3:00 PM')).toBeVisible();
   expect(screen.getByText('1 trip will be removed')).toBeVisible();
-  expect(screen.getByLabelText('Replaced by the backup, 1')).toBeVisible();
+  expect(screen.getByLabelText('Replaced, −1')).toBeVisible();
   expect(screen.getByLabelText('In your log afterward, 4')).toBeVisible();
   expect(await readTrips(core)).toEqual(phoneTrips);
 });

@@ -42,16 +42,14 @@ const dataArbitrary = fc.record({
   purposes: text.map((label) => [
     { id: 'custom', label, builtIn: false, isArchived: false, sort: 10 },
   ]),
-  ratePeriods: fc
-    .integer({ min: 10, max: 200 })
-    .map((cents) => [
-      {
-        effectiveFrom: '2026-01-01',
-        centsPerMile: String(cents),
-        isConfirmed: true,
-        isUserEdited: true,
-      },
-    ]),
+  ratePeriods: fc.integer({ min: 10, max: 200 }).map((cents) => [
+    {
+      effectiveFrom: '2026-01-01',
+      centsPerMile: String(cents),
+      isConfirmed: true,
+      isUserEdited: true,
+    },
+  ]),
   settings: fc.record({
     agentName: fc.option(text),
     minTripMiles: decimal,

@@ -1,36 +1,33 @@
 import type { FileChooser, Page } from 'playwright-core';
 import { buildSampleTrip } from '../../../dev/sample/buildSampleTrip';
+import { pressButtons } from '../pageActions';
 import type { Scenario } from '../Scenario';
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function chooseFile(page: Page, file: Parameters<FileChooser['setFiles']>[0]): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose a backup');
+  await pressButtons('Choose a backup')(page);
   await (await fileChooser).setFiles(file);
 }
 
 /** Starts on the Backup screen. Makes a backup, adds two trips, and chooses the backup. */
 async function previewBackup(page: Page): Promise<void> {
   const download = page.waitForEvent('download');
-  await pressButton(page, 'Back up now');
+  await pressButtons('Back up now')(page);
   const backupPath = await (await download).path();
-  await pressButton(page, 'Yes, it’s saved');
+  await pressButtons('Yes, it’s saved')(page);
   const trips = [
     buildSampleTrip({ date: '2026-11-09', startTime: '06:00', stops: ['home', 'gym'] }).trip,
     buildSampleTrip({ date: '2026-11-10', startTime: '16:00', stops: ['office', 'home'] }).trip,
   ];
   await page.evaluate((data) => preview.storeData(data), { trips });
-  await pressButton(page, 'Restore from a backup');
+  await pressButtons('Restore from a backup')(page);
   await chooseFile(page, backupPath);
   await page.getByText('In this backup').waitFor();
 }
 
 async function restoreBackup(page: Page): Promise<void> {
   await previewBackup(page);
-  await pressButton(page, 'Restore this backup');
+  await pressButtons('Restore this backup')(page);
   await page.getByText('Your log is restored').waitFor();
 }
 
@@ -50,7 +47,7 @@ export const scenarios: Scenario[] = [
     route: { name: 'Backup' },
     async preparePage(page) {
       await suspendStatement(page, 'rowId.*rate_periods');
-      await pressButton(page, 'Back up now');
+      await pressButtons('Back up now')(page);
       await page.getByRole('progressbar', { name: 'Backup progress' }).waitFor();
     },
   },
@@ -58,7 +55,7 @@ export const scenarios: Scenario[] = [
     name: 'confirmation',
     route: { name: 'Backup' },
     async preparePage(page) {
-      await pressButton(page, 'Back up now');
+      await pressButtons('Back up now')(page);
       await page.getByText('Did you save the file?').waitFor();
     },
   },
@@ -88,13 +85,13 @@ export const scenarios: Scenario[] = [
     async preparePage(page) {
       await previewBackup(page);
       await suspendStatement(page, 'COMMIT');
-      await pressButton(page, 'Restore this backup');
-      await page.getByRole('progressbar').waitFor();
+      await pressButtons('Restore this backup')(page);
+      await page.getByText('Restoring your log…').waitFor();
     },
   },
   {
     name: 'restore-done',
-    hasSampleYear: true,
+    trips: [{ date: '2026-11-06', stops: ['office', 'alderCourt'] }],
     route: { name: 'Backup' },
     preparePage: restoreBackup,
   },
@@ -103,8 +100,8 @@ export const scenarios: Scenario[] = [
     route: { name: 'Backup' },
     async preparePage(page) {
       await restoreBackup(page);
-      await pressButton(page, 'Done');
-      await pressButton(page, 'Restore from a backup');
+      await pressButtons('Done')(page);
+      await pressButtons('Restore from a backup')(page);
     },
   },
   {
@@ -112,7 +109,7 @@ export const scenarios: Scenario[] = [
     route: { name: 'Backup' },
     async preparePage(page) {
       await restoreBackup(page);
-      await pressButton(page, 'Undo restore');
+      await pressButtons('Undo restore')(page);
       await page.getByRole('alertdialog').getByRole('button', { name: 'Undo restore' }).click();
       await page.getByText('Restore undone').waitFor();
     },
@@ -123,7 +120,7 @@ export const scenarios: Scenario[] = [
     route: { name: 'DeleteAllData' },
     async preparePage(page) {
       await page.getByRole('textbox', { name: 'Type DELETE' }).fill('DELETE');
-      await pressButton(page, 'Delete all data');
+      await pressButtons('Delete all data')(page);
       await page.getByText('All data deleted').waitFor();
     },
   },

@@ -116,6 +116,13 @@ export class RecordTables {
     );
   }
 
+  async deleteRows(collection: Collection, ids: readonly string[]): Promise<void> {
+    await this.connection.runAsync(
+      `DELETE FROM ${this.getTableSql(collection)} WHERE id ${IN_JSON_LIST_SQL}`,
+      [JSON.stringify(ids)],
+    );
+  }
+
   async deleteRowsExcept(collection: Collection, retainedIds: readonly string[]): Promise<void> {
     await this.connection.runAsync(
       `DELETE FROM ${this.getTableSql(collection)} WHERE id NOT ${IN_JSON_LIST_SQL}`,

@@ -71,6 +71,7 @@ export function DeleteAllDataScreen() {
             control={form.control}
             name="confirmation"
             label="Type DELETE"
+            placeholder="Required"
             autoCapitalize="characters"
             autoComplete="off"
             autoCorrect={false}

@@ -18,8 +18,14 @@ interface PreviewStepProps {
   onChooseFile: () => void;
 }
 
+function formatChange(count: number): string {
+  if (count === 0) return '0';
+  return (count > 0 ? '+' : '−') + formatInteger(Math.abs(count));
+}
+
 export function PreviewStep({ preview, onConfirm, onChooseFile }: PreviewStepProps) {
-  const { backup, retainedTripCount, replacedTripCount, removedTripCount } = preview;
+  const { backup, retainedTripCount, replacedTripCount, removedTripCount, copiedTripCount } =
+    preview;
   const { createdAt } = backup.manifest;
   const utcOffsetMinutes = useServices().clock.getUtcOffsetMinutes(Date.parse(createdAt));
   return (
@@ -51,21 +57,25 @@ export function PreviewStep({ preview, onConfirm, onChooseFile }: PreviewStepPro
         <Banner
           icon={TriangleAlert}
           title={`${formatCount(removedTripCount, 'trip')} will be removed`}
-          message="This phone has earlier trips that the backup doesn’t. To keep them, choose a newer backup."
+          message="The backup doesn’t have every earlier trip that’s on this phone. Check that it’s your latest one."
         />
       )}
       <Section
-        title="Trips on this phone"
-        footnote="Your places, vehicles, purposes, rates and settings come from the backup too. You can undo the restore until the app restarts."
+        title="Your trips"
+        footnote="Trips newer than the backup stay. Your places, vehicles and settings are replaced. You can undo this until the app restarts."
       >
         <Card>
-          <FigureRow label="Replaced by the backup" value={formatInteger(replacedTripCount)} />
-          <FigureRow label="Newer, so they stay" value={formatInteger(retainedTripCount)} />
+          <FigureRow
+            label="On this phone now"
+            value={formatInteger(replacedTripCount + retainedTripCount)}
+          />
+          <FigureRow label="Replaced" value={formatChange(-replacedTripCount)} />
+          <FigureRow label="From the backup" value={formatChange(copiedTripCount)} />
           <Separator />
           <FigureRow
             isTotal
             label="In your log afterward"
-            value={formatInteger(preview.resultingTripCount)}
+            value={formatInteger(retainedTripCount + copiedTripCount)}
           />
         </Card>
       </Section>

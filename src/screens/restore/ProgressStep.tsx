@@ -1,14 +1,17 @@
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
 import type { Progress } from './useRestoreFlow';
 
 export function ProgressStep({ label, fraction }: Progress) {
+  const { colors } = useTheme();
   return (
     <Screen>
       <View style={styles.container}>
+        <ActivityIndicator aria-hidden size="large" color={colors.accent} />
         <AppText role="heading" variant="figure" align="center">
           {label}
         </AppText>
