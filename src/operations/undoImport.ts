@@ -1,19 +1,26 @@
 import type { Core } from '../app/Core';
-import type { Trip } from '../domain/trip';
+import { processInBatches } from '../domain/processInBatches';
 import { getImportedLegTripId } from '../import/identifyRecords';
 import type { ImportResult } from './importTrips';
 import { visitTripMonths } from './visitTripMonths';
 
 /** Deletes what an import added, except what other trips have come to depend on since. */
 export async function undoImport(core: Core, result: ImportResult): Promise<void> {
-  const importedIds = new Set(result.tripIds);
-  const isMergedWithOtherTrip = (trip: Trip) =>
-    trip.legs.some((leg) => !importedIds.has(getImportedLegTripId(leg.id)));
-  await core.database.trips.replaceTrips(result.tripIds, (trips) =>
-    trips.filter(isMergedWithOtherTrip),
-  );
+  await core.database.eraseTrips(await findUnmergedIds(core, result.tripIds));
   await deleteUnusedItems(core, result);
   await core.database.purgeDeletedRecords();
+}
+
+/** Resolves to `tripIds` without the trips that have gained a leg from outside the import. */
+async function findUnmergedIds({ database }: Core, tripIds: readonly string[]): Promise<string[]> {
+  const importedIds = new Set(tripIds);
+  const unmergedIds: string[] = [];
+  await processInBatches(tripIds, async (batchIds) => {
+    for (const { id, legs } of await database.trips.findByIds(batchIds)) {
+      if (legs.every((leg) => importedIds.has(getImportedLegTripId(leg.id)))) unmergedIds.push(id);
+    }
+  });
+  return unmergedIds;
 }
 
 async function deleteUnusedItems(
