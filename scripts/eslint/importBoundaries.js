@@ -65,6 +65,10 @@ exports.importBoundaries = [
     [REACT_PACKAGES, RXDB_PACKAGES],
   ),
   forbidPackages(['src/domain/**'], [REACT_PACKAGES, RXDB_PACKAGES, STATE_PACKAGES]),
+  forbidPackages(
+    ['src/services/**'],
+    [{ ...REACT_PACKAGES, allowTypeImports: true }, RXDB_PACKAGES],
+  ),
   forbidPackages(['src/database/**'], [REACT_PACKAGES]),
   forbidPackages(['src/device/**'], [RXDB_PACKAGES]),
 ];
