@@ -14,7 +14,7 @@ import { cancelReminders } from './cancelReminders';
 import { getCurrentInstant } from './currentTime';
 import { assertEditable } from './editTrips';
 
-export interface MergeSelection {
+interface MergeSelection {
   /** The selected trips that exist, in time order. */
   trips: Trip[];
   /** Enough of the log from their first date to tell whether they are consecutive. */

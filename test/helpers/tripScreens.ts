@@ -35,8 +35,9 @@ export async function chooseRadio(user, name) {
   await user.press(await screen.findByRole('radio', { name }));
 }
 
+/** Finds the switch by label, because Testing Library's role query knows only the iOS switch. */
 export async function setSwitch(name, value) {
-  await fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
+  await fireEvent(await screen.findByLabelText(name), 'valueChange', value);
 }
 
 export async function fillManualTrip(user, miles = '12.4') {
