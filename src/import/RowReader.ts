@@ -9,7 +9,7 @@ import type { ColumnMapping } from './matchColumns';
 import type { DateOrder } from './parseDateCell';
 
 /** What holds for every row of one file. */
-export interface FileFormat extends ColumnMapping {
+interface FileFormat extends ColumnMapping {
   dateOrder: DateOrder;
   usesDecimalComma: boolean;
   isOwnExport: boolean;

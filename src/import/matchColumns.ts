@@ -15,7 +15,7 @@ export interface CsvColumn {
   sampleCells: string[];
 }
 
-export type ColumnIndexes = Partial<Record<ImportField, number>>;
+type ColumnIndexes = Partial<Record<ImportField, number>>;
 
 export interface ColumnMapping {
   columnIndexes: ColumnIndexes;

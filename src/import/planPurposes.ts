@@ -6,7 +6,7 @@ import type { Trip } from '../domain/trip';
 import { findNewNames } from './findNewNames';
 import type { RowDetails } from './readRowDetails';
 
-export interface PurposePlan {
+interface PurposePlan {
   newPurposes: Purpose[];
   /** How many trips have their purpose in their notes, under `OVERFLOW_PURPOSE_LABEL`. */
   overflowTripCount: number;

@@ -9,7 +9,7 @@ import {
 import { computeTripTotals, mergeTripTotals, type TripTotals } from '../domain/tripTotals';
 import { ALL_DATES, visitTripMonths } from './visitTripMonths';
 
-export interface TripMonth {
+interface TripMonth {
   /** `YYYY-MM`. */
   yearMonth: string;
   /** Every matching trip of the month, newest first. */
