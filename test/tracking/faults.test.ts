@@ -1,5 +1,4 @@
 import { DAY_MS, MINUTE_MS } from '../../src/domain/localDate';
-import { deliverFixes } from '../helpers/deliverFixes';
 import {
   buildRoadFix,
   buildRoadTrack,
@@ -99,6 +98,23 @@ test('adds no miles for one fix 5 km away soon after parking', async () => {
   ];
 
   expect(getLegMiles(await recordTrips(fixes))).toEqual([['1.86']]);
+});
+
+test('records nothing for one fix 5 km away that follows a single fast fix', async () => {
+  const fixes = [
+    buildRoadFix(0, 0),
+    buildRoadFix(5, 30, 6),
+    buildRoadFix(365, 5_000),
+    buildRoadFix(370, 30),
+  ];
+
+  expect(await recordTrips(fixes)).toEqual([]);
+});
+
+test('records a drive from one fix every 2 minutes', async () => {
+  const fixes = [0, 1, 2, 3, 4].map((index) => buildRoadFix(120 * index, 1_800 * index, null));
+
+  expect(getLegMiles(await recordTrips(fixes))).toEqual([['4.84']]);
 });
 
 test('records nothing for four coarse fixes 500 to 1,000 m apart', async () => {

@@ -1,6 +1,7 @@
 import { getItemAt } from '../../domain/arrays';
 import { computeDistanceMeters } from '../../domain/geo';
 import type { TrackerState, TrackPoint } from '../../domain/trackerState';
+import { isGap } from '../distance/measureSegment';
 import { createActiveLeg } from './activeLeg';
 import { extendLeg, recordMovement } from './extendLeg';
 import { traceLegStart } from './legOrigin';
@@ -15,7 +16,7 @@ import {
 } from './samples';
 import { RESUME_TIMEOUT_MS, STOP_TIMEOUT_MS, TRAFFIC_JAM_TIMEOUT_MS } from './thresholds';
 import type { EventContext } from './TrackerEvent';
-import { finalizeTrip, queueWrites } from './transitions';
+import { finalizeTrip, holdPoint, queueWrites } from './transitions';
 
 function isDriveStart(before: TrackPoint | null, first: TrackPoint, second: TrackPoint): boolean {
   const areConsecutive =
@@ -63,6 +64,7 @@ export function detectStart(
   if (!sample) return state;
   if (lastSample && isDriveStart(previousSamples.at(-1) ?? null, lastSample, sample)) {
     const openState = openLeg(state, lastSample, context);
+    if (isGap(lastSample, sample)) return holdPoint(openState, point);
     return recordMovement(recordSample(openState, sample), sample, context);
   }
   const nextState = recordSample(followPedestrian(state, sample), sample);

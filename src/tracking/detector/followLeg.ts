@@ -14,7 +14,7 @@ import {
 } from './samples';
 import { DEPARTURE_RADIUS_METERS, MAX_GAP_MS, STOP_TIMEOUT_MS } from './thresholds';
 import type { EventContext } from './TrackerEvent';
-import { finalizeLeg } from './transitions';
+import { finalizeLeg, holdPoint } from './transitions';
 
 /** About 0.55 g. A car does not sustain more for 5 s, but a jump to an old position implies it. */
 const MAX_ACCELERATION_MPS2 = 5.5;
@@ -95,8 +95,6 @@ export function followLeg(
   const { leg, lastSample } = state;
   if (!leg || !lastSample) return detectStart(state, point, context);
   if (isOutlier(leg, lastSample, point)) return { ...state, leg: { ...leg, rejectedPoint: point } };
-  if (needsConfirmation(state, lastSample, point)) {
-    return { ...state, leg: { ...leg, unconfirmedPoint: point } };
-  }
+  if (needsConfirmation(state, lastSample, point)) return holdPoint(state, point);
   return acceptPoint({ ...state, leg: { ...leg, rejectedPoint: null } }, point, context);
 }

@@ -1,4 +1,4 @@
-import { computeDistanceMeters, METERS_PER_MILE } from '../../domain/geo';
+import { computeDistanceMeters } from '../../domain/geo';
 import type { TrackerState, TrackPoint } from '../../domain/trackerState';
 import { computeImpliedSpeedMps } from '../distance/kinematics';
 import { startsAwayFromParkedPoint } from './pedestrian';

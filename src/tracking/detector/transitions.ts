@@ -19,6 +19,11 @@ export function updateLeg(state: TrackerState, leg: ActiveLeg): TrackerState {
   return queueWrites({ ...state, leg: { ...leg, openChunk } }, { type: 'saveChunk', chunk });
 }
 
+/** Keeps `point` out of the leg until the next fix confirms it. */
+export function holdPoint(state: TrackerState, point: TrackPoint): TrackerState {
+  return { ...state, leg: state.leg && { ...state.leg, unconfirmedPoint: point } };
+}
+
 /** Saves the leg in its trip. Its points are kept, so that `reopenLeg` can continue it. */
 export function closeLeg(state: TrackerState): TrackerState {
   const { leg } = state;
