@@ -12,7 +12,8 @@ export function AppSwitch({ label, value, onChange }: AppSwitchProps) {
   const { colors } = useTheme();
   return (
     <Switch
-      aria-label={label}
+      // Unlike `View`, `Switch` does not map `aria-label` to this prop.
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       trackColor={{ false: colors.switchOff, true: colors.switchOn }}
