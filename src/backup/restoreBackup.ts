@@ -16,6 +16,11 @@ const EXPIRED_PREVIEW_MESSAGE = 'This backup is no longer open. Choose the file 
 
 const undoManifestSchema = z.object({ restoredLegIds: z.array(z.string()) });
 
+/** Restores alternate between two snapshots, so that one that fails keeps the previous Undo. */
+function findUndoName({ files }: Database) {
+  return (['undo-a', 'undo-b'] as const).find((name) => files.hasSnapshot(name));
+}
+
 async function applyBackup(
   database: Database,
   snapshot: Snapshot,
@@ -29,17 +34,20 @@ async function applyBackup(
   // The tracker can have stored trips since the preview.
   const phoneTrips = await files.mainTables.mapRecords(COLLECTIONS.trips, summarizeTrip);
   const selection = selectTripsForRestore(phoneTrips, backup.trips, manifest.completeUntil);
+  const previousUndoName = findUndoName(database);
+  const undoName = previousUndoName === 'undo-a' ? 'undo-b' : 'undo-a';
   try {
-    await files.createSnapshot('undo');
-    await files.openSnapshot('undo', (undoSnapshot) =>
+    await files.createSnapshot(undoName);
+    await files.openSnapshot(undoName, (undoSnapshot) =>
       undoSnapshot.writeManifest({ restoredLegIds: collectLegIds(selection.copiedTrips) }),
     );
     const settingsChanges = { lastBackupAt: manifest.createdAt };
     await applySnapshot(database, snapshot, { ...selection, settingsChanges, onProgress });
   } catch (error) {
-    await files.deleteSnapshot('undo');
+    await files.deleteSnapshot(undoName);
     throw error;
   }
+  if (previousUndoName) await files.deleteSnapshot(previousUndoName);
 }
 
 /** Atomically replaces this phone's data with the backup of `preview`, keeping its later trips. */
@@ -58,17 +66,18 @@ export function restoreBackup(
   });
 }
 
-/** Returns true from a restore until its undo, the next restore, a wipe or the next launch. */
+/** Returns true from a restore until its undo, a wipe or the next launch. */
 export function canUndoRestore(core: Core): boolean {
-  return core.database.files.hasSnapshot('undo');
+  return findUndoName(core.database) !== undefined;
 }
 
 /** Atomically returns to the data from before the last restore, keeping the trips added since. */
 export function undoRestore(core: Core, onProgress?: ProgressListener): Promise<void> {
   const { files } = core.database;
   return replaceData(core, async () => {
-    if (!canUndoRestore(core)) throw new UserError('There is no restore to undo.');
-    await files.openSnapshot('undo', async (snapshot) => {
+    const undoName = findUndoName(core.database);
+    if (!undoName) throw new UserError('There is no restore to undo.');
+    await files.openSnapshot(undoName, async (snapshot) => {
       const { restoredLegIds } = undoManifestSchema.parse(await snapshot.readManifest());
       const selection = selectTripsForUndo(
         await files.mainTables.mapRecords(COLLECTIONS.trips, summarizeTrip),
@@ -77,6 +86,6 @@ export function undoRestore(core: Core, onProgress?: ProgressListener): Promise<
       );
       await applySnapshot(core.database, snapshot, { ...selection, onProgress });
     });
-    await files.deleteSnapshot('undo');
+    await files.deleteSnapshot(undoName);
   });
 }

@@ -6,5 +6,6 @@ import { useTripRead } from './useTripRead';
 /** Returns when the first and the last trip were added. Null for an empty log, and until it is read. */
 export function useCreationRange(): CreationRange | null {
   const { trips } = useCore().database;
-  return useTripRead(useCallback(() => findCreationRange(trips), [trips])).value ?? null;
+  const readRange = useCallback(() => findCreationRange(trips), [trips]);
+  return useTripRead(readRange).value ?? null;
 }

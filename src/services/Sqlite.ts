@@ -9,7 +9,7 @@ export interface SqliteConnection {
 }
 
 /** A database file beside the app's own, and like it excluded from cloud backup. */
-export type SnapshotName = 'backup' | 'restore' | 'undo';
+export type SnapshotName = 'backup' | 'restore' | 'undo-a' | 'undo-b';
 
 export interface Sqlite {
   /** Opens the app's database file, and creates it at the first launch. */

@@ -5,6 +5,7 @@ import { buildNamedLocation } from '../helpers/buildNamedLocation';
 import { buildTrip } from '../helpers/buildTrip';
 import { buildVehicle } from '../helpers/buildVehicle';
 import { closeTestCore, createTestCore } from '../helpers/createTestCore';
+import { failNextStatement } from '../helpers/sqlStatements';
 import {
   buildRoute,
   createBackupOf,
@@ -32,7 +33,7 @@ async function createRestoredCore() {
   });
   const previousData = await readAllData(phone.core);
   await restoreFile(phone.core, path);
-  return { ...phone, previousData };
+  return { ...phone, path, previousData };
 }
 
 test('returns every record to its state before the restore', async () => {
@@ -79,11 +80,33 @@ test('can be used once', async () => {
 
 test('ends at the next launch, which deletes the copy', async () => {
   const { core, services } = await createRestoredCore();
-  expect(existsSync(services.sqlite.getSnapshotPath('undo'))).toBe(true);
+  expect(existsSync(services.sqlite.getSnapshotPath('undo-a'))).toBe(true);
   await closeTestCore(core);
 
   const relaunch = await createTestCore(services);
 
   expect(canUndoRestore(relaunch.core)).toBe(false);
-  expect(existsSync(services.sqlite.getSnapshotPath('undo'))).toBe(false);
+  expect(existsSync(services.sqlite.getSnapshotPath('undo-a'))).toBe(false);
+});
+
+test('survives a second restore that fails', async () => {
+  const { core, services, path, previousData } = await createRestoredCore();
+  failNextStatement(services, /^COMMIT/);
+  await expect(restoreFile(core, path)).rejects.toThrow('disk is full');
+
+  await undoRestore(core);
+
+  expect(await readAllData(core)).toEqual(previousData);
+});
+
+test('reverts only the last of two restores', async () => {
+  const { core, path } = await createRestoredCore();
+  await classifyTrips(core, ['backup'], 'business');
+  const expectedData = await readAllData(core);
+  await restoreFile(core, path);
+
+  await undoRestore(core);
+
+  expect(await readAllData(core)).toEqual(expectedData);
+  expect(canUndoRestore(core)).toBe(false);
 });

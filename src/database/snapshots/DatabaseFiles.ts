@@ -7,7 +7,7 @@ import type { RxClient } from '../RxClient';
 import { RecordTables } from './RecordTables';
 import { Snapshot } from './Snapshot';
 
-const SNAPSHOT_NAMES: readonly SnapshotName[] = ['backup', 'restore', 'undo'];
+const SNAPSHOT_NAMES: readonly SnapshotName[] = ['backup', 'restore', 'undo-a', 'undo-b'];
 
 /** The operations on the database file and its snapshots that span collections. */
 export class DatabaseFiles {
