@@ -10,7 +10,7 @@ const DRIVE_SPEED_MPS = 15;
 const WALK_SPEED_MPS = 1.3;
 const WALK_RADIUS_METERS = 15;
 
-export type TrackStep =
+type TrackStep =
   /** Follows `buildRoadPath`, or the straight line if `isStraight` is true. */
   | { type: 'drive'; to: Position; speedMps?: number; isStraight?: boolean }
   /** `stop` has stationary fixes, `walk` circles a house and returns, `silence` has no fixes. */

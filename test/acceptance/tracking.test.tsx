@@ -17,7 +17,7 @@ async function renderTrackingApp() {
   const workHours = DEFAULT_SETTINGS.workHours.map((hours) => ({ ...hours, enabled: false }));
   const app = await renderApp({ settings: { workHours } });
   await setAutoTrackingSwitch(true);
-  await screen.findByRole('switch', { name: 'Auto-tracking', checked: true });
+  await screen.findByText('Auto-tracking is on');
   return app;
 }
 

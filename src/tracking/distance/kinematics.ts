@@ -11,7 +11,7 @@ export function getPosition({ lat, lng }: Position): Position {
 }
 
 /** Returns the meters east (`x`) and north (`y`) from `origin` to `position`, on a flat earth. */
-export function projectPosition(origin: Position, position: Position): { x: number; y: number } {
+function projectPosition(origin: Position, position: Position): { x: number; y: number } {
   const longitudeScale = Math.cos(origin.lat * RADIANS_PER_DEGREE);
   return {
     x: (position.lng - origin.lng) * METERS_PER_LATITUDE_DEGREE * longitudeScale,
