@@ -1,4 +1,5 @@
 import Banknote from 'lucide-react-native/icons/banknote';
+import CarFront from 'lucide-react-native/icons/car-front';
 import Contact from 'lucide-react-native/icons/contact';
 import Merge from 'lucide-react-native/icons/merge';
 import Tag from 'lucide-react-native/icons/tag';
@@ -12,7 +13,7 @@ import { Button } from './Button';
 import { OptionSheet, type SheetOption } from './OptionSheet';
 import { SelectionClientSheet } from './SelectionClientSheet';
 
-type SheetName = 'menu' | 'purpose' | 'client';
+type SheetName = 'menu' | 'purpose' | 'client' | 'vehicle';
 
 const BUSINESS_NOTE = 'Unclassified trips become business';
 
@@ -28,7 +29,7 @@ export const SelectionMenu = observer(function SelectionMenu({
   actions,
   isDisabled,
 }: SelectionMenuProps) {
-  const { purposes } = useCore().settingsStore;
+  const { purposes, vehicles } = useCore().settingsStore;
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const createSheetHandler = (sheetName: SheetName | null) => () => {
     setOpenSheet(sheetName);
@@ -49,6 +50,9 @@ export const SelectionMenu = observer(function SelectionMenu({
       icon: Contact,
       value: createSheetHandler('client'),
     },
+    ...(vehicles.length > 1
+      ? [{ label: 'Set vehicle', icon: CarFront, value: createSheetHandler('vehicle') }]
+      : []),
     ...(selectedCount > 1 ? [{ label: 'Merge', icon: Merge, value: actions.openMerge }] : []),
     ...(actions.hasOutstandingAmount
       ? [{ label: 'Record a payment', icon: Banknote, value: actions.openPayment }]
@@ -76,8 +80,21 @@ export const SelectionMenu = observer(function SelectionMenu({
       <OptionSheet
         isOpen={openSheet === 'purpose'}
         title={`Purpose for ${tripCountText}`}
-        options={purposes.map(({ id, label }) => ({ label, value: { purposeId: id } }))}
+        options={purposes
+          .filter((purpose) => !purpose.isArchived)
+          .map(({ id, label }) => ({ label, value: { purposeId: id } }))}
         onSelect={actions.setDetails}
+        onClose={closeSheet}
+      />
+      <OptionSheet
+        isOpen={openSheet === 'vehicle'}
+        title={`Vehicle for ${tripCountText}`}
+        options={vehicles.map((vehicle) => ({
+          label: vehicle.name,
+          subtitle: vehicle.isArchived ? 'Archived' : undefined,
+          value: vehicle,
+        }))}
+        onSelect={actions.setVehicle}
         onClose={closeSheet}
       />
       <SelectionClientSheet

@@ -6,7 +6,9 @@ import { useSnackbar } from '../components/SnackbarProvider';
 import { computeTripAmounts } from '../domain/deduction';
 import { formatCount } from '../domain/formatNumber';
 import type { Classification } from '../domain/trip';
+import type { Vehicle } from '../domain/vehicle';
 import { deleteTrips } from '../operations/deleteTrips';
+import { editTrips } from '../operations/editTrips';
 import { type BusinessDetails, setBusinessDetails } from '../operations/setBusinessDetails';
 import { undoTripChange } from '../operations/undoTripChange';
 import { useAsyncAction } from './useAsyncAction';
@@ -47,6 +49,12 @@ export function useSelectionActions({ selectedIds, endSelection }: TripSelection
   }
 
   const detailsAction = useAsyncAction(saveDetails);
+  const vehicleAction = useAsyncAction(async (vehicle: Vehicle) => {
+    const change = await editTrips(core, tripIds, () => ({ vehicleId: vehicle.id }));
+    const message = `Moved ${formatCount(tripIds.length, 'trip')} to ${vehicle.name}`;
+    showUndoSnackbar(message, () => undoTripChange(core, change));
+    endSelection();
+  });
   const classifyAction = useAsyncAction(async (classification: Classification) => {
     await classifyTrips(tripIds, classification);
     endSelection();
@@ -71,10 +79,13 @@ export function useSelectionActions({ selectedIds, endSelection }: TripSelection
   };
 
   return {
-    isPending: classifyAction.isPending || detailsAction.isPending || deleteAction.isPending,
+    isPending: [classifyAction, detailsAction, vehicleAction, deleteAction].some(
+      (action) => action.isPending,
+    ),
     hasOutstandingAmount: outstandingRead.value ?? outstandingRead.hasError,
     classifySelection: classifyAction.run,
     setDetails: detailsAction.run,
+    setVehicle: vehicleAction.run,
     /** Rejects on failure, so that its form stays open. */
     saveClient: (clientName: string) => saveDetails({ clientName }),
     deleteSelection: deleteAction.run,

@@ -13,6 +13,9 @@ import { formatDate } from '../../domain/formatDate';
 import type { Vehicle } from '../../domain/vehicle';
 import { getDefaultVehicle } from '../../operations/editVehicles';
 
+const DEFAULT_VEHICLE_NOTE =
+  'New trips go to the default vehicle. To move earlier ones, select them in All Trips, then tap More and Set vehicle.';
+
 export const VehiclesScreen = observer(function VehiclesScreen({
   navigation,
 }: ScreenProps<'Vehicles'>) {
@@ -60,7 +63,7 @@ export const VehiclesScreen = observer(function VehiclesScreen({
         />
       )}
       {activeVehicles.length > 0 && (
-        <Section footnote="New trips go to the default vehicle.">
+        <Section footnote={vehicles.length > 1 ? DEFAULT_VEHICLE_NOTE : undefined}>
           <ListCard>{activeVehicles.map(renderRow)}</ListCard>
         </Section>
       )}
