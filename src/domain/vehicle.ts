@@ -30,18 +30,29 @@ export const vehicleSchema = z.object({
 export type VehicleYear = z.infer<typeof vehicleYearSchema>;
 export type Vehicle = z.infer<typeof vehicleSchema>;
 
+const EMPTY_YEAR_FIELDS: Omit<VehicleYear, 'year'> = {
+  startOdometerMiles: null,
+  endOdometerMiles: null,
+  isAvailableOffDuty: null,
+  hasOtherVehicle: null,
+  hasEvidence: null,
+  isEvidenceWritten: null,
+};
+
+/** One year's end reading is the next year's start reading, so each defaults to the other. */
 export function getVehicleYear(vehicle: Vehicle, year: number): VehicleYear {
-  return (
-    vehicle.years.find((vehicleYear) => vehicleYear.year === year) ?? {
-      year,
-      startOdometerMiles: null,
-      endOdometerMiles: null,
-      isAvailableOffDuty: null,
-      hasOtherVehicle: null,
-      hasEvidence: null,
-      isEvidenceWritten: null,
-    }
-  );
+  const storedYear = getStoredYear(vehicle, year);
+  return {
+    ...storedYear,
+    startOdometerMiles:
+      storedYear.startOdometerMiles ?? getStoredYear(vehicle, year - 1).endOdometerMiles,
+    endOdometerMiles:
+      storedYear.endOdometerMiles ?? getStoredYear(vehicle, year + 1).startOdometerMiles,
+  };
+}
+
+function getStoredYear({ years }: Vehicle, year: number): VehicleYear {
+  return years.find((vehicleYear) => vehicleYear.year === year) ?? { year, ...EMPTY_YEAR_FIELDS };
 }
 
 /**

@@ -1,5 +1,6 @@
 import { buildFiling, buildReportVehicle, buildShowing } from '../../test/helpers/buildReport';
 import { buildTrip } from '../../test/helpers/buildTrip';
+import { buildVehicle } from '../../test/helpers/buildVehicle';
 
 const TRIPS = [
   buildShowing({ miles: '100.5' }),
@@ -20,6 +21,21 @@ test('makes lines 44a to 44c add up to the odometer total', () => {
   const sedan = buildReportVehicle('Sedan', { startOdometerMiles: '0', endOdometerMiles: '1000' });
 
   expect(computeLine44([sedan])).toEqual([['101', '21', '878', 'odometer']]);
+});
+
+test('adds up to the odometer total when lines 44a and 44b both round up', () => {
+  const sedan = buildReportVehicle('Sedan', { startOdometerMiles: '0', endOdometerMiles: '121' });
+
+  expect(computeLine44([sedan])).toEqual([['101', '20', '0', 'odometer']]);
+});
+
+test('takes missing readings from the adjacent years', () => {
+  const years = [
+    { year: 2025, startOdometerMiles: '0', endOdometerMiles: '500' },
+    { year: 2027, startOdometerMiles: '1500', endOdometerMiles: null },
+  ];
+
+  expect(computeLine44([buildVehicle({ years })])).toEqual([['101', '21', '878', 'odometer']]);
 });
 
 test.each([

@@ -13,11 +13,11 @@ export interface VehicleUsage {
   totals: TripTotals;
   /** The end reading less the start reading. Null unless both are entered. */
   odometerMiles: Big | null;
-  // Lines 44a, 44b and 44c, in whole miles.
+  // Lines 44a, 44b and 44c, in whole miles that add up to the rounded `odometerMiles`.
   businessMiles: Big;
   commutingMiles: Big;
   otherMiles: Big;
-  /** `log` if a reading is missing, or if `odometerMiles` is below lines 44a and 44b together. */
+  /** `log` if a reading is missing, or if `odometerMiles` is below business plus commute miles. */
   otherMilesSource: 'odometer' | 'log';
 }
 
@@ -42,11 +42,20 @@ function computeUsage(
   const businessMiles = totals.businessMiles.round();
   const commutingMiles = totals.commuteMiles.round();
   const usage = { vehicle, vehicleYear, totals, odometerMiles, businessMiles, commutingMiles };
-  // Rounding before the subtraction makes the three lines add up to the odometer's total.
-  const remainingMiles = odometerMiles?.round().minus(businessMiles).minus(commutingMiles);
-  return remainingMiles?.gte(0)
-    ? { ...usage, otherMiles: remainingMiles, otherMilesSource: 'odometer' }
-    : { ...usage, otherMiles: sumPersonalMiles(rows).round(), otherMilesSource: 'log' };
+  if (!odometerMiles?.gte(totals.businessMiles.plus(totals.commuteMiles))) {
+    return { ...usage, otherMiles: sumPersonalMiles(rows).round(), otherMilesSource: 'log' };
+  }
+  const nonBusinessMiles = odometerMiles.round().minus(businessMiles);
+  // If lines 44a and 44b both round up, their sum can exceed `odometerMiles` by 1.
+  const cappedCommutingMiles = commutingMiles.gt(nonBusinessMiles)
+    ? nonBusinessMiles
+    : commutingMiles;
+  return {
+    ...usage,
+    commutingMiles: cappedCommutingMiles,
+    otherMiles: nonBusinessMiles.minus(cappedCommutingMiles),
+    otherMilesSource: 'odometer',
+  };
 }
 
 /** Returns the usage of each vehicle that has one of `yearRows`, in the order of `vehicles`. */

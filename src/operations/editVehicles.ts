@@ -1,5 +1,6 @@
 import type { Core } from '../app/Core';
 import { getNextSort } from '../domain/arrays';
+import { UserError } from '../domain/UserError';
 import { resolveVehicle, type Vehicle, type VehicleYear } from '../domain/vehicle';
 
 /** Returns an unsaved vehicle with no name. */
@@ -41,25 +42,37 @@ export async function saveVehicleYear(
   await core.database.vehicles.saveItems([{ ...vehicle, years: [...otherYears, vehicleYear] }]);
 }
 
-export async function hasVehicleTrips(
+async function hasVehicleTrips(
   { database, settingsStore }: Core,
   vehicle: Vehicle,
 ): Promise<boolean> {
   if (await database.trips.hasTripWith({ vehicleId: vehicle.id })) return true;
-  const takesUnassignedTrips = resolveVehicle(settingsStore.vehicles, null)?.id === vehicle.id;
-  return takesUnassignedTrips && database.trips.hasTripWith({ vehicleId: null });
+  const isFirstVehicle = resolveVehicle(settingsStore.vehicles, null)?.id === vehicle.id;
+  return isFirstVehicle && database.trips.hasTripWith({ vehicleId: null });
 }
 
-/** Archives `vehicle` if it has trips, and deletes it otherwise. */
+/** A vehicle with trips is archived. Rejects if new trips would go to an archived vehicle. */
+export async function selectRemovalMethod(
+  core: Core,
+  vehicle: Vehicle,
+): Promise<'archive' | 'delete'> {
+  const hasTrips = await hasVehicleTrips(core, vehicle);
+  const leavesNoVehicles = !hasTrips && core.settingsStore.vehicles.length === 1;
+  if (!leavesNoVehicles && !findOtherActiveVehicle(core, vehicle)) {
+    throw new UserError(`New trips go to ${vehicle.name}. Add the vehicle you drive now first.`);
+  }
+  return hasTrips ? 'archive' : 'delete';
+}
+
 export async function removeVehicle(core: Core, vehicle: Vehicle): Promise<void> {
   const { settings, vehicles } = core.database;
+  const method = await selectRemovalMethod(core, vehicle);
   if (getDefaultVehicle(core)?.id === vehicle.id) {
     await settings.updateSettings({
       defaultVehicleId: findOtherActiveVehicle(core, vehicle)?.id ?? null,
     });
   }
-  if (await hasVehicleTrips(core, vehicle))
-    await vehicles.saveItems([{ ...vehicle, isArchived: true }]);
+  if (method === 'archive') await vehicles.saveItems([{ ...vehicle, isArchived: true }]);
   else await vehicles.deleteItems([vehicle.id]);
 }
 

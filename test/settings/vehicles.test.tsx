@@ -6,7 +6,7 @@ import { fillField, pressButton } from '../helpers/formControls';
 import { pickDateTime, pressDialogButton, waitForRoute } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
 
-const SEDAN = buildVehicle({ id: 'sedan', name: 'Sedan', placedInServiceDate: null, years: [] });
+const SEDAN = buildVehicle();
 const PICKUP = { ...SEDAN, id: 'pickup', name: 'Pickup', sort: 1 };
 
 function openVehicleYear(vehicle) {
@@ -60,6 +60,36 @@ test('deletes a vehicle that has no trips', async () => {
   const { core } = await removeVehicle('Pickup', 'Delete');
 
   expect(core.settingsStore.vehicles).toEqual([SEDAN]);
+});
+
+test('refuses to archive the only vehicle, which new trips would still get', async () => {
+  const { core, services, user } = await renderApp({
+    route: 'VehicleForm',
+    params: { vehicleId: 'sedan' },
+    vehicles: [SEDAN],
+    trips: [buildTrip()],
+  });
+
+  await pressButton(user, 'Remove vehicle');
+  const { message } = await pressDialogButton(services, 'OK');
+
+  expect(message).toBe('New trips go to Sedan. Add the vehicle you drive now first.');
+  expect(core.settingsStore.vehicles).toEqual([SEDAN]);
+});
+
+test('moves the selected trips to another vehicle without classifying them', async () => {
+  const trips = [buildTrip(), buildTrip({ status: 'personal', startTime: '12:00' })];
+  const { core, user } = await renderApp({ route: 'AllTrips', vehicles: [SEDAN, PICKUP], trips });
+
+  for (const name of ['Select', 'Select all', 'More', 'Set vehicle', 'Pickup']) {
+    await user.press(await screen.findByRole('button', { name, disabled: false }));
+  }
+
+  await screen.findByText('Moved 2 trips to Pickup');
+  expect(await core.database.trips.findTrips({ order: 'oldestFirst' })).toMatchObject([
+    { vehicleId: 'pickup', status: 'unclassified' },
+    { vehicleId: 'pickup', status: 'personal' },
+  ]);
 });
 
 test('saves the readings and answers of a year', async () => {

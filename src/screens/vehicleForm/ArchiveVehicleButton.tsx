@@ -3,7 +3,20 @@ import { Button } from '../../components/Button';
 import type { Vehicle } from '../../domain/vehicle';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useConfirm } from '../../hooks/useConfirm';
-import { hasVehicleTrips, removeVehicle, saveVehicle } from '../../operations/editVehicles';
+import { removeVehicle, saveVehicle, selectRemovalMethod } from '../../operations/editVehicles';
+
+const REMOVAL_PROMPTS = {
+  archive: {
+    message:
+      'It has trips, so it stays in your log and reports. If you sold it, enter its last odometer reading for that year.',
+    confirmLabel: 'Archive',
+  },
+  delete: {
+    message: 'It has no trips. Its odometer readings are deleted too.',
+    confirmLabel: 'Delete',
+    isDestructive: true,
+  },
+};
 
 interface ArchiveVehicleButtonProps {
   vehicle: Vehicle;
@@ -14,31 +27,25 @@ interface ArchiveVehicleButtonProps {
 export function ArchiveVehicleButton({ vehicle, onRemoved }: ArchiveVehicleButtonProps) {
   const core = useCore();
   const confirm = useConfirm();
-  const restore = useAsyncAction(() => saveVehicle(core, { ...vehicle, isArchived: false }));
-  const remove = useAsyncAction(async () => {
-    const hasTrips = await hasVehicleTrips(core, vehicle);
-    const confirmLabel = hasTrips ? 'Archive' : 'Delete';
-    const isConfirmed = await confirm({
-      title: `${confirmLabel} ${vehicle.name}?`,
-      message: hasTrips
-        ? 'It has trips, so it stays in your log and reports.'
-        : 'It has no trips. Its odometer readings are deleted too.',
-      confirmLabel,
-      isDestructive: !hasTrips,
-    });
-    if (!isConfirmed) return;
+  const unarchiveAction = useAsyncAction(() =>
+    saveVehicle(core, { ...vehicle, isArchived: false }),
+  );
+  const removeAction = useAsyncAction(async () => {
+    const prompt = REMOVAL_PROMPTS[await selectRemovalMethod(core, vehicle)];
+    if (!(await confirm({ title: `${prompt.confirmLabel} ${vehicle.name}?`, ...prompt }))) return;
     await removeVehicle(core, vehicle);
     onRemoved();
-  });
-  if (vehicle.isArchived)
-    return <Button label="Unarchive" variant="soft" size="regular" onPress={restore.run} />;
+  }, 'Couldn’t remove the vehicle');
+  if (vehicle.isArchived) {
+    return <Button label="Unarchive" variant="soft" size="regular" onPress={unarchiveAction.run} />;
+  }
   return (
     <Button
       label="Remove vehicle"
       variant="danger"
       size="regular"
-      isLoading={remove.isPending}
-      onPress={remove.run}
+      isLoading={removeAction.isPending}
+      onPress={removeAction.run}
     />
   );
 }

@@ -22,7 +22,7 @@ export function TaxYearSection({ vehicle, today }: { vehicle: Vehicle; today: Lo
               key={year}
               icon={Gauge}
               title={String(year)}
-              subtitle={describeReadings(getVehicleYear(vehicle, year))}
+              subtitle={formatReadings(getVehicleYear(vehicle, year))}
               onPress={() => {
                 navigation.navigate('VehicleYear', { vehicleId: vehicle.id, year });
               }}
@@ -33,10 +33,7 @@ export function TaxYearSection({ vehicle, today }: { vehicle: Vehicle; today: Lo
   );
 }
 
-function describeReadings({
-  startOdometerMiles: start,
-  endOdometerMiles: end,
-}: VehicleYear): string {
+function formatReadings({ startOdometerMiles: start, endOdometerMiles: end }: VehicleYear): string {
   if (start === null) return end === null ? 'No readings yet' : `Ended at ${formatInteger(end)} mi`;
   return end === null
     ? `Started at ${formatInteger(start)} mi`

@@ -25,7 +25,6 @@ export const vehicleYearFormSchema = vehicleYearSchema
     },
   );
 
-/** A missing reading is prefilled from the adjacent year, whose reading is of the same moment. */
 export function getInitialValues(
   vehicle: Vehicle,
   year: number,
@@ -33,9 +32,7 @@ export function getInitialValues(
   const vehicleYear = getVehicleYear(vehicle, year);
   return {
     ...vehicleYear,
-    startOdometerMiles:
-      vehicleYear.startOdometerMiles ?? getVehicleYear(vehicle, year - 1).endOdometerMiles ?? '',
-    endOdometerMiles:
-      vehicleYear.endOdometerMiles ?? getVehicleYear(vehicle, year + 1).startOdometerMiles ?? '',
+    startOdometerMiles: vehicleYear.startOdometerMiles ?? '',
+    endOdometerMiles: vehicleYear.endOdometerMiles ?? '',
   };
 }
