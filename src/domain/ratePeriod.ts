@@ -23,7 +23,7 @@ export type RatePeriod = z.infer<typeof ratePeriodSchema>;
 
 export interface AppliedRate {
   period: RatePeriod;
-  /** False if the period is unconfirmed, or was borrowed because the date has no rate. */
+  /** False if the period is unconfirmed, or is the fallback for a year with no rate. */
   isConfirmed: boolean;
 }
 

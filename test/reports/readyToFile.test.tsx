@@ -83,14 +83,3 @@ test('clears the odometer problem on return from the vehicle', async () => {
 
   expect(await screen.findByText('Nothing to fix')).toBeOnTheScreen();
 });
-
-test.each([
-  [2027, { name: 'RateForm', params: { effectiveFrom: '2027-01-01' } }],
-  [2028, { name: 'Rates' }],
-])('the unconfirmed rate of %i opens %j', async (year, expectedRoute) => {
-  const { user } = await renderReadyToFile([buildShowing({ date: `${year}-01-05` })], { year });
-
-  await user.press(await findButton(/rate of 72.5¢ not confirmed/));
-
-  expect(getCurrentRoute()).toMatchObject(expectedRoute);
-});

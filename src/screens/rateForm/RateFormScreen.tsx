@@ -48,7 +48,7 @@ export function RateFormScreen({ route }: ScreenProps<'RateForm'>) {
     resolver: zodResolver(createRateSchema(periods.filter((other) => other !== period))),
     defaultValues: {
       centsPerMile: period?.centsPerMile ?? '',
-      effectiveFrom: period?.effectiveFrom ?? getNextRateDate(periods),
+      effectiveFrom: route.params?.effectiveFrom ?? getNextRateDate(periods),
     },
   });
   const { submitForm, isSaving, closeForm } = useFormSubmit(form, (values) =>

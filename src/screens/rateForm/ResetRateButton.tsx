@@ -19,10 +19,14 @@ export function ResetRateButton({ effectiveFrom, onReset }: ResetRateButtonProps
   const label = bundledPeriod
     ? `Reset to ${formatRate(bundledPeriod.centsPerMile)}`
     : 'Delete rate';
-  const reset = useAsyncAction(async () => {
-    const message = 'The deduction of the trips that use this rate will change.';
-    if (!(await confirm({ title: `${label}?`, message, confirmLabel: label, isDestructive: true })))
-      return;
+  const resetAction = useAsyncAction(async () => {
+    const isConfirmed = await confirm({
+      title: `${label}?`,
+      message: 'The deduction of the trips that use this rate will change.',
+      confirmLabel: label,
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
     await resetRate(core, effectiveFrom);
     onReset();
   });
@@ -31,8 +35,8 @@ export function ResetRateButton({ effectiveFrom, onReset }: ResetRateButtonProps
       label={label}
       variant="danger"
       size="regular"
-      isLoading={reset.isPending}
-      onPress={reset.run}
+      isLoading={resetAction.isPending}
+      onPress={resetAction.run}
     />
   );
 }

@@ -42,7 +42,7 @@ export const RatesScreen = observer(function RatesScreen({ navigation }: ScreenP
               <ListRow
                 key={period.effectiveFrom}
                 title={`${formatRate(period.centsPerMile)} a mile`}
-                subtitle={describeOrigin(period)}
+                subtitle={formatRateStatus(period)}
                 value={`From ${formatDate(period.effectiveFrom, 'MMM d')}`}
                 onPress={() => {
                   navigation.navigate('RateForm', { effectiveFrom: period.effectiveFrom });
@@ -56,7 +56,7 @@ export const RatesScreen = observer(function RatesScreen({ navigation }: ScreenP
   );
 });
 
-function describeOrigin(period: RatePeriod): string | undefined {
+function formatRateStatus(period: RatePeriod): string | undefined {
   if (!period.isConfirmed) return 'Not confirmed yet';
   return period.isUserEdited ? 'Set by you' : undefined;
 }

@@ -16,7 +16,6 @@ import {
   formatProblemTitle,
   PASSED_CHECK_TITLES,
 } from '../../domain/formatFilingProblem';
-import { getYear } from '../../domain/localDate';
 
 const PROBLEM_ICONS: Record<FilingProblem['kind'], IconComponent> = {
   unclassified: Inbox,
@@ -40,10 +39,8 @@ export function ProblemList({ filing: { problems, year } }: { filing: Filing }) 
     } else if ('vehicle' in problem) {
       navigation.navigate('VehicleYear', { year, vehicleId: problem.vehicle.id });
     } else {
-      const { effectiveFrom } = problem.subtotal.rate.period;
-      // Editing a period that was borrowed from another year would change that year's deduction.
-      if (getYear(effectiveFrom) === year) navigation.navigate('RateForm', { effectiveFrom });
-      else navigation.navigate('Rates');
+      // In a year with no rate, no period has this date, so the form adds one.
+      navigation.navigate('RateForm', { effectiveFrom: problem.subtotal.range.startDate });
     }
   }
 
