@@ -26,9 +26,9 @@ test('moves the file that SQLite wrote to the export directory', async () => {
 });
 
 test.each([[['', '-journal']], [[]]])('deletes a snapshot with the files %j', async (suffixes) => {
-  for (const suffix of suffixes) writeFileSync(deviceSqlite.getSnapshotPath('undo') + suffix, '');
+  for (const suffix of suffixes) writeFileSync(deviceSqlite.getSnapshotPath('undo-a') + suffix, '');
 
-  await deviceSqlite.deleteSnapshot('undo');
+  await deviceSqlite.deleteSnapshot('undo-a');
 
   expect(listSandboxFiles()).toEqual([]);
 });
