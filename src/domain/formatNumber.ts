@@ -23,6 +23,11 @@ export function formatMiles(miles: Decimal): string {
   return formatDecimal(miles, 1);
 }
 
+/** Returns `41,200` or `41,200.6`, so that the difference of two printed readings is exact. */
+export function formatOdometer(miles: Decimal): string {
+  return formatDecimal(miles, 2).replace(/\.?0{1,2}$/, '');
+}
+
 /** Returns `72.5¢`. */
 export function formatRate(centsPerMile: Decimal): string {
   return `${new Big(centsPerMile).toFixed()}¢`;

@@ -28,8 +28,6 @@ export interface Report {
   lookups: ReportLookups;
   /** The client, property or purpose to which the report is limited. */
   group: BreakdownGroup | null;
-  /** The names to redact unless `criteria.includesClientNames`, those of unlisted trips too. */
-  clientNames: readonly string[];
   /** Oldest first. */
   rows: TripWithAmounts[];
   totals: TripTotals;
@@ -62,12 +60,7 @@ export function computeReport(
   const rows = selection ? (group?.rows ?? []) : matchingRows;
   const commuteMiles = sumDecimals(vehicleTrips.filter(isCommuteTrip).map(getTripMiles));
   const sums = sumRows(rows, criteria, lookups);
-  const clientNames = listClientNames(rangeTrips);
-  return { criteria, lookups, group, clientNames, rows, commuteMiles, ...sums };
-}
-
-export function listClientNames(trips: readonly Trip[]): string[] {
-  return [...new Set(trips.map((trip) => trip.clientName))].filter((name) => name !== null);
+  return { criteria, lookups, group, rows, commuteMiles, ...sums };
 }
 
 function findGroup(
@@ -92,6 +85,13 @@ function sumRows(rows: TripWithAmounts[], { range }: ReportCriteria, lookups: Re
     totals: mergeTripTotals(rateSubtotals.map(({ totals }) => totals)),
     timeline: buildTimeline(buckets, range, unit),
   };
+}
+
+/** Returns the names of the vehicles that have a row in `report`. */
+export function getVehicleNames({ rows, lookups: { vehicles } }: Report): string[] {
+  const vehicleIds = new Set(rows.map(({ trip }) => trip.vehicleId));
+  const usedVehicles = [...vehicleIds].map((vehicleId) => resolveVehicle(vehicles, vehicleId));
+  return vehicles.filter((vehicle) => usedVehicles.includes(vehicle)).map(({ name }) => name);
 }
 
 /** Returns the subtotals whose rate was applied to a business trip. */

@@ -26,9 +26,16 @@ function computeOdometerMiles({ startOdometerMiles, endOdometerMiles }: VehicleY
   return new Big(endOdometerMiles).minus(startOdometerMiles);
 }
 
-function sumPersonalMiles(rows: readonly TripWithAmounts[]): Big {
-  const personalRows = rows.filter(({ trip }) => trip.status === 'personal' && !trip.isCommute);
-  return sumDecimals(personalRows.map(({ amounts }) => amounts.miles));
+export function sumMiles(rows: readonly TripWithAmounts[]): Big {
+  return sumDecimals(rows.map(({ amounts }) => amounts.miles));
+}
+
+/** The key is null if `vehicles` is empty. */
+export function groupRowsByVehicle(
+  rows: readonly TripWithAmounts[],
+  vehicles: readonly Vehicle[],
+): Map<Vehicle | null, TripWithAmounts[]> {
+  return groupItems(rows, ({ trip }) => resolveVehicle(vehicles, trip.vehicleId));
 }
 
 function computeUsage(
@@ -43,7 +50,8 @@ function computeUsage(
   const commutingMiles = totals.commuteMiles.round();
   const usage = { vehicle, vehicleYear, totals, odometerMiles, businessMiles, commutingMiles };
   if (!odometerMiles?.gte(totals.businessMiles.plus(totals.commuteMiles))) {
-    return { ...usage, otherMiles: sumPersonalMiles(rows).round(), otherMilesSource: 'log' };
+    const personalRows = rows.filter(({ trip }) => trip.status === 'personal' && !trip.isCommute);
+    return { ...usage, otherMiles: sumMiles(personalRows).round(), otherMilesSource: 'log' };
   }
   const nonBusinessMiles = odometerMiles.round().minus(businessMiles);
   // If lines 44a and 44b both round up, their sum can exceed `odometerMiles` by 1.
@@ -64,7 +72,7 @@ export function computeVehicleUsages(
   vehicles: readonly Vehicle[],
   year: number,
 ): VehicleUsage[] {
-  const groups = groupItems(yearRows, ({ trip }) => resolveVehicle(vehicles, trip.vehicleId));
+  const groups = groupRowsByVehicle(yearRows, vehicles);
   return [...vehicles, null].flatMap((vehicle) => {
     const rows = groups.get(vehicle);
     return rows ? [computeUsage(vehicle, rows, year)] : [];

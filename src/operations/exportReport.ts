@@ -11,8 +11,8 @@ import { renderAccountantHtml } from '../reports/pdf/renderAccountantHtml';
 import { renderLogHtml } from '../reports/pdf/renderLogHtml';
 import { PAGE_SIZE } from '../reports/pdf/stylesheet';
 import { renderCsv } from '../reports/renderCsv';
+import { applyClientNameOption } from './applyClientNameOption';
 import { getToday } from './currentTime';
-import { addNearbyClientNames } from './loadReport';
 
 function assertWithinPdfLimit({ rows }: Report): void {
   if (rows.length <= MAX_PDF_TRIP_COUNT) return;
@@ -37,9 +37,9 @@ export async function exportPdf(
   onProgress?: ProgressListener,
 ): Promise<void> {
   assertWithinPdfLimit(report);
-  const exportedReport = await addNearbyClientNames(core, report);
+  const exportedReport = await applyClientNameOption(core, report);
   const html = await renderLogHtml(exportedReport, getPdfMetadata(core), onProgress);
-  await sharePdf(core, html, getReportFileName(report, 'pdf'));
+  await sharePdf(core, html, getReportFileName(exportedReport, 'pdf'));
 }
 
 export async function exportAccountantPdf(
@@ -58,7 +58,8 @@ export async function exportCsv(
   onProgress?: ProgressListener,
 ): Promise<void> {
   const { services } = core;
-  const text = await renderCsv(await addNearbyClientNames(core, report), onProgress);
-  const uri = await services.files.writeTextFile(getReportFileName(report, 'csv'), text);
+  const exportedReport = await applyClientNameOption(core, report);
+  const text = await renderCsv(exportedReport, onProgress);
+  const uri = await services.files.writeTextFile(getReportFileName(exportedReport, 'csv'), text);
   await services.sharer.shareFile(uri, 'csv');
 }

@@ -2,15 +2,13 @@ import type { Core } from '../app/Core';
 import type { BreakdownSelection } from '../domain/breakdown';
 import { computeFiling, type Filing } from '../domain/filing';
 import type { TripProblem, TripProblemKind } from '../domain/filingProblem';
-import { type DateRange, getYearRange, shiftLocalDate } from '../domain/localDate';
-import { computeReport, listClientNames, type Report, type ReportLookups } from '../domain/report';
+import { type DateRange, getYearRange } from '../domain/localDate';
+import { computeReport, type Report, type ReportLookups } from '../domain/report';
 import type { ReportCriteria } from '../domain/reportCriteria';
 import type { Trip } from '../domain/trip';
 import { computeTripProblem } from '../domain/tripProblems';
 import { attachAmounts } from '../domain/tripTotals';
 import { getToday } from './currentTime';
-
-const NEARBY_DAY_COUNT = 365;
 
 function loadRangeTrips(core: Core, range: DateRange): Promise<Trip[]> {
   return core.database.trips.findTrips({ range, order: 'oldestFirst' });
@@ -27,20 +25,6 @@ export async function loadReport(
 ): Promise<Report> {
   const trips = await loadRangeTrips(core, criteria.range);
   return computeReport(trips, criteria, getLookups(core), selection);
-}
-
-/**
- * If `report` leaves out client names, adds those of the years around its range: a stop can be named
- * after a client who has no trip in the range.
- */
-export async function addNearbyClientNames(core: Core, report: Report): Promise<Report> {
-  const { includesClientNames, range } = report.criteria;
-  if (includesClientNames) return report;
-  const trips = await loadRangeTrips(core, {
-    startDate: shiftLocalDate(range.startDate, -NEARBY_DAY_COUNT),
-    endDate: shiftLocalDate(range.endDate, NEARBY_DAY_COUNT),
-  });
-  return { ...report, clientNames: [...report.clientNames, ...listClientNames(trips)] };
 }
 
 export async function loadFiling(core: Core, year: number): Promise<Filing> {

@@ -7,16 +7,16 @@ import {
   getYearMonth,
   getYearRange,
 } from '../domain/localDate';
-import type { Report } from '../domain/report';
-import { getGroupLabel, getVehicleNames } from './reportScope';
+import { getVehicleNames, type Report } from '../domain/report';
 
 /** At up to 4 bytes a character, the name stays within a file system's limit of 255 bytes. */
 const MAX_SCOPE_LENGTH = 48;
 
 function formatRange(range: DateRange): string {
   const { startDate, endDate } = range;
-  if (isSameDateRange(range, getYearRange(getYear(startDate))))
+  if (isSameDateRange(range, getYearRange(getYear(startDate)))) {
     return formatDate(startDate, 'yyyy');
+  }
   if (isSameDateRange(range, getMonthRange(getYearMonth(startDate)))) {
     return formatDate(startDate, 'MMMM yyyy');
   }
@@ -32,7 +32,7 @@ function sanitizeText(text: string): string {
 /** Returns `Mileage Log 2026.pdf`, or `Mileage Log March 2026 - Sedan.csv` for a filtered report. */
 export function getReportFileName(report: Report, extension: 'pdf' | 'csv'): string {
   const vehicleNames = report.criteria.vehicleId === null ? [] : getVehicleNames(report);
-  const scope = sanitizeText([getGroupLabel(report) ?? '', ...vehicleNames].join(' '));
+  const scope = sanitizeText([report.group?.label ?? '', ...vehicleNames].join(' '));
   const suffix = scope === '' ? '' : ` - ${scope}`;
   return `Mileage Log ${formatRange(report.criteria.range)}${suffix}.${extension}`;
 }

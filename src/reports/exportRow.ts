@@ -1,11 +1,10 @@
 import { getBusinessDetail } from '../domain/breakdown';
-import type { Report } from '../domain/report';
+import type { ReportLookups } from '../domain/report';
 import { CLASSIFICATION_LABELS } from '../domain/reportCriteria';
 import { getExportLabel } from '../domain/stop';
 import { getStops, type Trip } from '../domain/trip';
 import type { TripWithAmounts } from '../domain/tripTotals';
 import { resolveVehicle } from '../domain/vehicle';
-import { createClientRedactor } from './clientRedactor';
 
 /** The text that an export may show for a trip. A hidden or absent value is empty. */
 interface TripText {
@@ -29,26 +28,23 @@ export const SOURCE_LABELS: Record<Trip['source'], string> = {
   import: 'Imported',
 };
 
-/** Returns the function through which the user's text about a trip reaches the PDF and the CSV. */
-export function createExportRowBuilder(report: Report): (row: TripWithAmounts) => ExportRow {
-  const { purposes, vehicles } = report.lookups;
-  const { includesClientNames } = report.criteria;
-  const { redactText, redactPlace } = createClientRedactor(report);
-  return ({ trip, amounts }) => ({
+/** The PDF and the CSV take all of the user's text about a trip from here. */
+export function buildExportRow(
+  { trip, amounts }: TripWithAmounts,
+  { purposes, vehicles }: ReportLookups,
+): ExportRow {
+  return {
     trip,
     amounts,
     text: {
-      stops: getStops(trip).map((stop) =>
-        stop.label === null ? getExportLabel(stop) : redactPlace(stop.label),
-      ),
+      stops: getStops(trip).map(getExportLabel),
       classification: trip.status === 'recording' ? '' : CLASSIFICATION_LABELS[trip.status],
-      purpose: redactText(getBusinessDetail(trip, 'purpose', purposes) ?? ''),
-      client: includesClientNames ? (getBusinessDetail(trip, 'client', purposes) ?? '') : '',
-      property: redactPlace(getBusinessDetail(trip, 'property', purposes) ?? ''),
-      // Notes can identify a client in any words, so they are omitted instead of redacted.
-      notes: includesClientNames ? (trip.notes ?? '') : '',
-      vehicle: redactText(resolveVehicle(vehicles, trip.vehicleId)?.name ?? ''),
+      purpose: getBusinessDetail(trip, 'purpose', purposes) ?? '',
+      client: getBusinessDetail(trip, 'client', purposes) ?? '',
+      property: getBusinessDetail(trip, 'property', purposes) ?? '',
+      notes: trip.notes ?? '',
+      vehicle: resolveVehicle(vehicles, trip.vehicleId)?.name ?? '',
       source: SOURCE_LABELS[trip.source],
     },
-  });
+  };
 }

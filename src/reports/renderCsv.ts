@@ -6,7 +6,7 @@ import { processInBatches, type ProgressListener } from '../domain/processInBatc
 import type { Report } from '../domain/report';
 import { getEstimatedMiles, isCommuteTrip, type Trip } from '../domain/trip';
 import { CSV_HEADERS, CSV_STOP_SEPARATOR, type CsvColumn, escapeFormula } from './csvColumns';
-import { createExportRowBuilder, type ExportRow } from './exportRow';
+import { buildExportRow, type ExportRow } from './exportRow';
 
 /** Excel reads a CSV file as UTF-8 only if it starts with this. */
 const BYTE_ORDER_MARK = '\ufeff';
@@ -77,13 +77,12 @@ export async function renderCsv(report: Report, onProgress?: ProgressListener): 
   const columns = (Object.keys(CSV_HEADERS) as CsvColumn[]).filter(
     (column) => report.criteria.includesClientNames || !CLIENT_COLUMNS.includes(column),
   );
-  const buildExportRow = createExportRowBuilder(report);
   const chunks = [BYTE_ORDER_MARK, formatLines([columns.map((column) => CSV_HEADERS[column])])];
   await processInBatches(
     report.rows,
     (rows) => {
       const records = rows.map((row) => {
-        const cells = getCells(buildExportRow(row));
+        const cells = getCells(buildExportRow(row, report.lookups));
         return columns.map((column) => escapeFormula(cells[column] ?? ''));
       });
       chunks.push(formatLines(records));

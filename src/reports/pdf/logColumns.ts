@@ -3,12 +3,11 @@ import { sumDecimals } from '../../domain/decimal';
 import { formatDate } from '../../domain/formatDate';
 import { formatDecimal, formatDollars, formatRate } from '../../domain/formatNumber';
 import { type DateRange, getYear, type LocalDate } from '../../domain/localDate';
-import type { Report } from '../../domain/report';
+import { getVehicleNames, type Report } from '../../domain/report';
 import { includesBusinessTrips } from '../../domain/reportCriteria';
 import { getEstimatedMiles, isCommuteTrip } from '../../domain/trip';
 import { getParkingAndTolls, type TripTotals } from '../../domain/tripTotals';
 import type { ExportRow } from '../exportRow';
-import { getVehicleNames } from '../reportScope';
 
 export type LogVariant = 'standard' | 'accountant';
 
@@ -19,8 +18,8 @@ export interface LogColumn {
   formatTotal?: (totals: TripTotals) => string;
   /** The column's share of the width that is left once every column has its minimum. */
   flex?: number;
-  /** The widest cell of a column that has neither `flex` nor a total. */
-  widestText?: string;
+  /** Cell texts that the column's minimum width fits on one line. */
+  widestTexts?: string[];
 }
 
 export const SOURCE_LEGEND =
@@ -32,7 +31,7 @@ function createDateColumn({ startDate, endDate }: DateRange): LogColumn {
   const textByDate = new Map<LocalDate, string>();
   return {
     title: 'Date',
-    widestText: formatDate('2000-05-30', pattern),
+    widestTexts: [formatDate('2000-05-30', pattern)],
     formatCell: ({ trip: { localDate } }) => {
       const text = textByDate.get(localDate) ?? formatDate(localDate, pattern);
       textByDate.set(localDate, text);
@@ -71,14 +70,14 @@ const COLUMNS = {
   route: { title: 'Route', flex: 15, formatCell: ({ text }) => text.stops.join(' → ') },
   type: {
     title: 'Type',
-    widestText: 'Unclassified',
+    widestTexts: ['Unclassified'],
     formatCell: ({ trip, text }) => (isCommuteTrip(trip) ? 'Commute' : text.classification),
   },
   purpose: { title: 'Purpose', flex: 4, formatCell: ({ text }) => text.purpose },
   client: { title: 'Client', flex: 5, formatCell: ({ text }) => text.client },
   property: { title: 'Property', flex: 6, formatCell: ({ text }) => text.property },
-  vehicle: { title: 'Vehicle', flex: 1, formatCell: ({ text }) => text.vehicle },
-  source: { title: 'Source', widestText: 'Recorded†', formatCell: formatSource },
+  vehicle: { title: 'Vehicle', formatCell: ({ text }) => text.vehicle },
+  source: { title: 'Source', widestTexts: ['Recorded†'], formatCell: formatSource },
   miles: {
     title: 'Miles',
     formatCell: ({ amounts }) => formatDecimal(amounts.miles, 2),
@@ -92,7 +91,6 @@ const COLUMNS = {
   },
   rate: {
     title: 'Rate',
-    widestText: '199.99¢',
     formatCell: ({ trip, amounts }) =>
       trip.status === 'business' ? formatRate(amounts.rate.period.centsPerMile) : '',
     formatTotal: () => '',
@@ -120,6 +118,8 @@ export function selectLogColumns(report: Report, variant: LogVariant): LogColumn
   const hasBusinessTrips = includesBusinessTrips(criteria);
   const hasReimbursements = hasBusinessTrips && criteria.includesReimbursements;
   const isForAccountant = variant === 'accountant';
+  const vehicleNames = getVehicleNames(report);
+  const rateTexts = report.rateSubtotals.map(({ rate }) => formatRate(rate.period.centsPerMile));
   return [
     createDateColumn(criteria.range),
     COLUMNS.route,
@@ -127,11 +127,11 @@ export function selectLogColumns(report: Report, variant: LogVariant): LogColumn
     hasBusinessTrips && COLUMNS.purpose,
     hasBusinessTrips && criteria.includesClientNames && COLUMNS.client,
     hasBusinessTrips && COLUMNS.property,
-    getVehicleNames(report).length > 1 && COLUMNS.vehicle,
+    vehicleNames.length > 1 && { ...COLUMNS.vehicle, widestTexts: vehicleNames },
     isForAccountant && COLUMNS.source,
     COLUMNS.miles,
     criteria.classification === 'all' && COLUMNS.businessMiles,
-    hasBusinessTrips && COLUMNS.rate,
+    hasBusinessTrips && { ...COLUMNS.rate, widestTexts: rateTexts },
     hasBusinessTrips && COLUMNS.deduction,
     getParkingAndTolls(totals).gt(0) && COLUMNS.parkingAndTolls,
     (hasReimbursements || (isForAccountant && totals.reimbursed.gt(0))) && COLUMNS.reimbursed,

@@ -5,23 +5,28 @@ import type { RateSubtotal } from '../../domain/rateSubtotal';
 import type { Report } from '../../domain/report';
 import { includesBusinessTrips } from '../../domain/reportCriteria';
 import type { TripTotals, TripWithAmounts } from '../../domain/tripTotals';
-import { createExportRowBuilder } from '../exportRow';
+import { buildExportRow } from '../exportRow';
 import { type Block, joinBlocks } from './blocks';
 import { type LogColumn, type LogVariant, selectLogColumns } from './logColumns';
 import { CELL_PADDING_PX, CONTENT_WIDTH_PX } from './stylesheet';
 import { createTable, renderRow, type RowKind, type Table } from './table';
 import { BOLD_WIDTH_FACTOR, estimateWidthEm } from './textLayout';
 
+/** About 20 letters. A longer vehicle name wraps, so that the route keeps its width. */
+const MAX_UNWRAPPED_WIDTH_EM = 11;
+
 function selectFontSizePx(columnCount: number): number {
   if (columnCount <= 9) return 11;
-  return columnCount <= 12 ? 10 : 9;
+  return columnCount <= 11 ? 10 : 9;
 }
 
-/** Returns the width that fits each title word, `widestText`, and the total and so any amount. */
+/** Returns the width that fits each title word, `widestTexts` and the total, the largest amount. */
 function computeMinWidthPx(column: LogColumn, totals: TripTotals, fontSizePx: number): number {
   const boldTexts = [...column.title.split(' '), column.formatTotal?.(totals) ?? ''];
   const widthEm = Math.max(
-    estimateWidthEm(column.widestText ?? ''),
+    ...(column.widestTexts ?? []).map((text) =>
+      Math.min(estimateWidthEm(text), MAX_UNWRAPPED_WIDTH_EM),
+    ),
     ...boldTexts.map((text) => estimateWidthEm(text) * BOLD_WIDTH_FACTOR),
   );
   return Math.floor(widthEm * fontSizePx) + 1 + 2 * CELL_PADDING_PX;
@@ -56,9 +61,10 @@ export async function renderLogRows(
 ): Promise<Block[]> {
   const columns = selectLogColumns(report, variant);
   const table = createLogTable(columns, report.totals);
-  const buildExportRow = createExportRowBuilder(report);
   const hasSubtotals = report.rateSubtotals.length > 1 && includesBusinessTrips(report.criteria);
-  const subtotalsByLastRow = new Map(report.rateSubtotals.map((item) => [item.rows.at(-1), item]));
+  const subtotalsByLastTripId = new Map(
+    report.rateSubtotals.map((subtotal) => [subtotal.rows.at(-1)?.trip.id, subtotal]),
+  );
   const blocks: Block[] = [];
 
   /** Joins the row to the one above it, so that no page has a total alone. */
@@ -69,10 +75,10 @@ export async function renderLogRows(
 
   function appendTripRows(rows: readonly TripWithAmounts[]): void {
     for (const row of rows) {
-      const exportRow = buildExportRow(row);
+      const exportRow = buildExportRow(row, report.lookups);
       const texts = columns.map((column) => column.formatCell(exportRow));
       blocks.push(...renderRow(table, texts, 'trip'));
-      const subtotal = hasSubtotals && subtotalsByLastRow.get(row);
+      const subtotal = hasSubtotals && subtotalsByLastTripId.get(row.trip.id);
       if (subtotal) appendTotalRow(formatSubtotalLabel(subtotal), subtotal.totals, 'subtotal');
     }
   }

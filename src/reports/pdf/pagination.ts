@@ -19,10 +19,14 @@ function renderBlocks(blocks: readonly Block[]): string {
 }
 
 /**
- * Returns the HTML of the pages that `blocks` fill. Each page after the first starts with
+ * Returns the pages that `blocks` fill. Each page after the first starts with
  * `runningHeader`. WebKit does not repeat table headers or count pages reliably by itself.
  */
-export function paginateBlocks(blocks: readonly Block[], runningHeader: Block): string[] {
+export function paginateBlocks(
+  blocks: readonly Block[],
+  runningHeader: Block,
+  footerLines: readonly string[],
+): Page[] {
   let pageBlocks: Block[] = [];
   const pages = [pageBlocks];
   let usedHeightPx = 0;
@@ -41,7 +45,7 @@ export function paginateBlocks(blocks: readonly Block[], runningHeader: Block): 
     usedHeightPx += getAddedHeightPx(block);
     pageBlocks.push(block);
   }
-  return pages.map(renderBlocks);
+  return pages.map((page) => ({ html: renderBlocks(page), footerLines }));
 }
 
 export function renderDocument(title: string, pages: readonly Page[]): string {

@@ -54,6 +54,37 @@ test('prints the user’s Part IV answers and invents none', async () => {
   });
 });
 
+test('prints odometer readings without rounding', async () => {
+  const readings = { startOdometerMiles: '41200', endOdometerMiles: '50000.6' };
+
+  const html = await renderPdf([buildShowing()], {
+    vehicles: [buildReportVehicle('Sedan', readings)],
+  });
+
+  expect(parsePdfRows(html, 'plain')).toContainEqual([
+    'Odometer at start / end of year',
+    '41,200 / 50,000.6',
+  ]);
+});
+
+test('prints the business miles of each vehicle at each rate', async () => {
+  const vehicles = [buildReportVehicle('Sedan'), buildReportVehicle('Pickup')];
+
+  const html = await renderPdf(
+    [
+      buildShowing({ date: '2026-06-30', miles: '10' }),
+      buildShowing({ date: '2026-07-01', miles: '20' }),
+      buildShowing({ date: '2026-07-02', miles: '40', vehicleId: 'pickup' }),
+    ],
+    { vehicles },
+  );
+
+  expect(parsePdfRows(html, 'plain').slice(-2)).toEqual([
+    ['Business miles, Jan 1 – Jun 30, 2026', '10.00', '0.00'],
+    ['Business miles, Jul 1 – Dec 31, 2026', '20.00', '40.00'],
+  ]);
+});
+
 test('labels line 44c when it comes from the log', async () => {
   const html = await renderPdf([buildShowing(), buildTrip({ status: 'personal', miles: '30' })]);
 

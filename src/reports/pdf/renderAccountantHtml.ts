@@ -27,12 +27,11 @@ function renderSummaryPages(filing: Filing, metadata: PdfMetadata): Page[] {
     ...renderDeductionTable(filing.report),
     GAP_BLOCK,
     GAP_BLOCK,
-    ...renderPartIvTables(filing.vehicleUsages),
+    ...renderPartIvTables(filing),
     ...renderOpenProblems(filing.problems),
   ];
   const footerLines = [DISCLAIMER, formatPreparedLine(metadata)];
-  const runningHeader = renderRunningHeader(heading, metadata);
-  return paginateBlocks(blocks, runningHeader).map((html) => ({ html, footerLines }));
+  return paginateBlocks(blocks, renderRunningHeader(heading, metadata), footerLines);
 }
 
 /** Returns the summary page, followed by the year's log with the source of each trip. */

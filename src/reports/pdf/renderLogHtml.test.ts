@@ -1,5 +1,10 @@
 import { buildTaxYearTrips } from '../../../dev/sample/buildTaxYear';
-import { buildReport, buildShowing, PDF_METADATA } from '../../../test/helpers/buildReport';
+import {
+  buildReport,
+  buildReportVehicle,
+  buildShowing,
+  PDF_METADATA,
+} from '../../../test/helpers/buildReport';
 import { parsePdfRows, parsePdfTrips } from '../../../test/helpers/readExports';
 import { getYearRange } from '../../domain/localDate';
 import { renderLogHtml } from './renderLogHtml';
@@ -88,6 +93,17 @@ test('repeats the table header and numbers every page', async () => {
   pages.forEach((page, index) => {
     expect(page).toMatch(new RegExp(`>Route</th>.*Page ${index + 1} of ${pages.length}`, 's'));
   });
+});
+
+test('needs no more pages for a vehicle name with year, make and model', async () => {
+  const trips = Array.from({ length: 100 }, () => buildShowing());
+  async function countPages(vehicleName) {
+    const vehicles = [buildReportVehicle(vehicleName), buildReportVehicle('Pickup')];
+    const html = await renderLog([...trips, buildShowing({ vehicleId: 'pickup' })], { vehicles });
+    return html.match(/<section/g).length;
+  }
+
+  expect(await countPages('2022 Sample SUV')).toBe(await countPages('SUV'));
 });
 
 test('continues a route that is taller than a page without losing a stop', async () => {

@@ -1,9 +1,8 @@
 import { formatDate, formatDateRange } from '../../domain/formatDate';
 import { type DateRange, getYearMonth } from '../../domain/localDate';
 import type { ProgressListener } from '../../domain/processInBatches';
-import { getRateNotice, type Report } from '../../domain/report';
+import { getRateNotice, getVehicleNames, type Report } from '../../domain/report';
 import { CLASSIFICATION_LABELS } from '../../domain/reportCriteria';
-import { getGroupLabel, getVehicleNames } from '../reportScope';
 import { GAP_BLOCK, renderParagraph } from './blocks';
 import { type LogVariant, SOURCE_LEGEND } from './logColumns';
 import { renderLogFigures } from './logFigures';
@@ -37,7 +36,7 @@ export async function renderLogPages(
   const vehicleNames = getVehicleNames(report);
   const heading = {
     title: LOG_TITLE,
-    subtitle: joinLabels([formatLogRange(range), tripsLabel, getGroupLabel(report)]),
+    subtitle: joinLabels([formatLogRange(range), tripsLabel, report.group?.label ?? null]),
     // Two or more vehicles get a column instead.
     vehicleName: vehicleNames.length === 1 ? vehicleNames[0] : undefined,
   };
@@ -51,8 +50,7 @@ export async function renderLogPages(
   ];
   const legendLines = variant === 'accountant' ? [SOURCE_LEGEND] : [];
   const footerLines = [...legendLines, formatPreparedLine(metadata)];
-  const runningHeader = renderRunningHeader(heading, metadata);
-  return paginateBlocks(blocks, runningHeader).map((html) => ({ html, footerLines }));
+  return paginateBlocks(blocks, renderRunningHeader(heading, metadata), footerLines);
 }
 
 /** Returns the mileage log as an HTML document of printable pages. */

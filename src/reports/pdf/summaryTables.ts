@@ -1,10 +1,17 @@
 import type Big from 'big.js';
+import type { Filing } from '../../domain/filing';
 import { formatDateRange } from '../../domain/formatDate';
-import { formatDecimal, formatDollars, formatInteger, formatRate } from '../../domain/formatNumber';
+import {
+  formatDecimal,
+  formatDollars,
+  formatInteger,
+  formatOdometer,
+  formatRate,
+} from '../../domain/formatNumber';
 import { PART_IV_LINES, type PartIvLine } from '../../domain/partIvLines';
 import type { Report } from '../../domain/report';
 import { getCombinedTotal, getParkingAndTolls, type TripTotals } from '../../domain/tripTotals';
-import type { VehicleUsage } from '../../domain/vehicleUsage';
+import { groupRowsByVehicle, sumMiles, type VehicleUsage } from '../../domain/vehicleUsage';
 import { type Block, GAP_BLOCK, joinBlocks } from './blocks';
 import { CONTENT_WIDTH_PX } from './stylesheet';
 import { createTable, renderRow, type RowKind, type Table } from './table';
@@ -58,28 +65,48 @@ function formatLineValue(line: PartIvLine, usage: VehicleUsage): string {
   return note ? `(${note}) ${value}` : value;
 }
 
-function formatReadings({ vehicleYear }: VehicleUsage): string {
-  const readings = [vehicleYear?.startOdometerMiles, vehicleYear?.endOdometerMiles];
-  if (!readings.some(Boolean)) return MISSING_VALUE_TEXT;
-  return readings.map((miles) => (miles ? formatInteger(miles) : MISSING_VALUE_TEXT)).join(' / ');
+function formatReading(miles: string | null = null): string {
+  return miles === null ? MISSING_VALUE_TEXT : formatOdometer(miles);
 }
 
-function renderPartIvTable(usages: readonly VehicleUsage[]): Block {
+function formatReadings({ vehicleYear }: VehicleUsage): string {
+  const readings = [vehicleYear?.startOdometerMiles, vehicleYear?.endOdometerMiles];
+  return readings.some(Boolean) ? readings.map(formatReading).join(' / ') : MISSING_VALUE_TEXT;
+}
+
+/** Splits line 44a by rate. With one vehicle or one rate, the page has these figures already. */
+function listRateRows({ report, vehicleUsages }: Filing, usages: readonly VehicleUsage[]) {
+  if (vehicleUsages.length < 2 || report.rateSubtotals.length < 2) return [];
+  return report.rateSubtotals.map(({ range, rows }) => {
+    const rowsByVehicle = groupRowsByVehicle(rows, report.lookups.vehicles);
+    const miles = usages.map(({ vehicle }) => sumMiles(rowsByVehicle.get(vehicle) ?? []));
+    return [
+      `Business miles, ${formatDateRange(range)}`,
+      ...miles.map((sum) => formatDecimal(sum, 2)),
+    ];
+  });
+}
+
+function renderPartIvTable(filing: Filing, usages: readonly VehicleUsage[]): Block {
   const vehicleNames = usages.map(({ vehicle }) => vehicle?.name ?? 'Vehicle');
   const table = createSummaryTable('Schedule C, Part IV', vehicleNames, VEHICLE_COLUMN_WIDTH_PX);
-  const rows = PART_IV_LINES.map((line) => [
-    `${line.lineNumber} · ${line.label}`,
-    ...usages.map((usage) => formatLineValue(line, usage)),
-  ]);
-  rows.push(['Odometer at start / end of year', ...usages.map(formatReadings)]);
+  const rows = [
+    ...PART_IV_LINES.map((line) => [
+      `${line.lineNumber} · ${line.label}`,
+      ...usages.map((usage) => formatLineValue(line, usage)),
+    ]),
+    ['Odometer at start / end of year', ...usages.map(formatReadings)],
+    ...listRateRows(filing, usages),
+  ];
   return joinBlocks(rows.flatMap((texts) => renderRow(table, texts)));
 }
 
-/** Returns tables with a column for each of `usages`. */
-export function renderPartIvTables(usages: readonly VehicleUsage[]): Block[] {
+/** Returns tables with a column for each vehicle of `filing`. */
+export function renderPartIvTables(filing: Filing): Block[] {
   const blocks: Block[] = [];
-  for (let index = 0; index < usages.length; index += VEHICLES_PER_TABLE) {
-    blocks.push(renderPartIvTable(usages.slice(index, index + VEHICLES_PER_TABLE)), GAP_BLOCK);
+  for (let index = 0; index < filing.vehicleUsages.length; index += VEHICLES_PER_TABLE) {
+    const usages = filing.vehicleUsages.slice(index, index + VEHICLES_PER_TABLE);
+    blocks.push(renderPartIvTable(filing, usages), GAP_BLOCK);
   }
   return blocks;
 }

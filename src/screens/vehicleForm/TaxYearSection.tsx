@@ -3,7 +3,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
-import { formatInteger } from '../../domain/formatNumber';
+import { formatOdometer } from '../../domain/formatNumber';
 import { getYear, type LocalDate } from '../../domain/localDate';
 import { getVehicleYear, type Vehicle, type VehicleYear } from '../../domain/vehicle';
 
@@ -34,8 +34,9 @@ export function TaxYearSection({ vehicle, today }: { vehicle: Vehicle; today: Lo
 }
 
 function formatReadings({ startOdometerMiles: start, endOdometerMiles: end }: VehicleYear): string {
-  if (start === null) return end === null ? 'No readings yet' : `Ended at ${formatInteger(end)} mi`;
+  if (start === null)
+    return end === null ? 'No readings yet' : `Ended at ${formatOdometer(end)} mi`;
   return end === null
-    ? `Started at ${formatInteger(start)} mi`
-    : `${formatInteger(start)} to ${formatInteger(end)} mi`;
+    ? `Started at ${formatOdometer(start)} mi`
+    : `${formatOdometer(start)} to ${formatOdometer(end)} mi`;
 }
