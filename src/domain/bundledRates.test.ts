@@ -1,4 +1,4 @@
-import { selectRateUpdates } from './bundledRates';
+import { BUNDLED_RATE_PERIODS, selectRateUpdates } from './bundledRates';
 
 const ESTIMATE = {
   effectiveFrom: '2027-01-01',
@@ -7,6 +7,24 @@ const ESTIMATE = {
   isUserEdited: false,
 };
 const PUBLISHED = { ...ESTIMATE, centsPerMile: '77', isConfirmed: true };
+
+test('bundles the published rates in date order', () => {
+  const publishedPeriods = BUNDLED_RATE_PERIODS.filter((period) => period.isConfirmed);
+
+  expect(publishedPeriods.map((period) => [period.effectiveFrom, period.centsPerMile])).toEqual([
+    ['2018-01-01', '54.5'],
+    ['2019-01-01', '58'],
+    ['2020-01-01', '57.5'],
+    ['2021-01-01', '56'],
+    ['2022-01-01', '58.5'],
+    ['2022-07-01', '62.5'],
+    ['2023-01-01', '65.5'],
+    ['2024-01-01', '67'],
+    ['2025-01-01', '70'],
+    ['2026-01-01', '72.5'],
+    ['2026-07-01', '76'],
+  ]);
+});
 
 test('adds a bundled period that is not stored', () => {
   expect(selectRateUpdates([], [ESTIMATE])).toEqual([ESTIMATE]);

@@ -94,10 +94,28 @@ describe('odometer', () => {
     expect(listProblems([buildShowing()], { vehicles })).toEqual([]);
   });
 
-  test('does not ask for the year-end reading before December 31', () => {
+  test('counts personal miles against the odometer total', () => {
+    const vehicles = [
+      buildReportVehicle('Sedan', { startOdometerMiles: '100', endOdometerMiles: '108' }),
+    ];
+    const trips = [buildShowing(), buildTrip({ status: 'personal', startTime: '12:00' })];
+
+    expect(buildFiling(trips, { vehicles }).problems).toMatchObject([{ kind: 'odometerExceeded' }]);
+  });
+
+  test('requires no reading for a vehicle without business trips', () => {
+    const vehicles = [buildReportVehicle('Sedan')];
+
+    expect(listProblems([buildTrip({ status: 'personal' })], { vehicles })).toEqual([]);
+  });
+
+  test.each([
+    ['2026-12-30', 0],
+    ['2026-12-31', 1],
+  ])('on %s, counts a missing year-end reading as %i problems', (today, expectedCount) => {
     const vehicles = [buildReportVehicle('Sedan', { startOdometerMiles: '100' })];
 
-    expect(listProblems([buildShowing()], { vehicles, today: '2026-12-30' })).toEqual([]);
+    expect(listProblems([buildShowing()], { vehicles, today })).toHaveLength(expectedCount);
   });
 });
 

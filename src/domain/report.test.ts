@@ -57,6 +57,24 @@ test('totals commutes although a business report has no row for them', () => {
   expect([report.rows.length, report.commuteMiles.toFixed()]).toEqual([0, '8']);
 });
 
+test('totals only the commutes of the selected vehicle', () => {
+  const vehicles = [buildReportVehicle('Sedan'), buildReportVehicle('Pickup')];
+  const trips = ['sedan', 'pickup'].map((vehicleId) =>
+    buildTrip({ status: 'personal', isCommute: true, miles: '8', vehicleId }),
+  );
+
+  expect(buildReport(trips, { vehicles, vehicleId: 'sedan' }).commuteMiles.toFixed()).toBe('8');
+});
+
+test('has no rate notice if no business trip uses the unconfirmed rate', () => {
+  const report = buildReport([buildTrip({ date: '2027-03-01', status: 'personal' })], {
+    range: getYearRange(2027),
+    classification: 'all',
+  });
+
+  expect(getRateNotice(report)).toBeNull();
+});
+
 test.each([
   [2017, 'The 2017 rate of 54.5¢ a mile isn’t confirmed yet.'],
   [2026, null],
