@@ -1,5 +1,5 @@
 import { isSameStop } from './isSameStop';
-import { type Classification, getEndStop, getStartStop, type Trip } from './trip';
+import { type Classification, getEndStop, getStartStop, type Trip, type TripStatus } from './trip';
 
 const MIN_REPEAT_COUNT = 3;
 
@@ -8,15 +8,18 @@ export function suggestClassification(
   trip: Trip,
   tripsNewestFirst: readonly Trip[],
 ): Classification | null {
-  const statuses = tripsNewestFirst
-    .filter(
-      (other) =>
-        other.classifiedBy === 'user' &&
-        isSameStop(getStartStop(other), getStartStop(trip)) &&
-        isSameStop(getEndStop(other), getEndStop(trip)),
-    )
-    .slice(0, MIN_REPEAT_COUNT)
-    .map((other) => other.status);
+  const start = getStartStop(trip);
+  const end = getEndStop(trip);
+  const statuses: TripStatus[] = [];
+  for (const other of tripsNewestFirst) {
+    const isRepeat =
+      other.classifiedBy === 'user' &&
+      isSameStop(getStartStop(other), start) &&
+      isSameStop(getEndStop(other), end);
+    if (isRepeat) statuses.push(other.status);
+    if (statuses.length === MIN_REPEAT_COUNT) break;
+  }
+
   if (statuses.length < MIN_REPEAT_COUNT) return null;
   if (statuses.every((status) => status === 'business')) return 'business';
   return statuses.every((status) => status === 'personal') ? 'personal' : null;

@@ -1,26 +1,35 @@
-import { map, type Observable } from 'rxjs';
+import { combineLatest, connect, exhaustMap, map, type Observable } from 'rxjs';
 import type { Core } from '../app/Core';
-import { computeTripAmounts } from '../domain/deduction';
-import { getYearRange } from '../domain/localDate';
+import { getMonthRange } from '../domain/localDate';
 import type { RatePeriod } from '../domain/ratePeriod';
-import type { Trip } from '../domain/trip';
-import { sumTripAmounts, type TripTotals, type TripWithAmounts } from '../domain/tripTotals';
+import { computeTripTotals, mergeTripTotals, type TripTotals } from '../domain/tripTotals';
 
-/** Emits the totals of the business trips of `year`. A write recomputes only the changed trips. */
+const LAST_MONTH = 12;
+
+/** Emits the totals of the business trips of `year`. A write recomputes only the changed months. */
 export function observeYearTotals(
   { database }: Core,
   year: number,
   ratePeriods: readonly RatePeriod[],
 ): Observable<TripTotals> {
-  const rowsByTrip = new WeakMap<Trip, TripWithAmounts>();
-
-  function getRow(trip: Trip): TripWithAmounts {
-    const row = rowsByTrip.get(trip) ?? { trip, amounts: computeTripAmounts(trip, ratePeriods) };
-    rowsByTrip.set(trip, row);
-    return row;
+  function observeMonth(month: number): Observable<TripTotals> {
+    const range = getMonthRange(`${year}-${String(month).padStart(2, '0')}`);
+    return database.trips
+      .observeTrips({ range, statuses: ['business'], order: 'newestFirst' })
+      .pipe(map((trips) => computeTripTotals(trips, ratePeriods)));
   }
 
-  return database.trips
-    .observeTrips({ range: getYearRange(year), statuses: ['business'], order: 'newestFirst' })
-    .pipe(map((trips) => sumTripAmounts(trips.map(getRow))));
+  /** Reads one month at a time, so that the Inbox's cards do not queue behind the whole year. */
+  function observeMonthsFrom(month: number): Observable<TripTotals> {
+    if (month === LAST_MONTH) return observeMonth(month);
+    return observeMonth(month).pipe(
+      connect((monthTotals) => {
+        const laterTotals = monthTotals.pipe(exhaustMap(() => observeMonthsFrom(month + 1)));
+        return combineLatest([monthTotals, laterTotals]);
+      }),
+      map(mergeTripTotals),
+    );
+  }
+
+  return observeMonthsFrom(1);
 }
