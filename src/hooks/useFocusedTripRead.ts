@@ -1,27 +1,28 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { NEVER } from 'rxjs';
-import { useCore } from '../app/AppContext';
+import { firstValueFrom, map, shareReplay, switchAll } from 'rxjs';
+import { useFocusedLogChanges } from './useFocusedLogChanges';
 import { type ReadState, useObservable } from './useObservable';
 
 export interface FocusedRead<Value> extends ReadState<Value> {
-  /** Resolves to `value`, or reads again while `value` is that of the previous arguments. */
+  /** Resolves to the result of the latest read. Until that read ends, `value` is out of date. */
   loadCurrentValue: () => Promise<Value>;
 }
 
 /**
- * Runs `read`, which must be memoized, whenever the screen gains focus and after each trip change
- * while it has focus. An edit on a screen above therefore recomputes no report.
+ * Runs `read`, which must be memoized, now and after each change to the log. While the screen is
+ * covered it reads nothing, and on return it reads only if something has changed.
  */
 export function useFocusedTripRead<Value>(read: () => Promise<Value>): FocusedRead<Value> {
-  const { trips } = useCore().database;
-  const isFocused = useIsFocused();
-  const state = useObservable<Value>(
-    useMemo(() => (isFocused ? trips.observeRead(read) : NEVER), [trips, read, isFocused]),
+  const logChanges = useFocusedLogChanges();
+  const values = useMemo(
+    () =>
+      logChanges.pipe(
+        map(() => read()),
+        // Replays the latest promise, so that a new subscriber never receives an earlier result.
+        shareReplay({ bufferSize: 1, refCount: true }),
+        switchAll(),
+      ),
+    [logChanges, read],
   );
-  const { isLoading, value } = state;
-  return {
-    ...state,
-    loadCurrentValue: () => (isLoading || value === undefined ? read() : Promise.resolve(value)),
-  };
+  return { ...useObservable(values), loadCurrentValue: () => firstValueFrom(values) };
 }

@@ -1,6 +1,7 @@
 import { defer, finalize, map, merge, mergeScan, type Observable } from 'rxjs';
 import type { Core } from '../app/Core';
 import type { TripListCriteria } from '../domain/tripListCriteria';
+import { observeLogChanges } from './observeLogChanges';
 import {
   findEarlierYear,
   loadTripPage,
@@ -20,17 +21,18 @@ export interface TripList extends TripPage {
 
 /**
  * Emits the first page of `criteria`, appends a page at each of `pageRequests`, and reads the
- * loaded pages again after each change to a trip.
+ * loaded pages again at each of `logChanges`, which must also emit at subscription.
  */
 export function observeTripList(
   core: Core,
   criteria: TripListCriteria,
   pageRequests: Observable<void>,
+  logChanges = observeLogChanges(core),
 ): Observable<TripList> {
   return defer(() => {
     const controller = new AbortController();
     const updates = merge(
-      core.database.trips.observeRead(() => Promise.resolve(reloadPages)),
+      logChanges.pipe(map(() => reloadPages)),
       pageRequests.pipe(map(() => appendPage)),
     );
     const emptyList: TripList = {

@@ -2,14 +2,19 @@ import { useMemo, useState } from 'react';
 import { Subject } from 'rxjs';
 import { useCore } from '../../app/AppContext';
 import type { TripListCriteria } from '../../domain/tripListCriteria';
+import { useFocusedLogChanges } from '../../hooks/useFocusedLogChanges';
 import { useObservable } from '../../hooks/useObservable';
 import { observeTripList } from '../../operations/observeTripList';
 
 export function useTripList(criteria: TripListCriteria) {
   const core = useCore();
   const [pageRequests] = useState(() => new Subject<void>());
+  const logChanges = useFocusedLogChanges();
   const read = useObservable(
-    useMemo(() => observeTripList(core, criteria, pageRequests), [core, criteria, pageRequests]),
+    useMemo(
+      () => observeTripList(core, criteria, pageRequests, logChanges),
+      [core, criteria, pageRequests, logChanges],
+    ),
   );
 
   function loadNextPage(): void {

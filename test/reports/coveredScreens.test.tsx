@@ -1,0 +1,53 @@
+import { screen } from '@testing-library/react-native';
+import { classifyTrips } from '../../src/operations/classifyTrips';
+import { saveRate } from '../../src/operations/editRates';
+import { buildTrip } from '../helpers/buildTrip';
+import { goBack, openRoute, waitForRoute } from '../helpers/nativeControls';
+import { renderApp } from '../helpers/renderApp';
+
+/** Loads `route` with two trips worth $7.25 each, and covers it with a screen that reads no trips. */
+async function renderCoveredRoute(route) {
+  const trips = ['first', 'second'].map((id) => buildTrip({ id, miles: '10', status: 'business' }));
+  const { core } = await renderApp({ trips, route });
+  await screen.findAllByLabelText(/\$14\.50/);
+  if (route === 'Reports') await screen.findByText('No business trips in 2025');
+  await openRoute('About');
+  return { core, findTrips: jest.spyOn(core.database.trips, 'findTrips') };
+}
+
+describe.each(['Reports', 'AllTrips'])('%s', (route) => {
+  test('reads nothing while it is covered', async () => {
+    const { core, findTrips } = await renderCoveredRoute(route);
+
+    await classifyTrips(core, ['first'], 'personal');
+
+    expect(findTrips).not.toHaveBeenCalled();
+  });
+
+  test('reads nothing on return if nothing has changed', async () => {
+    const { findTrips } = await renderCoveredRoute(route);
+
+    await goBack();
+
+    await waitForRoute(route);
+    expect(findTrips).not.toHaveBeenCalled();
+  });
+
+  test('shows on return a trip that was added meanwhile', async () => {
+    const { core } = await renderCoveredRoute(route);
+    await core.database.trips.insertTrips([buildTrip({ miles: '10', status: 'business' })]);
+
+    await goBack();
+
+    expect(await screen.findAllByLabelText(/\$21\.75/)).not.toHaveLength(0);
+  });
+
+  test('applies on return a rate that was changed meanwhile', async () => {
+    const { core } = await renderCoveredRoute(route);
+    await saveRate(core, '2026-01-01', '80');
+
+    await goBack();
+
+    expect(await screen.findAllByLabelText(/\$16\.00/)).not.toHaveLength(0);
+  });
+});
