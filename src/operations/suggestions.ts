@@ -3,6 +3,7 @@ import { shiftLocalDate } from '../domain/localDate';
 import { collectNames, findSuggestion, type Suggestion } from '../domain/suggestions';
 import type { Trip } from '../domain/trip';
 import { getToday } from './currentTime';
+import { visitTripMonths } from './visitTripMonths';
 
 const HISTORY_DAY_COUNT = 365;
 
@@ -14,10 +15,15 @@ export interface Suggestions {
 }
 
 /** Reads the last 12 months. A form calls it once, and `filterSuggestions` at each keystroke. */
-export async function loadSuggestions({ database, services }: Core): Promise<Suggestions> {
-  const endDate = getToday(services.clock);
+export async function loadSuggestions(core: Core): Promise<Suggestions> {
+  const endDate = getToday(core.services.clock);
   const range = { startDate: shiftLocalDate(endDate, -HISTORY_DAY_COUNT), endDate };
-  const recentTrips = await database.trips.findTrips({ range, order: 'newestFirst' });
+  const recentTrips: Trip[] = [];
+  // One query for the year would block the form just as the user starts to type.
+  await visitTripMonths(core, { range }, (trips) => {
+    for (const trip of trips) recentTrips.push(trip);
+    return 'continue';
+  });
   return {
     clients: collectNames(recentTrips, 'clientName'),
     properties: collectNames(recentTrips, 'propertyAddress'),
