@@ -1,6 +1,7 @@
 import { buildMultiLegTrip } from '../../test/helpers/buildMultiLegTrip';
 import { buildTrip } from '../../test/helpers/buildTrip';
 import { applyUserEdit } from './applyUserEdit';
+import { getTripStopRows } from './stopRows';
 import { tripSchema } from './trip';
 import { createTripEditSchema, getTripEdit, getTripEditValues } from './tripEditForm';
 import { getTripSchedule } from './tripSchedule';
@@ -97,9 +98,34 @@ describe('the schedule', () => {
     ],
     ['new times', { source: 'manual' }, overnightSchedule],
     ['a date alone', UNTIMED_IMPORT, { date: '2026-03-01', startTime: null, endTime: null }],
+    [
+      'a start time alone',
+      UNTIMED_IMPORT,
+      { date: '2026-03-01', startTime: '08:00', endTime: null },
+    ],
     ['added times', UNTIMED_IMPORT, overnightSchedule],
   ])('reads back as typed in another time zone after %s', (_, options, schedule) => {
     expect(getTripSchedule(editTrip(buildTrip(options), { schedule }))).toEqual(schedule);
+  });
+
+  test('shows no end time for an import that has a start time alone', () => {
+    const trip = buildTrip({ source: 'import', durationMinutes: 0 });
+
+    expect(getTripSchedule(trip)).toMatchObject({ startTime: '10:00', endTime: null });
+  });
+
+  test.each([
+    ['keeps the times of a stop when the end moves', '14:05', '14:45', '2:17–2:22 PM'],
+    ['keeps the times of a stop when the start moves', '13:50', '14:31', '2:17–2:22 PM'],
+    ['moves the times of a stop with the whole trip', '15:05', '15:31', '3:17–3:22 PM'],
+    ['drops the times of a stop that no longer fit', '09:00', '09:10', undefined],
+  ])('%s', (_, startTime, endTime, expectedStopTime) => {
+    const schedule = { date: '2026-03-09', startTime, endTime };
+
+    const trip = editTrip(buildMultiLegTrip({ source: 'manual' }), { schedule });
+
+    expect(getTripSchedule(trip)).toEqual(schedule);
+    expect(getTripStopRows(trip)[1].time).toBe(expectedStopTime);
   });
 
   test('can change together with the miles', () => {

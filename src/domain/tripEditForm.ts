@@ -7,6 +7,7 @@ import { localDateSchema, timeOfDaySchema } from './fieldSchemas';
 import { createOptionalField, tripMilesField } from './formFields';
 import type { TimeZone } from './localDate';
 import { type PropertyMemory, suggestPurposeId } from './propertyMemory';
+import { rescheduleTrip } from './rescheduleTrip';
 import { getTripMiles, type Trip } from './trip';
 import {
   getTripDetailsValues,
@@ -14,7 +15,7 @@ import {
   type TripDetails,
   tripDetailsSchema,
 } from './tripDetailsForm';
-import { findScheduleError, getTripSchedule, hasSameTimes, rescheduleTrip } from './tripSchedule';
+import { findScheduleError, getTripSchedule, hasSameTimes } from './tripSchedule';
 
 const SUGGESTED_FIELDS = ['clientName', 'propertyAddress', 'purposeId'] as const;
 
@@ -37,7 +38,7 @@ export function createTripEditSchema(trip: Trip) {
         endTime: timeOfDaySchema.nullable(),
       })
       .superRefine((schedule, context) => {
-        // An imported trip may keep its missing or equal times.
+        // A merged or imported trip may keep times that could not be typed.
         if (hasSameTimes(schedule, getTripSchedule(trip))) return;
         const message = findScheduleError(schedule);
         if (message !== null) context.addIssue({ code: 'custom', message });

@@ -1,33 +1,31 @@
 // The date and times of a typed or imported trip, as a form holds them.
-import type { TripEdit } from './applyUserEdit';
 import {
   computeTimestamp,
   convertToInstant,
   DAY_MS,
   getLocalDate,
   getTimeOfDay,
-  type Instant,
   type LocalDate,
   MINUTE_MS,
   resolveUtcOffsetMinutes,
   type TimeOfDay,
   type TimeZone,
 } from './localDate';
-import type { Leg, Trip } from './trip';
+import type { Trip } from './trip';
 
 const DEFAULT_DURATION_MS = 30 * MINUTE_MS;
 const DEFAULT_TIME_STEP_MS = 5 * MINUTE_MS;
 /** Enough for the longest allowed trip. A longer overnight span is a mistyped end time. */
 const MAX_OVERNIGHT_DURATION_MS = 16 * 60 * MINUTE_MS;
 
-/** The times are null for a trip that was imported without them. */
+/** A time is null for a trip that was imported without it. */
 export interface TripSchedule {
   date: LocalDate;
   startTime: TimeOfDay | null;
   endTime: TimeOfDay | null;
 }
 
-interface TimeSpan {
+export interface TimeSpan {
   startTimestamp: number;
   durationMs: number;
   utcOffsetMinutes: number;
@@ -42,13 +40,19 @@ function computeDurationMs(startTime: TimeOfDay, endTime: TimeOfDay): number {
   return (getMsSinceMidnight(endTime) - getMsSinceMidnight(startTime) + DAY_MS) % DAY_MS;
 }
 
+/** Returns 0 for a start time alone, and null without one. */
+export function computeScheduleDurationMs({ startTime, endTime }: TripSchedule): number | null {
+  return startTime === null ? null : computeDurationMs(startTime, endTime ?? startTime);
+}
+
 export function isOvernight({ startTime, endTime }: TripSchedule): boolean {
   return startTime !== null && endTime !== null && endTime < startTime;
 }
 
 export function findScheduleError(schedule: TripSchedule): string | null {
   const { startTime, endTime } = schedule;
-  if (startTime === null || endTime === null) return 'Set both the start and the end time.';
+  if (endTime === null) return null;
+  if (startTime === null) return 'Set the start time too.';
   const durationMs = computeDurationMs(startTime, endTime);
   return durationMs === 0 || (isOvernight(schedule) && durationMs > MAX_OVERNIGHT_DURATION_MS)
     ? 'The end time must be after the start time.'
@@ -76,10 +80,11 @@ export function createDefaultSchedule(timestamp: number, timeZone: TimeZone) {
 }
 
 export function getTripSchedule(trip: Trip): TripSchedule {
+  const hasEndTime = trip.hasTimes && trip.endedAt > trip.startedAt;
   return {
     date: trip.localDate,
     startTime: trip.hasTimes ? getTimeOfDay(trip.startedAt, trip.utcOffsetMinutes) : null,
-    endTime: trip.hasTimes ? getTimeOfDay(trip.endedAt, trip.utcOffsetMinutes) : null,
+    endTime: hasEndTime ? getTimeOfDay(trip.endedAt, trip.utcOffsetMinutes) : null,
   };
 }
 
@@ -103,15 +108,6 @@ export function resolveTimeSpan(
   };
 }
 
-function mapLegTimes(legs: readonly Leg[], mapTimestamp: (timestamp: number) => number): Leg[] {
-  const mapInstant = (instant: Instant) => convertToInstant(mapTimestamp(Date.parse(instant)));
-  return legs.map((leg) => ({
-    ...leg,
-    startedAt: mapInstant(leg.startedAt),
-    endedAt: mapInstant(leg.endedAt),
-  }));
-}
-
 /** Divides `span` equally among `legs`, with no time spent at the stops between them. */
 export function distributeLegTimes<Item>(legs: readonly Item[], span: TimeSpan) {
   const getBoundary = (index: number) =>
@@ -121,21 +117,4 @@ export function distributeLegTimes<Item>(legs: readonly Item[], span: TimeSpan) 
     startedAt: getBoundary(index),
     endedAt: getBoundary(index + 1),
   }));
-}
-
-/** Returns the edit that gives `trip` the date and times of `schedule`. */
-export function rescheduleTrip(trip: Trip, schedule: TripSchedule, timeZone: TimeZone): TripEdit {
-  const { date, startTime, endTime } = schedule;
-  if (startTime && endTime && !hasSameTimes(schedule, getTripSchedule(trip))) {
-    const span = resolveTimeSpan({ date, startTime, endTime }, timeZone);
-    const legs = distributeLegTimes(trip.legs, span);
-    return { legs, utcOffsetMinutes: span.utcOffsetMinutes, hasTimes: true };
-  }
-  if (date === trip.localDate) return {};
-  const storedTime = getTimeOfDay(trip.startedAt, trip.utcOffsetMinutes);
-  const utcOffsetMinutes = resolveUtcOffsetMinutes(date, storedTime, timeZone);
-  const shiftMs =
-    computeTimestamp(date, storedTime, utcOffsetMinutes) -
-    computeTimestamp(trip.localDate, storedTime, trip.utcOffsetMinutes);
-  return { legs: mapLegTimes(trip.legs, (timestamp) => timestamp + shiftMs), utcOffsetMinutes };
 }
