@@ -1,6 +1,5 @@
 import { getItemAt } from './arrays';
 import type { MissedDrive } from './missedDrives';
-import type { TripGroup } from './tours';
 import type { Trip } from './trip';
 
 /** One row of the Inbox. `trips` are in time order. */
@@ -8,9 +7,9 @@ export type InboxItem =
   | { kind: 'trip' | 'tour' | 'expandedTour'; key: string; trips: Trip[] }
   | { kind: 'missedDrive'; key: string; missedDrive: MissedDrive };
 
-function createGroupItem(group: TripGroup): InboxItem {
-  const trips = group.kind === 'tour' ? group.trips : [group.trip];
-  return { kind: group.kind, key: trips.map((trip) => trip.id).join(), trips };
+function createGroupItem(trips: Trip[]): InboxItem {
+  const key = trips.map((trip) => trip.id).join();
+  return { kind: trips.length > 1 ? 'tour' : 'trip', key, trips };
 }
 
 function getStartTimestamp(item: InboxItem): number {
@@ -20,7 +19,7 @@ function getStartTimestamp(item: InboxItem): number {
 
 /** Returns the rows newest first. A missed drive follows the trip that it leads to. */
 export function buildInboxItems(
-  groups: readonly TripGroup[],
+  groups: readonly Trip[][],
   missedDrives: readonly MissedDrive[],
 ): InboxItem[] {
   const missedDriveItems = missedDrives.map((missedDrive): InboxItem => ({
@@ -37,10 +36,7 @@ export function buildInboxItems(
 export function expandTour(items: readonly InboxItem[], tourKey: string | null): InboxItem[] {
   return items.flatMap((item): InboxItem[] =>
     item.kind === 'tour' && item.key === tourKey
-      ? [
-          { ...item, kind: 'expandedTour' },
-          ...item.trips.map((trip) => createGroupItem({ kind: 'trip', trip })),
-        ]
+      ? [{ ...item, kind: 'expandedTour' }, ...item.trips.map((trip) => createGroupItem([trip]))]
       : [item],
   );
 }

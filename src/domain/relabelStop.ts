@@ -1,13 +1,17 @@
 import { computeDistanceMeters, SAME_SPOT_RADIUS_METERS } from './geo';
 import type { Stop } from './stop';
 import type { Leg, Trip } from './trip';
+import { areLegsConnected } from './tripLegs';
 
-export interface StopRelabeling {
-  tripId: string;
-  /** An index in `getStops(trip)`. */
+export interface TripStop {
+  trip: Trip;
+  /** The index of `stop` in `getStops(trip)`. */
   stopIndex: number;
-  /** The stop before the change. */
   stop: Stop;
+}
+
+/** The new `label` of a stop. */
+export interface StopRelabeling extends TripStop {
   label: string | null;
 }
 
@@ -26,19 +30,31 @@ function isSharingLabel(candidate: Stop, stop: Stop): boolean {
  * share its label, or null if no label changes.
  */
 export function relabelLegs(trip: Trip, relabelings: readonly StopRelabeling[]): Leg[] | null {
-  function relabelStop(stop: Stop, stopIndex: number): Stop {
-    const relabeling =
-      relabelings.find(
-        (item) =>
-          item.tripId === trip.id && item.stopIndex === stopIndex && item.stop.label === stop.label,
-      ) ?? relabelings.find((item) => isSharingLabel(stop, item.stop));
+  function findRelabeling(stop: Stop, stopIndex: number | null): StopRelabeling | undefined {
+    const ownRelabeling = relabelings.find(
+      (item) =>
+        item.trip.id === trip.id && item.stopIndex === stopIndex && item.stop.label === stop.label,
+    );
+    // A tour can give one spot two labels. A departure takes that of the latest arrival.
+    const spotRelabelings = relabelings.filter((item) => isSharingLabel(stop, item.stop));
+    const latestRelabeling = spotRelabelings.findLast(
+      (item) => item.trip.startedAt < trip.startedAt,
+    );
+    return ownRelabeling ?? latestRelabeling ?? spotRelabelings[0];
+  }
+
+  function relabelStop(stop: Stop, stopIndex: number | null): Stop {
+    const relabeling = findRelabeling(stop, stopIndex);
     return relabeling && relabeling.label !== stop.label
       ? { ...stop, label: relabeling.label }
       : stop;
   }
 
   const legs = trip.legs.map((leg, legIndex) => {
-    const start = relabelStop(leg.start, legIndex);
+    const previousLeg = trip.legs[legIndex - 1];
+    // In a merged trip, a leg can start away from the stop that has its index.
+    const startsAtStop = !previousLeg || areLegsConnected(previousLeg, leg);
+    const start = relabelStop(leg.start, startsAtStop ? legIndex : null);
     const end = relabelStop(leg.end, legIndex + 1);
     return start === leg.start && end === leg.end ? leg : { ...leg, start, end };
   });

@@ -1,7 +1,7 @@
 import { buildMultiLegTrip } from '../../test/helpers/buildMultiLegTrip';
 import { buildTour } from '../../test/helpers/buildTour';
 import { buildTrip } from '../../test/helpers/buildTrip';
-import { getTourStopRows, getTripStopRows } from './stopRows';
+import { getCardStopRows, getTourStopRows, getTripStopRows } from './stopRows';
 
 function buildTwoLegTrip(source, secondLegOptions) {
   const secondPart = buildTrip({ start: { label: '418 Alder Court' }, ...secondLegOptions });
@@ -39,6 +39,7 @@ test.each([
   ['the end of an import with one time', buildTrip({ source: 'import', durationMinutes: 0 })],
 ])('invents no time for %s', (_, trip) => {
   expect(getTripStopRows(trip)[1].time).toBeUndefined();
+  expect(getCardStopRows([trip])[1].time).toBeUndefined();
 });
 
 test('a tour lists each stay and the drive after it', () => {
@@ -47,4 +48,19 @@ test('a tour lists each stay and the drive after it', () => {
     { time: '8:20 AM', detail: 'Stayed 40 min · drove 5.0 mi' },
     { time: '9:20 AM', detail: undefined },
   ]);
+});
+
+test.each([
+  ['form', getTourStopRows, 'Drove 5.0 mi from Diner'],
+  ['card', getCardStopRows, 'Continues from Diner'],
+])('the %s of a tour does not count an omitted trip as a stay', (_, getRows, expectedDetail) => {
+  const [firstTrip, , thirdTrip] = buildTour(
+    3,
+    (index) => index === 2 && { start: { label: 'Diner' } },
+  );
+
+  expect(getRows([firstTrip, thirdTrip])[1]).toMatchObject({
+    time: '8:20 AM',
+    detail: expectedDetail,
+  });
 });

@@ -1,16 +1,64 @@
-// The text of the stop lists of one trip and of a tour.
+// The text of the stop lists. Each has a row for the start, then one for the end of each leg.
+import { getItemAt } from './arrays';
 import { formatDuration, formatTime } from './formatDate';
 import { formatMiles } from './formatNumber';
-import { isSameStop } from './isSameStop';
-import { getExportLabel, getNearestTownLabel, getStopLabel } from './stop';
-import { computeStopDurationMs, CONTINUATION_RADIUS_METERS } from './tours';
-import { getEndStop, getStartStop, getStops, getTripMiles, type Leg, type Trip } from './trip';
-import { getItemAt } from './arrays';
+import { getExportLabel, getNearestTownLabel, getStopLabel, type Stop } from './stop';
+import type { Trip } from './trip';
+import {
+  areLegsConnected,
+  computeStopDurationMs,
+  getLegMiles,
+  hasLegMiles,
+  listTripLegs,
+  type TripLeg,
+} from './tripLegs';
 
 interface StopRow {
   label: string;
   time?: string;
   detail?: string;
+}
+
+interface StopSummary {
+  stop: Stop;
+  departure?: TripLeg;
+  // A time that was neither recorded nor entered is undefined.
+  arrivalTime?: string;
+  departureTime?: string;
+  durationText?: string;
+  /** Where `departure` starts if not at `stop`, as after a merge or a trip left out of a tour. */
+  originLabel?: string;
+}
+
+function summarizeStop(arrival: TripLeg, departure: TripLeg | undefined): StopSummary {
+  const { trip, end: stop } = arrival;
+  const arrivalTime = formatTime(arrival.endedAt, trip.utcOffsetMinutes);
+  if (!departure) {
+    return trip.hasTimes && trip.endedAt > trip.startedAt ? { stop, arrivalTime } : { stop };
+  }
+  const isConnected = areLegsConnected(arrival, departure);
+  const originLabel = isConnected ? undefined : getExportLabel(departure.start);
+  const durationMs = computeStopDurationMs(arrival, departure);
+  if (!trip.hasTimes || durationMs === 0) return { stop, departure, originLabel };
+  return {
+    stop,
+    departure,
+    originLabel,
+    arrivalTime,
+    departureTime: formatTime(departure.startedAt, departure.trip.utcOffsetMinutes),
+    durationText: isConnected ? formatDuration(durationMs) : undefined,
+  };
+}
+
+function summarizeStops(trips: readonly Trip[]): StopSummary[] {
+  const legs = listTripLegs(trips);
+  const departure = getItemAt(legs, 0);
+  const { hasTimes, startedAt, utcOffsetMinutes } = departure.trip;
+  const departureTime = hasTimes ? formatTime(startedAt, utcOffsetMinutes) : undefined;
+  return [
+    { stop: departure.start, departure, departureTime },
+    ...legs.map((leg, index) => summarizeStop(leg, legs[index + 1])),
+  ];
 }
 
 function joinParts(parts: readonly (string | false | null | undefined)[]): string | undefined {
@@ -19,67 +67,55 @@ function joinParts(parts: readonly (string | false | null | undefined)[]): strin
 }
 
 /** Returns `2:17–2:22 PM`, with both periods where they differ. */
-function formatStayTimes(arrivalTime: string, departureTime: string): string {
-  if (arrivalTime === departureTime) return arrivalTime;
+function formatTimeRange({ arrivalTime, departureTime }: StopSummary): string | undefined {
+  if (!arrivalTime || !departureTime || arrivalTime === departureTime) {
+    return arrivalTime ?? departureTime;
+  }
   return `${arrivalTime.replace(departureTime.slice(-3), '')}–${departureTime}`;
 }
 
-/** Omits a time that was neither recorded nor entered. Such a stop or trip has no duration. */
-function formatStopTime(trip: Trip, arrival?: Leg, departure?: Leg): string | undefined {
-  if (!trip.hasTimes) return undefined;
-  const formatInstant = (instant: string) => formatTime(instant, trip.utcOffsetMinutes);
-  if (!arrival) return formatInstant(trip.startedAt);
-  if (!departure) return trip.endedAt === trip.startedAt ? undefined : formatInstant(trip.endedAt);
-  if (arrival.endedAt === departure.startedAt) return undefined;
-  return formatStayTimes(formatInstant(arrival.endedAt), formatInstant(departure.startedAt));
-}
-
-/** Returns a row for each of `getStops(trip)`. Its detail describes the leg that leaves it. */
+/** For Trip Detail. The detail of a row describes the leg that leaves its stop. */
 export function getTripStopRows(trip: Trip): StopRow[] {
-  // An imported trip with several stops has all of its miles on its last leg.
-  const hasLegMiles = trip.source === 'auto' || trip.legs.every((leg) => Number(leg.miles) > 0);
-  return getStops(trip).map((stop, stopIndex) => {
-    const arrival = trip.legs[stopIndex - 1];
-    const departure = trip.legs[stopIndex];
-    // Merged trips need not meet.
-    const hasGap =
-      arrival && departure && !isSameStop(stop, departure.start, CONTINUATION_RADIUS_METERS);
-    const legParts = departure
-      ? [
-          hasLegMiles && `${formatMiles(departure.miles)} mi`,
-          trip.source === 'auto' &&
-            formatDuration(Date.parse(departure.endedAt) - Date.parse(departure.startedAt)),
-          hasGap && `from ${getExportLabel(departure.start)}`,
-        ]
-      : [];
+  return summarizeStops([trip]).map((summary) => {
+    const { stop, departure, originLabel } = summary;
     return {
       label: getStopLabel(stop),
-      time: formatStopTime(trip, arrival, departure),
-      detail: joinParts([getNearestTownLabel(stop), ...legParts]),
-    };
-  });
-}
-
-/** Returns a row for the start of the first of `trips`, then one for the end of each. */
-export function getTourStopRows(trips: readonly Trip[]): StopRow[] {
-  const firstTrip = getItemAt(trips, 0);
-  return [getStartStop(firstTrip), ...trips.map(getEndStop)].map((stop, stopIndex) => {
-    const arrival = trips[stopIndex - 1];
-    const departure = trips[stopIndex];
-    return {
-      label: getStopLabel(stop),
-      time: formatTime(
-        arrival?.endedAt ?? firstTrip.startedAt,
-        (arrival ?? firstTrip).utcOffsetMinutes,
-      ),
+      time: formatTimeRange(summary),
       detail: joinParts([
-        !(arrival && departure) && getNearestTownLabel(stop),
-        arrival &&
-          departure &&
-          `stayed ${formatDuration(computeStopDurationMs(arrival, departure))}`,
-        departure && `drove ${formatMiles(getTripMiles(departure))} mi`,
-        departure?.isLowSpeed && 'might not be a drive',
+        getNearestTownLabel(stop),
+        departure && hasLegMiles(trip) && `${formatMiles(departure.miles)} mi`,
+        departure &&
+          trip.source === 'auto' &&
+          formatDuration(Date.parse(departure.endedAt) - Date.parse(departure.startedAt)),
+        originLabel && `from ${originLabel}`,
       ]),
     };
   });
+}
+
+export function getTourStopRows(trips: readonly Trip[]): StopRow[] {
+  return summarizeStops(trips).map((summary) => {
+    const { stop, departure, durationText, originLabel } = summary;
+    const miles = departure && getLegMiles(departure.trip, departure);
+    const originSuffix = originLabel ? ` from ${originLabel}` : '';
+    return {
+      label: getStopLabel(stop),
+      time: summary.arrivalTime ?? summary.departureTime,
+      detail: joinParts([
+        durationText ? `stayed ${durationText}` : getNearestTownLabel(stop),
+        miles && `drove ${formatMiles(miles)} mi${originSuffix}`,
+        departure?.trip.isLowSpeed && 'might not be a drive',
+      ]),
+    };
+  });
+}
+
+/** For the Inbox card of one trip or of a tour. */
+export function getCardStopRows(trips: readonly Trip[]): (StopRow & { stop: Stop })[] {
+  return summarizeStops(trips).map(({ stop, originLabel, ...summary }) => ({
+    stop,
+    label: getExportLabel(stop),
+    time: summary.durationText ?? summary.arrivalTime ?? summary.departureTime,
+    detail: originLabel && `Continues from ${originLabel}`,
+  }));
 }

@@ -64,6 +64,12 @@ describe('findLastDrivenMiles', () => {
     expect(findLastDrivenMiles([buildMultiLegTrip()], signShop, house)).toBe('5.3');
   });
 
+  test('ignores the legs of an import, which has only a total', () => {
+    const trip = buildMultiLegTrip({ source: 'import', legMiles: ['0', '12.4'] });
+
+    expect(findLastDrivenMiles([trip], signShop, house)).toBeNull();
+  });
+
   test('ignores a trip that made a detour between the places', () => {
     expect(findLastDrivenMiles([buildMultiLegTrip()], office, house)).toBeNull();
   });

@@ -3,6 +3,7 @@ import type { NamedLocation } from './namedLocation';
 import { createStop, type Stop } from './stop';
 import { getTextKey } from './textKey';
 import { getStops, type Trip } from './trip';
+import { getLegMiles } from './tripLegs';
 
 const MAX_MATCH_COUNT = 5;
 
@@ -79,11 +80,12 @@ export function findSuggestion<Item extends Suggestion>(
 }
 
 function findDirectMiles(tripsNewestFirst: readonly Trip[], start: Stop, end: Stop): string | null {
-  for (const { legs, milesOverride } of tripsNewestFirst) {
-    // An override of several legs does not say which leg was wrong.
-    if (milesOverride !== null && legs.length > 1) continue;
-    const leg = legs.find((item) => isSameStop(item.start, start) && isSameStop(item.end, end));
-    if (leg) return milesOverride ?? leg.miles;
+  for (const trip of tripsNewestFirst) {
+    const leg = trip.legs.find(
+      (item) => isSameStop(item.start, start) && isSameStop(item.end, end),
+    );
+    const miles = leg && getLegMiles(trip, leg);
+    if (miles) return miles;
   }
   return null;
 }

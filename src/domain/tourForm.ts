@@ -1,19 +1,23 @@
-// The Tour form. `trips` is in time order, and each address belongs to the trip at its index.
+// The Tour form. Each address belongs to the stop at its index in `Tour.stops`.
 import { z } from 'zod';
 import type { TripEdit } from './applyUserEdit';
+import { getItemAt } from './arrays';
 import { idSchema } from './fieldSchemas';
 import { formatDate, formatRelativeDate } from './formatDate';
 import { optionalLabelField } from './formFields';
 import { type LocalDate, shiftLocalDate } from './localDate';
-import type { PropertyMemory } from './propertyMemory';
+import { suggestPurposeId } from './propertyMemory';
 import { SHOWING_PURPOSE_ID } from './purpose';
 import type { StopRelabeling } from './relabelStop';
 import { getDistinctTexts } from './textKey';
-import { getEndStop, type Trip } from './trip';
+import { findSharedAddress, getInitialAddress, type Tour, type TourStop } from './tourStops';
+import type { Trip } from './trip';
 
 export const tourSchema = z.object({
   clientName: optionalLabelField,
   purposeId: idSchema.nullable(),
+  /** True while `purposeId` is neither stored nor chosen, so that a suggestion may replace it. */
+  isDefaultPurpose: z.boolean(),
   addresses: z.array(optionalLabelField),
 });
 
@@ -28,51 +32,51 @@ export function formatTourTitle(date: LocalDate, today: LocalDate): string {
     : `${formatDate(date, 'MMM d')} Tour`;
 }
 
-/** A named location has a name already and takes no address. */
-export function hasAddressInput(trip: Trip): boolean {
-  return getEndStop(trip).locationId === null;
-}
-
-export function listTourValues(trips: readonly Trip[], field: 'clientName' | 'purposeId') {
+export function listTourValues({ trips }: Tour, field: 'clientName' | 'purposeId'): string[] {
   return getDistinctTexts(trips.map((trip) => trip[field]));
 }
 
 /** A field on which the trips disagree starts empty, so that saving leaves each trip's own value. */
-export function getTourValues(
-  trips: readonly Trip[],
-  memories: readonly (PropertyMemory | null)[],
-): TourValues {
-  const clientNames = listTourValues(trips, 'clientName');
-  const purposeIds = listTourValues(trips, 'purposeId');
+export function getTourValues(tour: Tour): TourValues {
+  const clientNames = listTourValues(tour, 'clientName');
+  const purposeIds = listTourValues(tour, 'purposeId');
   return {
     clientName: clientNames.length > 1 ? '' : (clientNames[0] ?? ''),
     purposeId: purposeIds.length > 1 ? null : (purposeIds[0] ?? SHOWING_PURPOSE_ID),
-    addresses: trips.map((trip, index) => {
-      if (!hasAddressInput(trip)) return '';
-      // The last stop is usually the user's home or office, so its label is not a property.
-      const label = index < trips.length - 1 ? getEndStop(trip).label : null;
-      return trip.propertyAddress ?? memories[index]?.propertyAddress ?? label ?? '';
-    }),
+    isDefaultPurpose: purposeIds.length === 0,
+    addresses: tour.stops.map((_, index) => getInitialAddress(tour, index) ?? ''),
   };
+}
+
+/** Returns the purpose that replaces the default for the trip that ends at a stop, or null. */
+export function suggestStopPurposeId(
+  { memory }: TourStop,
+  { clientName, isDefaultPurpose }: Pick<TourOutput, 'clientName' | 'isDefaultPurpose'>,
+): string | null {
+  return memory && isDefaultPurpose ? suggestPurposeId(memory, clientName ?? '') : null;
 }
 
 /** An empty input leaves the trip's own value. */
-export function getTourEdit(trip: Trip, tripIndex: number, output: TourOutput): TripEdit {
+export function getTourEdit(tour: Tour, trip: Trip, output: TourOutput): TripEdit {
+  const endIndex = tour.stops.findLastIndex((tourStop) => tourStop.trip.id === trip.id);
+  const suggestedPurposeId = suggestStopPurposeId(getItemAt(tour.stops, endIndex), output);
   return {
     ...(trip.status === 'unclassified' && { status: 'business' }),
     clientName: output.clientName ?? trip.clientName,
-    purposeId: output.purposeId ?? trip.purposeId,
-    propertyAddress: output.addresses[tripIndex] ?? trip.propertyAddress,
+    purposeId: suggestedPurposeId ?? output.purposeId ?? trip.purposeId,
+    propertyAddress:
+      output.addresses[endIndex] ??
+      trip.propertyAddress ??
+      findSharedAddress(tour, endIndex, output.addresses),
   };
 }
 
-/** An address names its stop, unless the stop has a label and the address is unchanged. */
-export function getTourRelabelings(trips: readonly Trip[], output: TourOutput): StopRelabeling[] {
-  return trips.flatMap((trip, index) => {
-    const stop = getEndStop(trip);
+/** An address names its stop. It replaces an existing label only if the user changed it. */
+export function getTourRelabelings(tour: Tour, output: TourOutput): StopRelabeling[] {
+  return tour.stops.flatMap(({ trip, stopIndex, stop }, index) => {
     const label = output.addresses[index] ?? null;
     if (label === null || label === stop.label) return [];
-    if (stop.label !== null && label === trip.propertyAddress) return [];
-    return { tripId: trip.id, stopIndex: trip.legs.length, stop, label };
+    if (stop.label !== null && label === getInitialAddress(tour, index)) return [];
+    return { trip, stopIndex, stop, label };
   });
 }

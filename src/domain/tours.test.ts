@@ -1,29 +1,41 @@
 import { SAMPLE_PLACES } from '../../dev/fakes/samplePlaces';
 import { buildTour, TOUR_PLACES } from '../../test/helpers/buildTour';
-import { findBusinessTour, groupTours } from './tours';
+import { findBusinessTour, groupUnclassifiedTrips, listGapDates } from './tours';
 
-function getGroupSizes(tripsOldestFirst) {
-  return groupTours([...tripsOldestFirst].reverse()).map((group) => group.trips?.length ?? 1);
+const LUNCH = { status: 'personal', classifiedBy: 'user' };
+
+function getGroupSizes(trips) {
+  return groupUnclassifiedTrips(trips).map((group) => group.length);
 }
 
 function buildTourWithThirdTrip(options) {
   return buildTour(3, (index) => (index === 2 ? options : {}));
 }
 
-describe('groupTours', () => {
+describe('groupUnclassifiedTrips', () => {
   test('groups three consecutive trips in time order', () => {
     const trips = buildTour(3);
 
-    expect(groupTours([...trips].reverse())).toEqual([{ kind: 'tour', trips }]);
+    expect(groupUnclassifiedTrips(trips)).toEqual([trips]);
   });
 
-  test('leaves two consecutive trips separate, newest first', () => {
-    const [firstTrip, secondTrip] = buildTour(2);
+  test('leaves two consecutive trips separate', () => {
+    expect(getGroupSizes(buildTour(2))).toEqual([1, 1]);
+  });
 
-    expect(groupTours([secondTrip, firstTrip])).toEqual([
-      { kind: 'trip', trip: secondTrip },
-      { kind: 'trip', trip: firstTrip },
-    ]);
+  test.each([0, 1, 2])(
+    'keeps the others together after the user classifies trip %i',
+    (lunchIndex) => {
+      const trips = buildTour(3, (index) => index === lunchIndex && LUNCH);
+
+      expect(groupUnclassifiedTrips(trips)).toEqual([trips.toSpliced(lunchIndex, 1)]);
+    },
+  );
+
+  test('does not count an auto-classified trip', () => {
+    const trips = buildTourWithThirdTrip({ status: 'personal', classifiedBy: 'namedLocation' });
+
+    expect(getGroupSizes(trips)).toEqual([1, 1]);
   });
 
   test('continues after a stop of 90 minutes', () => {
@@ -52,7 +64,7 @@ describe('groupTours', () => {
   test('ends at a stop at a named location', () => {
     const end = { position: TOUR_PLACES[3].position, locationId: 'office' };
 
-    expect(getGroupSizes(buildTour(7, (index) => (index === 2 ? { end } : {})))).toEqual([4, 3]);
+    expect(getGroupSizes(buildTour(7, (index) => (index === 2 ? { end } : {})))).toEqual([3, 4]);
   });
 
   test('joins typed stops by label in any letter case', () => {
@@ -65,6 +77,16 @@ describe('groupTours', () => {
   });
 });
 
+describe('listGapDates', () => {
+  test('lists the date of a tour that lacks a trip', () => {
+    expect(listGapDates(buildTour(5).toSpliced(2, 1))).toEqual(['2026-03-10']);
+  });
+
+  test('omits the date of a whole tour', () => {
+    expect(listGapDates(buildTour(5))).toEqual([]);
+  });
+});
+
 describe('findBusinessTour', () => {
   test('returns the auto-classified run that contains the trip', () => {
     const trips = buildTour(4, () => ({ status: 'business', classifiedBy: 'workHours' }));
@@ -72,10 +94,10 @@ describe('findBusinessTour', () => {
     expect(findBusinessTour(trips, trips[1].id)).toEqual(trips);
   });
 
-  test('ends the run at a personal trip', () => {
+  test('omits a personal trip and continues after it', () => {
     const trips = buildTour(5, (index) => ({ status: index === 3 ? 'personal' : 'business' }));
 
-    expect(findBusinessTour(trips, trips[0].id)).toEqual(trips.slice(0, 3));
+    expect(findBusinessTour(trips, trips[0].id)).toEqual(trips.toSpliced(3, 1));
   });
 
   test('returns null for a run of personal trips', () => {

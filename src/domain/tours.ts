@@ -1,63 +1,68 @@
-import { isSameStop } from './isSameStop';
-import { MINUTE_MS } from './localDate';
-import { getEndStop, getStartStop, type Trip } from './trip';
+// A tour is a run of three or more consecutive trips, however the user has classified them since.
+// Classifying one of its trips alone therefore leaves the others together.
+import { getItemAt, groupItems } from './arrays';
+import { type LocalDate, MINUTE_MS } from './localDate';
+import { getEndStop, type Trip } from './trip';
+import { areLegsConnected, computeStopDurationMs } from './tripLegs';
 
 const MIN_TOUR_TRIP_COUNT = 3;
 const MAX_STOP_DURATION_MS = 90 * MINUTE_MS;
-/** Wider than one spot, because moving the car less than the minimum trip distance is not logged. */
-export const CONTINUATION_RADIUS_METERS = 500;
 
-/** The `trips` of a tour are in time order. */
-export type TripGroup = { kind: 'trip'; trip: Trip } | { kind: 'tour'; trips: Trip[] };
-
-/** Returns the time between the end of `previous` and the start of `next`. */
-export function computeStopDurationMs(
-  previous: Pick<Trip, 'endedAt'>,
-  next: Pick<Trip, 'startedAt'>,
-): number {
-  return Date.parse(next.startedAt) - Date.parse(previous.endedAt);
+function canShareTour(earlier: Trip, later: Trip): boolean {
+  return (
+    earlier.localDate === later.localDate &&
+    earlier.hasTimes &&
+    later.hasTimes &&
+    getEndStop(earlier).locationId === null
+  );
 }
 
 function isContinuation(previous: Trip, next: Trip): boolean {
-  if (previous.localDate !== next.localDate || previous.status !== next.status) return false;
-  const stop = getEndStop(previous);
-  const stopDurationMs = computeStopDurationMs(previous, next);
+  if (!canShareTour(previous, next)) return false;
+  const arrival = getItemAt(previous.legs, -1);
+  const departure = getItemAt(next.legs, 0);
+  const durationMs = computeStopDurationMs(arrival, departure);
   return (
-    previous.hasTimes &&
-    next.hasTimes &&
-    stopDurationMs >= 0 &&
-    stopDurationMs <= MAX_STOP_DURATION_MS &&
-    stop.locationId === null &&
-    isSameStop(stop, getStartStop(next), CONTINUATION_RADIUS_METERS)
+    durationMs >= 0 && durationMs <= MAX_STOP_DURATION_MS && areLegsConnected(arrival, departure)
   );
 }
 
-function splitIntoRuns(tripsOldestFirst: readonly Trip[]): Trip[][] {
+function findTours(tripsOldestFirst: readonly Trip[]): Trip[][] {
   const runs: Trip[][] = [];
   for (const trip of tripsOldestFirst) {
     const run = runs.at(-1);
-    const previousTrip = run?.at(-1);
-    if (run && previousTrip && isContinuation(previousTrip, trip)) run.push(trip);
+    if (run && isContinuation(getItemAt(run, -1), trip)) run.push(trip);
     else runs.push([trip]);
   }
-  return runs;
+  return runs.filter((run) => run.length >= MIN_TOUR_TRIP_COUNT);
 }
 
-/** Groups the Inbox's unclassified trips into tours and single trips, newest group first. */
-export function groupTours(tripsNewestFirst: readonly Trip[]): TripGroup[] {
-  return splitIntoRuns([...tripsNewestFirst].reverse())
-    .flatMap((trips): TripGroup[] =>
-      trips.length >= MIN_TOUR_TRIP_COUNT
-        ? [{ kind: 'tour', trips }]
-        : trips.map((trip) => ({ kind: 'trip', trip })),
-    )
-    .reverse();
+/** Returns the dates on which a classified trip may connect two of the unclassified ones. */
+export function listGapDates(unclassifiedOldestFirst: readonly Trip[]): LocalDate[] {
+  const tripsAfterGap = unclassifiedOldestFirst.filter((trip, index) => {
+    const previous = unclassifiedOldestFirst[index - 1];
+    return previous && canShareTour(previous, trip) && !isContinuation(previous, trip);
+  });
+  return [...new Set(tripsAfterGap.map((trip) => trip.localDate))];
 }
 
-/** Returns the run of business trips that forms a tour with `tripId`, or null if there is none. */
-export function findBusinessTour(tripsOldestFirst: readonly Trip[], tripId: string): Trip[] | null {
-  const run = splitIntoRuns(tripsOldestFirst).find((trips) =>
-    trips.some((trip) => trip.id === tripId && trip.status === 'business'),
+/**
+ * Groups the unclassified trips by tour. A trip outside any tour is a group of one. An
+ * auto-classified trip was never in the Inbox, so it does not count toward a tour there.
+ */
+export function groupUnclassifiedTrips(tripsOldestFirst: readonly Trip[]): Trip[][] {
+  const tours = findTours(
+    tripsOldestFirst.filter(({ classifiedBy }) => classifiedBy === null || classifiedBy === 'user'),
   );
-  return run && run.length >= MIN_TOUR_TRIP_COUNT ? run : null;
+  const toursByTrip = new Map(tours.flatMap((tour) => tour.map((trip) => [trip, tour] as const)));
+  const unclassifiedTrips = tripsOldestFirst.filter((trip) => trip.status === 'unclassified');
+  return [...groupItems(unclassifiedTrips, (trip) => toursByTrip.get(trip) ?? trip).values()];
+}
+
+/** Returns the business trips of the tour of the business trip `tripId`, if there are several. */
+export function findBusinessTour(tripsOldestFirst: readonly Trip[], tripId: string): Trip[] | null {
+  const businessTrips = findTours(tripsOldestFirst)
+    .map((tour) => tour.filter((trip) => trip.status === 'business'))
+    .find((trips) => trips.length > 1 && trips.some((trip) => trip.id === tripId));
+  return businessTrips ?? null;
 }

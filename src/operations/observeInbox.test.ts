@@ -52,3 +52,14 @@ test('lists a missed drive between its two trips', async () => {
     firstTrip.id,
   ]);
 });
+
+test('keeps the rest of last year’s tour together after one trip is classified', async () => {
+  const trips = buildTour(5, (index) => ({
+    date: '2025-06-03',
+    ...(index === 2 && { status: 'personal', classifiedBy: 'user' }),
+  }));
+
+  const inbox = await readInbox(trips);
+
+  expect(inbox.items).toMatchObject([{ kind: 'tour', trips: trips.toSpliced(2, 1) }]);
+});

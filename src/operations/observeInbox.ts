@@ -4,8 +4,9 @@ import { getItemAt } from '../domain/arrays';
 import { buildInboxItems, type InboxItem } from '../domain/inboxItems';
 import { type LocalDate, shiftLocalDate } from '../domain/localDate';
 import { findMissedDrives, type MissedDrive } from '../domain/missedDrives';
-import { groupTours } from '../domain/tours';
+import { groupUnclassifiedTrips, listGapDates } from '../domain/tours';
 import type { Trip } from '../domain/trip';
+import { findDayTrips } from './findSurroundingTrips';
 
 export const INBOX_PAGE_SIZE = 50;
 /** Older gaps are not offered: the user can no longer be expected to remember the drive. */
@@ -27,7 +28,7 @@ interface Inbox {
 export function observeInbox(core: Core, today: LocalDate, limit: number): Observable<Inbox> {
   const { trips } = core.database;
   return combineLatest([
-    observeWholeDays(core, limit),
+    observeWholeDays(core, limit).pipe(switchMap((page) => observeTripGroups(core, page))),
     observeMissedDrives(core, today),
     trips.observeRead(() => trips.countTrips(UNCLASSIFIED_QUERY)),
     trips.observeTrips({
@@ -36,9 +37,9 @@ export function observeInbox(core: Core, today: LocalDate, limit: number): Obser
       limit: ROUTE_HISTORY_TRIP_COUNT,
     }),
   ]).pipe(
-    map(([loadedTrips, missedDrives, unclassifiedCount, routeHistory]) => ({
-      items: buildInboxItems(groupTours(loadedTrips), missedDrives),
-      loadedTripCount: loadedTrips.length,
+    map(([groups, missedDrives, unclassifiedCount, routeHistory]) => ({
+      items: buildInboxItems(groups, missedDrives),
+      loadedTripCount: groups.flat().length,
       unclassifiedCount,
       routeHistory,
     })),
@@ -61,6 +62,17 @@ function observeWholeDays(core: Core, limit: number): Observable<Trip[]> {
         : observeWholeDays(core, limit * 2);
     }),
   );
+}
+
+/** Groups a page of unclassified trips. It reads a whole day only where a tour may have a gap. */
+function observeTripGroups(core: Core, pageNewestFirst: readonly Trip[]): Observable<Trip[][]> {
+  const page = [...pageNewestFirst].reverse();
+  const gapDates = listGapDates(page);
+  const otherTrips = page.filter((trip) => !gapDates.includes(trip.localDate));
+  return core.database.trips.observeRead(async () => {
+    const gapDays = await Promise.all(gapDates.map((date) => findDayTrips(core, date)));
+    return [otherTrips, ...gapDays].flatMap(groupUnclassifiedTrips);
+  });
 }
 
 function observeMissedDrives({ database }: Core, today: LocalDate): Observable<MissedDrive[]> {

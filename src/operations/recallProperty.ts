@@ -9,6 +9,7 @@ import {
   summarizeVisits,
 } from '../domain/propertyMemory';
 import { getEndStop, type Trip } from '../domain/trip';
+import { findDayTrips } from './findSurroundingTrips';
 
 const MAX_NEARBY_TRIP_COUNT = 50;
 /** Each visit costs one query for the trips of its day. */
@@ -16,11 +17,10 @@ const MAX_VISIT_COUNT = 8;
 
 /** Resolves to what earlier business trips recorded about the end of `trip`, or to null. */
 export async function recallProperty(core: Core, trip: Trip): Promise<PropertyMemory | null> {
-  const { trips } = core.database;
   const stop = getEndStop(trip);
   if (!stop.position) return null;
   const location = findNamedLocation(core.settingsStore.namedLocations, stop.position);
-  const nearbyTrips = await trips.findTripsEndingNear(
+  const nearbyTrips = await core.database.trips.findTripsEndingNear(
     stop.position,
     SAME_SPOT_RADIUS_METERS,
     MAX_NEARBY_TRIP_COUNT,
@@ -30,8 +30,7 @@ export async function recallProperty(core: Core, trip: Trip): Promise<PropertyMe
   );
   const propertyVisits: Trip[] = [];
   for (const visit of earlierVisits.slice(0, MAX_VISIT_COUNT)) {
-    const range = { startDate: visit.localDate, endDate: visit.localDate };
-    const sameDayTrips = await trips.findTrips({ range, order: 'oldestFirst' });
+    const sameDayTrips = await findDayTrips(core, visit.localDate);
     if (!isReturnTrip(visit, sameDayTrips)) propertyVisits.push(visit);
   }
   return summarizeVisits(propertyVisits);

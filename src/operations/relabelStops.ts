@@ -14,7 +14,7 @@ export async function relabelStops(
   core: Core,
   trips: readonly Trip[],
   relabelings: readonly StopRelabeling[],
-  getEdit: (trip: Trip, tripIndex: number) => TripEdit = () => ({}),
+  getEdit: (trip: Trip) => TripEdit = () => ({}),
 ): Promise<void> {
   // The spots come first, so that a retry after a failed write still has labels to apply.
   for (const { stop, label } of relabelings) {
@@ -25,7 +25,7 @@ export async function relabelStops(
     .filter((trip) => !tripIds.includes(trip.id) && relabelLegs(trip, relabelings) !== null)
     .map((trip) => trip.id);
   await editTrips(core, [...tripIds, ...neighborIds], (trip) => ({
-    ...(tripIds.includes(trip.id) && getEdit(trip, tripIds.indexOf(trip.id))),
+    ...(tripIds.includes(trip.id) && getEdit(trip)),
     legs: relabelLegs(trip, relabelings) ?? trip.legs,
   }));
 }

@@ -2,6 +2,7 @@ import { buildTour, TOUR_PLACES } from '../../test/helpers/buildTour';
 import { buildTrip } from '../../test/helpers/buildTrip';
 import { createTestCore } from '../../test/helpers/createTestCore';
 import { getTourValues, tourSchema } from '../domain/tourForm';
+import { createTour } from '../domain/tourStops';
 import { createTripEditSchema, getTripEditValues } from '../domain/tripEditForm';
 import { saveTour, saveTripEdit } from './saveTripForms';
 
@@ -9,7 +10,8 @@ describe('saveTour', () => {
   async function submitTour(trips, changes) {
     const { core } = await createTestCore();
     await core.database.trips.insertTrips(trips);
-    await saveTour(core, trips, tourSchema.parse({ ...getTourValues(trips, []), ...changes }));
+    const tour = createTour(trips, []);
+    await saveTour(core, tour, tourSchema.parse({ ...getTourValues(tour), ...changes }));
     return { core, savedTrips: await core.database.trips.findTrips({ order: 'oldestFirst' }) };
   }
 

@@ -5,6 +5,7 @@ import { createManualTrip, type ManualTripOutput } from '../domain/manualTripFor
 import type { PropertyMemory } from '../domain/propertyMemory';
 import { getTextKey } from '../domain/textKey';
 import { getTourEdit, getTourRelabelings, type TourOutput } from '../domain/tourForm';
+import type { Tour } from '../domain/tourStops';
 import type { Trip } from '../domain/trip';
 import { getTripEdit, type TripEditOutput } from '../domain/tripEditForm';
 import { getCurrentInstant } from './currentTime';
@@ -48,13 +49,9 @@ export async function saveTripEdit(
   return getItemAt(nextTrips, 0);
 }
 
-export async function saveTour(
-  core: Core,
-  trips: readonly Trip[],
-  output: TourOutput,
-): Promise<void> {
-  const clientName = await resolveFormClient(core, output.clientName, trips);
-  await relabelStops(core, trips, getTourRelabelings(trips, output), (trip, tripIndex) =>
-    getTourEdit(trip, tripIndex, { ...output, clientName }),
+export async function saveTour(core: Core, tour: Tour, output: TourOutput): Promise<void> {
+  const clientName = await resolveFormClient(core, output.clientName, tour.trips);
+  await relabelStops(core, tour.trips, getTourRelabelings(tour, output), (trip) =>
+    getTourEdit(tour, trip, { ...output, clientName }),
   );
 }

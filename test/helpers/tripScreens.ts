@@ -15,6 +15,12 @@ export async function renderTripDetail(trip, options = {}) {
   return app;
 }
 
+/** Renders the app with the Tour form open on `trips`. */
+export function renderTour(trips, earlierTrips = []) {
+  const params = { tripIds: trips.map((trip) => trip.id) };
+  return renderApp({ trips: [...earlierTrips, ...trips], route: 'Tour', params });
+}
+
 export function readTrips(core) {
   return core.database.trips.findTrips({ order: 'oldestFirst' });
 }

@@ -38,6 +38,12 @@ test('a low-speed trip says that it might not be a drive', async () => {
   expect(await screen.findByText('Might not be a drive')).toBeOnTheScreen();
 });
 
+test('a tour marks the trip that might not be a drive', async () => {
+  await renderApp({ trips: buildTour(3, (index) => ({ isLowSpeed: index === 1 })) });
+
+  expect(await screen.findByText('Might not be a drive')).toBeOnTheScreen();
+});
+
 test('an unnamed stop opens its label editor', async () => {
   const trip = buildTrip({ end: { nearestTown: 'Frisco, TX' } });
   const { user } = await renderApp({ trips: [trip] });

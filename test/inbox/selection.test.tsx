@@ -48,6 +48,18 @@ test('setting a purpose makes the selected trips business', async () => {
   expect(await getStoredTrips()).toMatchObject([expected, expected, TRIPS[2]]);
 });
 
+test('a deleted purpose is not offered', async () => {
+  const purposes = [
+    { id: 'staging', label: 'Staging', builtIn: false, isArchived: true, sort: 20 },
+  ];
+  const { user } = await renderApp({ trips: TRIPS, purposes });
+
+  await pressButtons(user, 'Select', 'Select all', 'More', 'Set purpose');
+
+  await screen.findByText('Open House');
+  expect(screen.queryByText('Staging')).not.toBeOnTheScreen();
+});
+
 test('Undo restores the trips that received a purpose', async () => {
   const { user, getStoredTrips } = await renderSelection();
 

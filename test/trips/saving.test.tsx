@@ -1,11 +1,20 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { buildTrack } from '../../dev/fakes/buildTrack';
+import { MINUTE_MS } from '../../src/domain/localDate';
 import { editTrips } from '../../src/operations/editTrips';
-import { buildTour } from '../helpers/buildTour';
+import { buildTour, TOUR_PLACES } from '../helpers/buildTour';
 import { buildTrip } from '../helpers/buildTrip';
+import { deliverFixes } from '../helpers/deliverFixes';
 import { fillField, pressButton } from '../helpers/formControls';
 import { goBack, openRoute, pressDialogButton, waitForRoute } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
-import { chooseRadio, fillManualTrip, renderTripDetail, submitForm } from '../helpers/tripScreens';
+import {
+  chooseRadio,
+  fillManualTrip,
+  readTrips,
+  renderTripDetail,
+  submitForm,
+} from '../helpers/tripScreens';
 
 const TRIPS = buildTour(3, () => ({ status: 'business' }));
 
@@ -75,6 +84,28 @@ test('shows the error of a business field that Personal would hide', async () =>
   await pressButton(user, 'Save');
 
   expect(await screen.findByText('Enter an amount, like 6.00.')).toBeOnTheScreen();
+});
+
+test('a form that was edited at a short stop can be saved after driving on', async () => {
+  const [office, house, nextHouse] = TOUR_PLACES.map((place) => place.position);
+  const app = await renderApp({ settings: { autoTracking: true } });
+  const recordSteps = (start, ...steps) =>
+    act(() =>
+      deliverFixes(app.core, buildTrack(start, app.services.clock.getTimestamp() + 1_000, steps)),
+    );
+  await recordSteps(
+    office,
+    { type: 'drive', to: house },
+    { type: 'stop', durationMs: 5 * MINUTE_MS },
+  );
+  const [trip] = await readTrips(app.core);
+  await openRoute('TripDetail', { tripId: trip.id });
+  await fillField(app.user, 'Notes', 'Lockbox');
+
+  await recordSteps(house, { type: 'drive', to: nextHouse });
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
+  expect(await submitForm(app)).toMatchObject([{ id: trip.id, notes: 'Lockbox' }]);
 });
 
 describe('after the stored trip changes under an edited form', () => {

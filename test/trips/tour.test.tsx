@@ -1,35 +1,22 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { buildShowingsTrack } from '../../dev/fakes/buildTrack';
 import { buildTour, TOUR_PLACES } from '../helpers/buildTour';
 import { buildTrip } from '../helpers/buildTrip';
 import { TEST_TIMESTAMP } from '../helpers/createTestCore';
 import { deliverFixes } from '../helpers/deliverFixes';
 import { fillField, pressButton } from '../helpers/formControls';
-import {
-  getCurrentRoute,
-  performSwipe,
-  pressDialogButton,
-  waitForRoute,
-} from '../helpers/nativeControls';
+import { getCurrentRoute, performSwipe, waitForRoute } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
 import {
   chooseRadio,
   chooseTripAction,
   readTrips,
+  renderTour,
   renderTripDetail,
   submitForm,
 } from '../helpers/tripScreens';
 
-function renderTour(earlierTrips = []) {
-  const trips = buildTour(3, () => ({ status: 'business' }));
-  const params = { tripIds: trips.map((trip) => trip.id) };
-  return renderApp({ trips: [...earlierTrips, ...trips], route: 'Tour', params });
-}
-
-async function pasteAddresses({ services, user }, text) {
-  services.clipboard.readText.mockResolvedValue(text);
-  await pressButton(user, 'Paste addresses');
-}
+const TRIPS = buildTour(3, () => ({ status: 'business' }));
 
 test('a replayed six-house tour takes one swipe, the client’s name and two taps', async () => {
   const app = await renderApp({
@@ -47,8 +34,30 @@ test('a replayed six-house tour takes one swipe, the client’s name and two tap
   );
 });
 
+test('after lunch is classified alone, the rest of the tour takes one swipe and one form', async () => {
+  const trips = buildTour(5);
+  const app = await renderApp({ trips });
+  await pressButton(app.user, '5 trips in a row');
+  const lunchCard = within(await screen.findByTestId(`card-${trips[2].id}`));
+  await app.user.press(lunchCard.getByRole('button', { name: 'Personal' }));
+  await screen.findByText('4 trips in a row');
+
+  await performSwipe(`swipe-${trips[0].id}`, 'right');
+  await fillField(app.user, 'Client', 'Sample Buyer');
+
+  const showing = { status: 'business', clientName: 'Sample Buyer' };
+  const lunch = { status: 'personal', clientName: null };
+  expect(await submitForm(app, 'Save 4 trips')).toMatchObject([
+    showing,
+    showing,
+    lunch,
+    showing,
+    showing,
+  ]);
+});
+
 test('the chosen purpose is saved on every trip', async () => {
-  const app = await renderTour();
+  const app = await renderTour(TRIPS);
 
   await pressButton(app.user, 'Purpose, Showing');
   await chooseRadio(app.user, 'Property Preview');
@@ -58,57 +67,67 @@ test('the chosen purpose is saved on every trip', async () => {
   );
 });
 
-test('a pasted list fills the stops in order', async () => {
-  const app = await renderTour();
-
-  await pasteAddresses(app, '1. 72 Birch Lane\r\n\r\n2. 1905 Canyon Road\r\n');
-  await screen.findByText('Filled 2 of 3 stops');
-  const trips = await submitForm(app, 'Save 3 trips');
-
-  expect(trips.map((trip) => trip.propertyAddress)).toEqual([
-    '72 Birch Lane',
-    '1905 Canyon Road',
-    null,
-  ]);
-});
-
-test('a paste says how many addresses did not fit', async () => {
-  await pasteAddresses(await renderTour(), '1 A St\n2 B St\n3 C St\n4 D St');
-
-  expect(await screen.findByText('Filled 3 stops. 1 address left over.')).toBeOnTheScreen();
-});
-
-test('undoing a paste restores the typed address', async () => {
-  const app = await renderTour();
-  await fillField(app.user, 'Address of stop 1', '9 Typed Road');
-  await pasteAddresses(app, '72 Birch Lane');
-
-  await pressButton(app.user, 'Undo');
-
-  expect(screen.getByLabelText('Address of stop 1')).toHaveDisplayValue('9 Typed Road');
-});
-
-test('an empty clipboard gets an explanation', async () => {
-  const app = await renderTour();
-
-  await pasteAddresses(app, '');
-
-  expect((await pressDialogButton(app.services, 'OK')).message).toContain('Copy your list');
-});
-
-test('suggests the address of a house that was visited before', async () => {
+describe('a house that was shown before', () => {
   const { address, position } = TOUR_PLACES[2];
-  await renderTour([
-    buildTrip({
-      date: '2026-03-03',
-      status: 'business',
-      propertyAddress: address,
-      end: { position },
-    }),
-  ]);
+  const showing = buildTrip({
+    date: '2025-12-30',
+    status: 'business',
+    purposeId: 'showing',
+    clientName: 'Sample Buyer',
+    propertyAddress: address,
+    end: { position },
+  });
 
-  expect(await screen.findByLabelText('Address of stop 2')).toHaveDisplayValue(address);
-  expect(screen.getByText('Here Mar 3')).toBeOnTheScreen();
+  async function renderTourFor(clientName) {
+    const app = await renderTour(TRIPS, [showing]);
+    await fillField(app.user, 'Client', clientName);
+    return app;
+  }
+
+  async function savePurposeIds(app) {
+    const [, ...trips] = await submitForm(app, 'Save 3 trips');
+    return trips.map((trip) => trip.purposeId);
+  }
+
+  test('suggests its address and says when, across the new year', async () => {
+    await renderTour(TRIPS, [showing]);
+
+    expect(await screen.findByLabelText('Address of stop 2')).toHaveDisplayValue(address);
+    expect(screen.getByText('Here Dec 30, 2025')).toBeOnTheScreen();
+  });
+
+  test('is a Second Showing for the same client', async () => {
+    const app = await renderTourFor('sample buyer');
+
+    expect(screen.getByText('Second Showing')).toBeOnTheScreen();
+    expect(await savePurposeIds(app)).toEqual(['showing', 'second-showing', 'showing']);
+  });
+
+  test('is a Showing for another client', async () => {
+    const app = await renderTourFor('Sample Investor');
+
+    expect(await savePurposeIds(app)).toEqual(Array(3).fill('showing'));
+  });
+
+  test('has the purpose that the user chose', async () => {
+    const app = await renderTourFor('Sample Buyer');
+
+    await pressButton(app.user, 'Purpose, Showing');
+    await chooseRadio(app.user, 'Showing');
+
+    expect(await savePurposeIds(app)).toEqual(Array(3).fill('showing'));
+  });
+
+  test('keeps the name that the user gave its stop', async () => {
+    const trips = buildTour(
+      3,
+      (index) => index === 1 && { end: { position, label: 'Model home' } },
+    );
+
+    const savedTrips = await submitForm(await renderTour(trips, [showing]), 'Save 3 trips');
+
+    expect(savedTrips[2].legs[0].end.label).toBe('Model home');
+  });
 });
 
 test('Trip Detail opens the form for a run of auto-classified trips', async () => {

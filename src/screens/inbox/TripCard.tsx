@@ -87,7 +87,7 @@ export const TripCard = observer(function TripCard({
           <CardStops trips={trips} onNameStop={isSelecting || isTour ? null : openStopEditor} />
         </View>
       </View>
-      {!isTour && <CardHints trip={firstTrip} routeHistory={routeHistory} />}
+      <CardHints trips={trips} routeHistory={routeHistory} />
       {!isSelecting && (
         <ClassifyButtons isTour={isTour} onClassify={swipe.ignoreWhileMoving(swipe.classifyCard)} />
       )}

@@ -1,39 +1,29 @@
-import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { AppTextInput } from '../../components/AppTextInput';
-import { FieldError } from '../../components/FieldError';
-import { SuggestionChips } from '../../components/SuggestionChips';
-import { filterSuggestions, type Suggestion } from '../../domain/suggestions';
+import { getItemAt } from '../../domain/arrays';
 import type { TourValues } from '../../domain/tourForm';
+import { findSharedAddress, hasAddressInput, type Tour } from '../../domain/tourStops';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 
-function useAddressField(tripIndex: number) {
-  return useController<TourValues, `addresses.${number}`>({ name: `addresses.${tripIndex}` });
-}
-
-interface AddressInputProps {
-  tripIndex: number;
-  /** The stop's current label, which an empty input keeps. */
-  stopLabel: string | null;
-  isLast: boolean;
-}
-
-export function AddressInput({ tripIndex, stopLabel, isLast }: AddressInputProps) {
+export function AddressInput({ tour, index }: { tour: Tour; index: number }) {
   const { colors } = useTheme();
-  const { ref, ...field } = useAddressField(tripIndex).field;
+  const { control } = useFormContext<TourValues>();
+  const { ref, ...field } = useController({ control, name: `addresses.${index}` }).field;
+  const addresses = useWatch({ control, name: 'addresses' });
+  const fallbackLabel =
+    findSharedAddress(tour, index, addresses) ?? getItemAt(tour.stops, index).stop.label;
   return (
     <AppTextInput
       ref={ref}
-      aria-label={`Address of stop ${tripIndex + 1}`}
+      aria-label={`Address of stop ${index + 1}`}
       variant="bodyStrong"
-      placeholder={stopLabel ?? 'Add address'}
-      placeholderTextColor={stopLabel === null ? colors.accent : colors.textMuted}
+      placeholder={fallbackLabel ?? 'Add address'}
+      placeholderTextColor={fallbackLabel === null ? colors.accent : colors.textMuted}
       autoCapitalize="words"
       autoCorrect={false}
-      returnKeyType={isLast ? 'done' : 'next'}
+      returnKeyType={tour.stops.slice(index + 1).some(hasAddressInput) ? 'next' : 'done'}
       value={field.value}
       onChangeText={field.onChange}
       onBlur={field.onBlur}
@@ -42,49 +32,7 @@ export function AddressInput({ tripIndex, stopLabel, isLast }: AddressInputProps
   );
 }
 
-interface AddressDetailProps {
-  tripIndex: number;
-  caption: string | undefined;
-  properties: readonly Suggestion[];
-  /** Shown beside `caption`. */
-  children: ReactNode;
-}
-
-/** The caption, error and completions under an `AddressInput`. */
-export function AddressDetail({ tripIndex, caption, properties, children }: AddressDetailProps) {
-  const { field, fieldState } = useAddressField(tripIndex);
-  const isCompleting = fieldState.isDirty && field.value !== '';
-  return (
-    <View style={styles.detail}>
-      <View style={styles.caption}>
-        {caption !== undefined && (
-          <AppText variant="caption" color="textMuted">
-            {caption}
-          </AppText>
-        )}
-        {children}
-      </View>
-      <FieldError message={fieldState.error?.message} />
-      <SuggestionChips
-        isInset={false}
-        suggestions={isCompleting ? filterSuggestions(properties, field.value) : []}
-        onSelect={({ text }) => {
-          field.onChange(text);
-        }}
-      />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   // The 44 pt input takes the height of one line, and receives the touches on the caption below it.
   input: { marginVertical: -SPACING.md, paddingVertical: SPACING.md },
-  detail: { gap: SPACING.sm, pointerEvents: 'box-none' },
-  caption: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    pointerEvents: 'none',
-  },
 });

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { useCore } from '../../app/AppContext';
 import { PickerRow } from '../../components/PickerRow';
 import { PurposeSheet } from '../../components/PurposeSheet';
@@ -8,7 +8,8 @@ import type { TourValues } from '../../domain/tourForm';
 
 export const PurposeRow = observer(function PurposeRow({ emptyLabel }: { emptyLabel: string }) {
   const { purposes } = useCore().settingsStore;
-  const { field } = useController<TourValues, 'purposeId'>({ name: 'purposeId' });
+  const { control, setValue } = useFormContext<TourValues>();
+  const { field } = useController({ control, name: 'purposeId' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
@@ -24,7 +25,10 @@ export const PurposeRow = observer(function PurposeRow({ emptyLabel }: { emptyLa
         isOpen={isSheetOpen}
         value={field.value}
         emptyLabel={emptyLabel}
-        onChange={field.onChange}
+        onChange={(purposeId) => {
+          field.onChange(purposeId);
+          setValue('isDefaultPurpose', false);
+        }}
         onClose={() => {
           setIsSheetOpen(false);
         }}

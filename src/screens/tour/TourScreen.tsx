@@ -12,13 +12,17 @@ import { ReadFallback } from '../../components/ReadFallback';
 import { RouteCard } from '../../components/RouteCard';
 import { Screen } from '../../components/Screen';
 import { useSnackbar } from '../../components/SnackbarProvider';
+import { getItemAt } from '../../domain/arrays';
 import { formatCount } from '../../domain/formatNumber';
+import { createSuggestions } from '../../domain/suggestions';
 import { formatTourTitle, getTourValues, listTourValues, tourSchema } from '../../domain/tourForm';
+import type { Tour } from '../../domain/tourStops';
 import { useAsyncRead } from '../../hooks/useAsyncRead';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useResumeGuard } from '../../hooks/useResumeGuard';
 import { useSuggestions } from '../../hooks/useSuggestions';
 import { getToday } from '../../operations/currentTime';
-import { loadTour, type Tour } from '../../operations/loadTour';
+import { loadTour } from '../../operations/loadTour';
 import { saveTour } from '../../operations/saveTripForms';
 import { PurposeRow } from './PurposeRow';
 import { TourStops } from './TourStops';
@@ -28,7 +32,7 @@ const UNCHANGED_LABEL = 'Keep each trip’s own';
 export function TourScreen({ navigation, route }: ScreenProps<'Tour'>) {
   const core = useCore();
   const { tripIds } = route.params;
-  // Read once: the form's addresses are matched to these trips by index.
+  // Read once: the form's addresses are matched to these stops by index.
   const read = useAsyncRead(useCallback(() => loadTour(core, tripIds), [core, tripIds]));
   const date = read.value?.trips[0]?.localDate;
 
@@ -42,20 +46,22 @@ export function TourScreen({ navigation, route }: ScreenProps<'Tour'>) {
 }
 
 function TourForm({ tour }: { tour: Tour }) {
-  const { trips, memories } = tour;
+  const { trips, stops } = tour;
   const core = useCore();
   const { showSnackbar } = useSnackbar();
   const { clients, properties } = useSuggestions();
   const tripCountText = formatCount(trips.length, 'trip');
   const form = useForm({
     resolver: zodResolver(tourSchema),
-    defaultValues: getTourValues(trips, memories),
+    defaultValues: getTourValues(tour),
   });
   const { submitForm, isSaving } = useFormSubmit(form, async (output) => {
-    await saveTour(core, trips, output);
+    await saveTour(core, tour, output);
     showSnackbar(`Saved ${tripCountText}`);
   });
-  const hasSeveralClients = listTourValues(trips, 'clientName').length > 1;
+  useResumeGuard(getItemAt(trips, -1), form.formState.isDirty);
+  const earlierClients = stops.map(({ memory }) => ({ text: memory?.clientName ?? null }));
+  const hasSeveralClients = listTourValues(tour, 'clientName').length > 1;
   return (
     <FormProvider {...form}>
       <FormScreen
@@ -70,6 +76,7 @@ function TourForm({ tour }: { tour: Tour }) {
             name="clientName"
             placeholder={hasSeveralClients ? UNCHANGED_LABEL : 'Name'}
             suggestions={clients}
+            initialSuggestions={createSuggestions([...earlierClients, ...clients])}
           />
           <PurposeRow emptyLabel={UNCHANGED_LABEL} />
         </ListCard>

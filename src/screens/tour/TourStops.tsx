@@ -1,13 +1,11 @@
 import { Card } from '../../components/Card';
-import { LastVisitBadge } from '../../components/LastVisitBadge';
 import { Section } from '../../components/Section';
 import { StopTimeline } from '../../components/StopTimeline';
 import { getTourStopRows } from '../../domain/stopRows';
 import type { Suggestion } from '../../domain/suggestions';
-import { hasAddressInput } from '../../domain/tourForm';
-import { getEndStop } from '../../domain/trip';
-import type { Tour } from '../../operations/loadTour';
-import { AddressDetail, AddressInput } from './AddressInput';
+import { hasAddressInput, type Tour } from '../../domain/tourStops';
+import { AddressDetail } from './AddressDetail';
+import { AddressInput } from './AddressInput';
 import { usePasteAddresses } from './usePasteAddresses';
 
 interface TourStopsProps {
@@ -15,29 +13,23 @@ interface TourStopsProps {
   properties: readonly Suggestion[];
 }
 
-export function TourStops({ tour: { trips, memories }, properties }: TourStopsProps) {
-  const inputIndexes = trips.flatMap((trip, tripIndex) => (hasAddressInput(trip) ? tripIndex : []));
-  const pasteAddresses = usePasteAddresses(inputIndexes);
-  const stops = getTourStopRows(trips).map((row, stopIndex) => {
-    const tripIndex = stopIndex - 1;
-    const arrivingTrip = trips[tripIndex];
-    if (!arrivingTrip || !hasAddressInput(arrivingTrip)) return row;
-    const memory = memories[tripIndex];
+export function TourStops({ tour, properties }: TourStopsProps) {
+  const pasteAddresses = usePasteAddresses(tour);
+  const stops = getTourStopRows(tour.trips).map((row, rowIndex) => {
+    // The first row is the start of the tour.
+    const index = rowIndex - 1;
+    const tourStop = tour.stops[index];
+    if (!tourStop || !hasAddressInput(tourStop)) return row;
     return {
       time: row.time,
-      label: (
-        <AddressInput
-          tripIndex={tripIndex}
-          stopLabel={getEndStop(arrivingTrip).label}
-          isLast={tripIndex === inputIndexes.at(-1)}
-        />
-      ),
+      label: <AddressInput tour={tour} index={index} />,
       detail: (
-        <AddressDetail tripIndex={tripIndex} caption={row.detail} properties={properties}>
-          {memory && (
-            <LastVisitBadge visitDate={memory.lastVisitDate} tripDate={arrivingTrip.localDate} />
-          )}
-        </AddressDetail>
+        <AddressDetail
+          tourStop={tourStop}
+          index={index}
+          caption={row.detail}
+          properties={properties}
+        />
       ),
     };
   });
@@ -45,7 +37,7 @@ export function TourStops({ tour: { trips, memories }, properties }: TourStopsPr
     <Section
       title="Stops"
       action={{ label: 'Paste addresses', onPress: pasteAddresses }}
-      footnote="Each address becomes the property of the trip that arrived there."
+      footnote="Each address becomes the property of the trip that ended there."
     >
       <Card>
         <StopTimeline stops={stops} />

@@ -4,6 +4,7 @@ import { useSnackbar } from '../../components/SnackbarProvider';
 import { formatCount } from '../../domain/formatNumber';
 import { parseAddressList } from '../../domain/parseAddressList';
 import type { TourValues } from '../../domain/tourForm';
+import { listPasteIndexes, type Tour } from '../../domain/tourStops';
 import { UserError } from '../../domain/UserError';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 
@@ -13,8 +14,8 @@ function describePaste(addressCount: number, stopCount: number): string {
   return `Filled ${stops}. ${formatCount(addressCount - stopCount, 'address', 'addresses')} left over.`;
 }
 
-/** Returns a function that fills the addresses at `tripIndexes`, in order, from the clipboard. */
-export function usePasteAddresses(tripIndexes: readonly number[]): () => void {
+/** Returns a function that fills the addresses of `tour`, in order, from the clipboard. */
+export function usePasteAddresses(tour: Tour): () => void {
   const { clipboard } = useServices();
   const { showSnackbar } = useSnackbar();
   const { getValues, setValue } = useFormContext<TourValues>();
@@ -28,13 +29,12 @@ export function usePasteAddresses(tripIndexes: readonly number[]): () => void {
     if (pastedAddresses.length === 0) {
       throw new UserError('Copy your list of addresses first, with one address on each line.');
     }
+    const indexes = listPasteIndexes(tour, pastedAddresses);
     const previousAddresses = [...getValues('addresses')];
     setAddresses(
-      previousAddresses.map(
-        (address, tripIndex) => pastedAddresses[tripIndexes.indexOf(tripIndex)] ?? address,
-      ),
+      previousAddresses.map((address, index) => pastedAddresses[indexes.indexOf(index)] ?? address),
     );
-    showSnackbar(describePaste(pastedAddresses.length, tripIndexes.length), {
+    showSnackbar(describePaste(pastedAddresses.length, indexes.length), {
       label: 'Undo',
       onPress: () => {
         setAddresses(previousAddresses);

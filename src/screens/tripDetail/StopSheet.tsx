@@ -49,7 +49,7 @@ export function StopSheet({ trip, stop, stopIndex, onClosed }: StopSheetProps) {
   const save = useAsyncAction(() =>
     form.handleSubmit(async ({ label }) => {
       if (label !== stop.label) {
-        await relabelStops(core, [trip], [{ tripId: trip.id, stopIndex, stop, label }]);
+        await relabelStops(core, [trip], [{ trip, stopIndex, stop, label }]);
       }
       setIsOpen(false);
     })(),

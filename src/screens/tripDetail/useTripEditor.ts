@@ -12,6 +12,7 @@ import {
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useResumeGuard } from '../../hooks/useResumeGuard';
 import { deleteTrips } from '../../operations/deleteTrips';
 import type { TripDetail } from '../../operations/loadTripDetail';
 import { saveTripEdit } from '../../operations/saveTripForms';
@@ -40,7 +41,8 @@ export function useTripEditor({ trip, memory }: TripDetail) {
     },
   });
   // `keepDirtyValues` needs a subscription to `dirtyFields`.
-  const { dirtyFields } = form.formState;
+  const isDirty = Object.keys(form.formState.dirtyFields).length > 0;
+  useResumeGuard(trip, isDirty);
   const saveOutput = (output: TripEditOutput) => saveTripEdit(core, trip, memory, output);
   const { submitForm, isSaving, closeForm } = useFormSubmit(form, saveOutput);
 
@@ -51,7 +53,7 @@ export function useTripEditor({ trip, memory }: TripDetail) {
   }, 'Couldn’t delete').run;
 
   const runWithSavedTrip = useAsyncAction(async (action: (savedTrip: Trip) => void) => {
-    if (Object.keys(dirtyFields).length === 0) {
+    if (!isDirty) {
       action(trip);
     } else if (await confirm(SAVE_PROMPT)) {
       await form.handleSubmit(async (output) => {
