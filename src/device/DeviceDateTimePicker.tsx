@@ -1,5 +1,7 @@
 import { DateTimePicker as NativePicker } from '@expo/ui/community/datetime-picker';
-import { endOfDay, lightFormat, parseISO } from 'date-fns';
+import { endOfDay } from 'date-fns/endOfDay';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { Button } from '../components/Button';

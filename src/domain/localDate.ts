@@ -1,5 +1,8 @@
 // Calendar values that do not depend on the time zone in which they are read.
-import { addDays, endOfMonth, lightFormat, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 
 /** `YYYY-MM-DD`. String order equals calendar order. */
 export type LocalDate = string;

@@ -1,11 +1,9 @@
-import {
-  differenceInCalendarDays,
-  differenceInCalendarMonths,
-  eachDayOfInterval,
-  eachMonthOfInterval,
-  eachYearOfInterval,
-  parseISO,
-} from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
+import { eachYearOfInterval } from 'date-fns/eachYearOfInterval';
+import { parseISO } from 'date-fns/parseISO';
 import { getItemAt, groupItems } from './arrays';
 import { convertToLocalDate, type DateRange, type LocalDate } from './localDate';
 import {
