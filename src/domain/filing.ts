@@ -33,7 +33,7 @@ export function selectFilingYear(today: LocalDate, reportRange: DateRange): numb
 function findOdometerProblem(usage: VehicleUsage, hasYearEnded: boolean): OdometerProblem | null {
   const { vehicle, vehicleYear, odometerMiles, totals } = usage;
   if (!vehicle || !vehicleYear || totals.businessTripCount === 0) return null;
-  const problem = { vehicle, amountAtStake: totals.deduction };
+  const problem = { vehicle, affectedDeduction: totals.deduction };
   if (odometerMiles?.lt(totals.miles)) {
     return { ...problem, kind: 'odometerExceeded', excessMiles: totals.miles.minus(odometerMiles) };
   }
@@ -66,7 +66,7 @@ export function computeFiling(
   const rateProblems = getUnconfirmedSubtotals(report).map((subtotal) => ({
     kind: 'unconfirmedRate' as const,
     subtotal,
-    amountAtStake: subtotal.totals.deduction,
+    affectedDeduction: subtotal.totals.deduction,
   }));
 
   const problemRows = new Set(tripProblems.flatMap((problem) => problem.rows));

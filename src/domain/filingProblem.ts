@@ -17,10 +17,10 @@ export interface TripProblem {
   kind: TripProblemKind;
   rows: TripWithAmounts[];
   /** The deduction that depends on the problem, or that unclassified trips could add. */
-  amountAtStake: Big;
+  affectedDeduction: Big;
 }
 
-export type OdometerProblem = { vehicle: Vehicle; amountAtStake: Big } & (
+export type OdometerProblem = { vehicle: Vehicle; affectedDeduction: Big } & (
   | { kind: 'missingOdometer'; missingReading: 'start' | 'end' | 'both' }
   | { kind: 'odometerExceeded'; excessMiles: Big }
 );
@@ -28,7 +28,7 @@ export type OdometerProblem = { vehicle: Vehicle; amountAtStake: Big } & (
 interface RateProblem {
   kind: 'unconfirmedRate';
   subtotal: RateSubtotal;
-  amountAtStake: Big;
+  affectedDeduction: Big;
 }
 
 export type FilingProblem = TripProblem | OdometerProblem | RateProblem;

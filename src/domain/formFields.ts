@@ -34,11 +34,11 @@ export function createTextField(maxLength: number, emptyError = 'Fill this in.')
     .max(maxLength, `Use at most ${formatInteger(maxLength)} characters.`);
 }
 
-/** Requires a name that differs from each of `takenNames` in more than letter case or spacing. */
-export function createUniqueNameField(takenNames: readonly string[], duplicateError: string) {
-  const takenKeys = takenNames.map(getTextKey);
+/** Requires a name that differs from each of `existingNames` in more than letter case or spacing. */
+export function createUniqueNameField(existingNames: readonly string[], duplicateError: string) {
+  const existingKeys = existingNames.map(getTextKey);
   return createTextField(MAX_LABEL_LENGTH, 'Enter a name.').refine(
-    (name) => !takenKeys.includes(getTextKey(name)),
+    (name) => !existingKeys.includes(getTextKey(name)),
     duplicateError,
   );
 }

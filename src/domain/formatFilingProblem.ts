@@ -37,7 +37,7 @@ export function formatProblemTitle(problem: FilingProblem): string {
 
 /** Returns the dollars at stake, after the vehicle or trip count where the title has neither. */
 export function formatProblemDetail(problem: FilingProblem): string {
-  const amount = formatDollars(problem.amountAtStake);
+  const amount = formatDollars(problem.affectedDeduction);
   if (problem.kind === 'unclassified') return `Worth up to ${amount}`;
   const share = `${amount} of your deduction`;
   if (problem.kind === 'unconfirmedRate') {

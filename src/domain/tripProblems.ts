@@ -21,12 +21,16 @@ function findOverlappingRows(rows: readonly TripWithAmounts[]): TripWithAmounts[
     .map(({ trip }) => ({ trip, start: Date.parse(trip.startedAt), end: Date.parse(trip.endedAt) }))
     .sort((first, second) => first.start - second.start);
   const overlappingTrips = new Set<Trip>();
-  let lastToEnd: (typeof intervals)[number] | null = null;
+  let latestEndingInterval: (typeof intervals)[number] | null = null;
   for (const interval of intervals) {
-    if (lastToEnd && Math.min(lastToEnd.end, interval.end) - interval.start >= MIN_OVERLAP_MS) {
-      overlappingTrips.add(lastToEnd.trip).add(interval.trip);
+    if (
+      latestEndingInterval &&
+      Math.min(latestEndingInterval.end, interval.end) - interval.start >= MIN_OVERLAP_MS
+    ) {
+      overlappingTrips.add(latestEndingInterval.trip).add(interval.trip);
     }
-    if (!lastToEnd || interval.end > lastToEnd.end) lastToEnd = interval;
+    if (!latestEndingInterval || interval.end > latestEndingInterval.end)
+      latestEndingInterval = interval;
   }
   return rows.filter(({ trip }) => overlappingTrips.has(trip));
 }
@@ -58,5 +62,9 @@ export function computeTripProblem(
 ): TripProblem {
   const rows = findProblemRows(kind, yearRows, purposes);
   const amountField = kind === 'unclassified' ? 'potentialDeduction' : 'deduction';
-  return { kind, rows, amountAtStake: sumDecimals(rows.map((row) => row.amounts[amountField])) };
+  return {
+    kind,
+    rows,
+    affectedDeduction: sumDecimals(rows.map((row) => row.amounts[amountField])),
+  };
 }

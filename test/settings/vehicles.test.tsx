@@ -92,6 +92,15 @@ test('moves the selected trips to another vehicle without classifying them', asy
   ]);
 });
 
+test('lists no tax year before the vehicle was in service', async () => {
+  const vehicles = [{ ...SEDAN, placedInServiceDate: '2026-02-01' }];
+
+  await renderApp({ route: 'VehicleForm', params: { vehicleId: 'sedan' }, vehicles });
+
+  expect(await screen.findByRole('button', { name: /^2026/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^2025/ })).toBeNull();
+});
+
 test('saves the readings and answers of a year', async () => {
   const { core, user } = await openVehicleYear(SEDAN);
 

@@ -1,5 +1,6 @@
 import { formatDecimal, formatDollars, formatInteger, formatRate } from '../../domain/formatNumber';
 import { getAppliedSubtotals, type Report } from '../../domain/report';
+import { includesBusinessTrips } from '../../domain/reportCriteria';
 import { getCombinedTotal, getParkingAndTolls } from '../../domain/tripTotals';
 import type { Block } from './blocks';
 import { FIGURES_HEIGHT_PX } from './stylesheet';
@@ -27,13 +28,17 @@ function getRateFigures(report: Report): Figure[] {
 
 function getFigures(report: Report): Figure[] {
   const { totals, criteria } = report;
+  const hasBusinessTrips = includesBusinessTrips(criteria);
   const figures: Figure[] = [
     { label: 'Trips', value: formatInteger(totals.tripCount) },
-    { label: 'Business miles', value: formatDecimal(totals.businessMiles, 2) },
+    hasBusinessTrips
+      ? { label: 'Business miles', value: formatDecimal(totals.businessMiles, 2) }
+      : { label: 'Miles', value: formatDecimal(totals.miles, 2) },
   ];
   if (totals.commuteMiles.gt(0)) {
     figures.push({ label: 'Commuting miles', value: formatDecimal(totals.commuteMiles, 2) });
   }
+  if (!hasBusinessTrips) return figures;
   figures.push(...getRateFigures(report));
   figures.push({ label: 'Deduction', value: formatDollars(totals.deduction), isAccented: true });
   if (getParkingAndTolls(totals).gt(0)) {

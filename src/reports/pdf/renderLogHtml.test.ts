@@ -86,6 +86,15 @@ test('omits the hidden business details of a personal trip', async () => {
   expect(html).not.toMatch(/Showing|Buyer|Birch|2\.35|4\.75/);
 });
 
+test('leads a log of personal trips with their miles instead of a deduction', async () => {
+  const html = await renderLog([buildShowing({ status: 'personal' })], {
+    classification: 'personal',
+  });
+
+  expect(html).toContain('<dt>Miles</dt><dd>5.00</dd>');
+  expect(html).not.toContain('Deduction');
+});
+
 test('repeats the table header and numbers every page', async () => {
   const pages = (await renderLog(buildTaxYearTrips(300))).split('<section').slice(1);
 

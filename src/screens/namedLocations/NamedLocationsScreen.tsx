@@ -51,7 +51,7 @@ export const NamedLocationsScreen = observer(function NamedLocationsScreen({
               icon={location.role ? ROLE_ICONS[location.role] : MapPin}
               tone={location.defaultStatus === 'personal' ? 'personal' : 'accent'}
               title={location.name}
-              subtitle={describeLocation(location)}
+              subtitle={formatLocationDetails(location)}
               onPress={() => {
                 navigation.navigate('NamedLocationForm', { locationId: location.id });
               }}
@@ -64,7 +64,7 @@ export const NamedLocationsScreen = observer(function NamedLocationsScreen({
   );
 });
 
-function describeLocation({ address, radiusMeters, defaultStatus }: NamedLocation): string {
+function formatLocationDetails({ address, radiusMeters, defaultStatus }: NamedLocation): string {
   const areaText = [address, `${radiusMeters}\u00A0m radius`].filter(Boolean).join(' · ');
   return defaultStatus ? `${areaText}\nAlways ${defaultStatus}` : areaText;
 }

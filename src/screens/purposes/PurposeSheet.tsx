@@ -18,10 +18,10 @@ export function PurposeSheet({ isOpen, purpose, onClose }: PurposeSheetProps) {
   const core = useCore();
   const confirm = useConfirm();
   // Adding an archived purpose's label restores that purpose, so only a rename conflicts with it.
-  const takenLabels = core.settingsStore.purposes
+  const existingLabels = core.settingsStore.purposes
     .filter((other) => (purpose ? other.id !== purpose.id : !other.isArchived))
     .map((other) => other.label);
-  const remove = useAsyncAction(async (deletedPurpose: Purpose) => {
+  const deleteAction = useAsyncAction(async (deletedPurpose: Purpose) => {
     const isConfirmed = await confirm({
       title: `Delete ${deletedPurpose.label}?`,
       message: 'Trips that already have this purpose keep it.',
@@ -39,7 +39,7 @@ export function PurposeSheet({ isOpen, purpose, onClose }: PurposeSheetProps) {
       title={purpose ? 'Edit purpose' : 'New purpose'}
       input={{ label: 'Name', placeholder: 'Appraisal', autoCapitalize: 'words' }}
       initialText={purpose?.label ?? ''}
-      field={createUniqueNameField(takenLabels, 'You already have this purpose.')}
+      field={createUniqueNameField(existingLabels, 'You already have this purpose.')}
       footnote={purpose ? 'A new name also shows on past trips.' : undefined}
       onSave={(label) => (purpose ? renamePurpose(core, purpose, label) : addPurpose(core, label))}
       onClose={onClose}
@@ -49,9 +49,9 @@ export function PurposeSheet({ isOpen, purpose, onClose }: PurposeSheetProps) {
           label="Delete purpose"
           variant="danger"
           size="regular"
-          isLoading={remove.isPending}
+          isLoading={deleteAction.isPending}
           onPress={() => {
-            remove.run(purpose);
+            deleteAction.run(purpose);
           }}
         />
       )}

@@ -14,8 +14,14 @@ export const SettingSwitchRow = observer(function SettingSwitchRow({
   ...rowProps
 }: SettingSwitchRowProps) {
   const core = useCore();
-  const save = useAsyncAction((value: boolean) => updateSettings(core, { [settingName]: value }));
+  const saveAction = useAsyncAction((value: boolean) =>
+    updateSettings(core, { [settingName]: value }),
+  );
   return (
-    <SwitchRow {...rowProps} value={core.settingsStore.settings[settingName]} onChange={save.run} />
+    <SwitchRow
+      {...rowProps}
+      value={core.settingsStore.settings[settingName]}
+      onChange={saveAction.run}
+    />
   );
 });

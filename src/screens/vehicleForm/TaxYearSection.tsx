@@ -7,11 +7,15 @@ import { formatOdometer } from '../../domain/formatNumber';
 import { getYear, type LocalDate } from '../../domain/localDate';
 import { getVehicleYear, type Vehicle, type VehicleYear } from '../../domain/vehicle';
 
-/** Lists this year, last year and every year that has a record. */
+/** Lists this year, last year if the vehicle was in service, and every year that has a record. */
 export function TaxYearSection({ vehicle, today }: { vehicle: Vehicle; today: LocalDate }) {
   const navigation = useNavigation();
   const currentYear = getYear(today);
-  const years = new Set([currentYear, currentYear - 1, ...vehicle.years.map(({ year }) => year)]);
+  const years = new Set([currentYear, ...vehicle.years.map(({ year }) => year)]);
+  const { placedInServiceDate } = vehicle;
+  if (placedInServiceDate === null || getYear(placedInServiceDate) < currentYear) {
+    years.add(currentYear - 1);
+  }
   return (
     <Section title="Odometer and tax questions">
       <ListCard>
