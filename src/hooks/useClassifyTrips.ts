@@ -1,7 +1,8 @@
 import { useCore } from '../app/AppContext';
 import { formatCount } from '../domain/formatNumber';
 import type { Classification } from '../domain/trip';
-import { classifyTrips, undoClassification } from '../operations/classifyTrips';
+import { classifyTrips } from '../operations/classifyTrips';
+import { undoTripChange } from '../operations/undoTripChange';
 import { useUndoSnackbar } from './useUndoSnackbar';
 
 /** Returns a function that classifies trips and offers Undo. `onUndone` runs after an undo. */
@@ -19,7 +20,7 @@ export function useClassifyTrips() {
         ? `Marked ${classification}`
         : `Marked ${formatCount(tripIds.length, 'trip')} ${classification}`;
     showUndoSnackbar(message, async () => {
-      await undoClassification(core, change);
+      await undoTripChange(core, change);
       onUndone?.();
     });
   };

@@ -11,19 +11,6 @@ export function classifyTrips(
   return editTrips(core, tripIds, () => ({ status: classification }));
 }
 
-/** Restores the classification that `change` replaced. Details entered since then are kept. */
-export async function undoClassification(core: Core, change: TripChange): Promise<void> {
-  const previousFieldsById = new Map(
-    change.previousTrips.map(({ id, status, classifiedBy, isCommute }) => [
-      id,
-      { status, classifiedBy, isCommute },
-    ]),
-  );
-  await core.database.trips.replaceTrips([...previousFieldsById.keys()], (trips) =>
-    trips.map((trip) => ({ ...trip, ...previousFieldsById.get(trip.id) })),
-  );
-}
-
 /** Handles a reminder's button. It changes only a trip that is still unclassified. */
 export async function classifyFromReminder(
   core: Core,
