@@ -1,5 +1,5 @@
 import { computeTripAmounts } from './deduction';
-import type { DateRange } from './localDate';
+import { type DateRange, getYear, getYearMonth, getYearRange, type LocalDate } from './localDate';
 import type { RatePeriod } from './ratePeriod';
 import { type Trip, type TripStatus, VISIBLE_STATUSES } from './trip';
 import { createSearchPredicate } from './tripSearch';
@@ -12,6 +12,13 @@ export interface TripListCriteria {
   /** Null for all dates. */
   range: DateRange | null;
   searchText: string;
+}
+
+/** Covers this year, and in January last year too: December's trips are still being reimbursed. */
+export function getDefaultListRange(today: LocalDate): DateRange {
+  const year = getYear(today);
+  const firstYear = getYearMonth(today) === `${year}-01` ? year - 1 : year;
+  return { ...getYearRange(year), startDate: getYearRange(firstYear).startDate };
 }
 
 export function getFilterStatuses(filter: TripListFilter): readonly TripStatus[] {

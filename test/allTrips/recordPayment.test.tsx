@@ -50,7 +50,7 @@ test('the list shows the new outstanding total', async () => {
 
   await pressButton(user, 'Record payment');
 
-  expect(await screen.findByLabelText(/^Outstanding, \$11\.75, 2 trips/)).toBeVisible();
+  expect(await screen.findByLabelText(/^Outstanding in 2026, \$11\.75, 2 trips/)).toBeVisible();
 });
 
 test('Full amount pays every trip', async () => {

@@ -6,8 +6,7 @@ import { HeaderButton } from '../../components/HeaderButton';
 import { ReadFallback } from '../../components/ReadFallback';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { SelectionBar } from '../../components/SelectionBar';
-import { getYear, getYearRange } from '../../domain/localDate';
-import type { TripListCriteria } from '../../domain/tripListCriteria';
+import { getDefaultListRange, type TripListCriteria } from '../../domain/tripListCriteria';
 import { useTripSelection } from '../../hooks/useTripSelection';
 import { getToday } from '../../operations/currentTime';
 import { searchTrips } from '../../operations/tripList';
@@ -21,7 +20,7 @@ export function AllTripsScreen({ navigation, route }: ScreenProps<'AllTrips'>) {
   const selection = useTripSelection();
   const [criteria, setCriteria] = useState<TripListCriteria>(() => ({
     filter: 'all',
-    range: route.params?.range ?? getYearRange(getYear(getToday(core.services.clock))),
+    range: route.params?.range ?? getDefaultListRange(getToday(core.services.clock)),
     searchText: '',
   }));
   const { read, loadNextPage } = useTripList(criteria);
@@ -70,7 +69,11 @@ export function AllTripsScreen({ navigation, route }: ScreenProps<'AllTrips'>) {
           key={JSON.stringify(list.criteria)}
           list={list}
           selection={selection}
-          header={unreimbursed && <OutstandingCard totals={unreimbursed.totals} />}
+          header={
+            unreimbursed && (
+              <OutstandingCard totals={unreimbursed.totals} range={list.criteria.range} />
+            )
+          }
           onEndReached={loadNextPage}
           onChangeRange={(range) => {
             changeCriteria({ range });

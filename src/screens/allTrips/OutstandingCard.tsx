@@ -2,10 +2,19 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { formatCount, formatDollars } from '../../domain/formatNumber';
+import type { DateRange } from '../../domain/localDate';
 import type { TripTotals } from '../../domain/tripTotals';
 import { SPACING } from '../../theme/metrics';
+import { formatRangeLabel } from './formatRangeLabel';
 
-export function OutstandingCard({ totals }: { totals: TripTotals }) {
+export function OutstandingCard({
+  totals,
+  range,
+}: {
+  totals: TripTotals;
+  range: DateRange | null;
+}) {
+  const title = range ? `Outstanding in ${formatRangeLabel(range)}` : 'Outstanding';
   const outstanding = formatDollars(totals.outstanding);
   const trips = formatCount(totals.tripCount, 'trip');
   const detail = totals.reimbursed.gt(0)
@@ -13,9 +22,9 @@ export function OutstandingCard({ totals }: { totals: TripTotals }) {
     : `${trips} not reimbursed yet`;
   return (
     <Card style={styles.card}>
-      <View accessible aria-label={`Outstanding, ${outstanding}, ${detail}`}>
+      <View accessible aria-label={`${title}, ${outstanding}, ${detail}`}>
         <AppText variant="captionStrong" color="textMuted">
-          Outstanding
+          {title}
         </AppText>
         <AppText variant="display" color="accent" numberOfLines={1} adjustsFontSizeToFit>
           {outstanding}

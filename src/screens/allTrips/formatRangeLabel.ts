@@ -1,18 +1,14 @@
 import { isSameDateRange } from '../../domain/dateRangePresets';
 import { formatDate, formatDateRange } from '../../domain/formatDate';
-import {
-  type DateRange,
-  getMonthRange,
-  getYear,
-  getYearMonth,
-  getYearRange,
-} from '../../domain/localDate';
+import { type DateRange, getMonthRange, getYearMonth } from '../../domain/localDate';
 
-/** Returns `2026` for a whole year, `Mar 2026` for a whole month, and otherwise both dates. */
+/** Returns `2026` or `2026–27` for whole years, `Mar 2026` for a month, and otherwise both dates. */
 export function formatRangeLabel(range: DateRange): string {
-  const { startDate } = range;
-  if (isSameDateRange(range, getYearRange(getYear(startDate))))
-    return formatDate(startDate, 'yyyy');
+  const { startDate, endDate } = range;
+  if (startDate.endsWith('-01-01') && endDate.endsWith('-12-31')) {
+    const startYear = formatDate(startDate, 'yyyy');
+    return endDate.startsWith(startYear) ? startYear : `${startYear}–${formatDate(endDate, 'yy')}`;
+  }
   const isWholeMonth = isSameDateRange(range, getMonthRange(getYearMonth(startDate)));
   return isWholeMonth ? formatDate(startDate, 'MMM yyyy') : formatDateRange(range);
 }
