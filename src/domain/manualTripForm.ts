@@ -15,8 +15,8 @@ import { getTripDetailsValues, tripDetailsSchema } from './tripDetailsForm';
 import {
   createDefaultSchedule,
   distributeLegTimes,
-  findScheduleError,
   resolveTimeSpan,
+  validateSchedule,
 } from './tripSchedule';
 
 interface PlaceInput {
@@ -63,10 +63,7 @@ export const manualTripSchema = tripDetailsSchema
     isRoundTrip: z.boolean(),
     schedule: z
       .object({ date: localDateSchema, startTime: timeOfDaySchema, endTime: timeOfDaySchema })
-      .superRefine((schedule, context) => {
-        const message = findScheduleError(schedule);
-        if (message !== null) context.addIssue({ code: 'custom', message });
-      }),
+      .superRefine(validateSchedule),
   })
   .refine(({ miles, isRoundTrip }) => parseTotalMiles(miles, isRoundTrip) !== null, {
     path: ['miles'],
@@ -87,7 +84,7 @@ export function getManualTripValues(
   return {
     ...getTripDetailsValues(prefill),
     status: prefill.status ?? 'business',
-    vehicleId: prefill.vehicleId ?? defaultVehicleId,
+    vehicleId: defaultVehicleId,
     start: { label: prefill.start?.label ?? '', knownStop: prefill.start ?? null },
     end: { label: prefill.end?.label ?? '', knownStop: prefill.end ?? null },
     miles: prefill.miles ?? '',

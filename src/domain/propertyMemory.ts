@@ -24,7 +24,7 @@ export function isPropertyVisit(visit: Trip, location: NamedLocation | null): bo
 
 /**
  * True if `visit` came back to a spot that the user had left earlier that day. The last trip of a
- * tour has the tour's client, but its end is the user's base and not a property.
+ * tour has the tour's client, but its end is the user's home or office and not a property.
  */
 export function isReturnTrip(visit: Trip, sameDayTrips: readonly Trip[]): boolean {
   return sameDayTrips.some(
@@ -37,15 +37,26 @@ export function isEarlierVisit(visit: Trip, trip: Trip): boolean {
   return visit.status === 'business' && visit.startedAt < trip.startedAt;
 }
 
+function findLatestValue(
+  visitsNewestFirst: readonly Trip[],
+  field: 'clientName' | 'propertyAddress',
+): string | null {
+  return visitsNewestFirst.find((visit) => visit[field] !== null)?.[field] ?? null;
+}
+
 /** Returns null unless one of the visits has a client or a property. */
 export function summarizeVisits(visitsNewestFirst: readonly Trip[]): PropertyMemory | null {
-  const [lastVisit] = visitsNewestFirst;
-  const findLatest = (field: 'clientName' | 'propertyAddress') =>
-    visitsNewestFirst.find((visit) => visit[field] !== null)?.[field] ?? null;
-  const clientName = findLatest('clientName');
-  const propertyAddress = findLatest('propertyAddress');
+  const propertyAddress = findLatestValue(visitsNewestFirst, 'propertyAddress');
+  // The units of a building share one spot. Only the one that was visited last is summarized.
+  const visits = visitsNewestFirst.filter(
+    (visit) =>
+      visit.propertyAddress === null ||
+      getTextKey(visit.propertyAddress) === getTextKey(propertyAddress ?? ''),
+  );
+  const [lastVisit] = visits;
+  const clientName = findLatestValue(visits, 'clientName');
   if (!lastVisit || (clientName === null && propertyAddress === null)) return null;
-  const shownClientKeys = visitsNewestFirst
+  const shownClientKeys = visits
     .filter(
       ({ purposeId }) =>
         purposeId === SHOWING_PURPOSE_ID || purposeId === SECOND_SHOWING_PURPOSE_ID,

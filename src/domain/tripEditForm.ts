@@ -15,7 +15,7 @@ import {
   type TripDetails,
   tripDetailsSchema,
 } from './tripDetailsForm';
-import { findScheduleError, getTripSchedule, hasSameTimes } from './tripSchedule';
+import { getTripSchedule, hasSameTimes, validateSchedule } from './tripSchedule';
 
 const SUGGESTED_FIELDS = ['clientName', 'propertyAddress', 'purposeId'] as const;
 
@@ -39,9 +39,7 @@ export function createTripEditSchema(trip: Trip) {
       })
       .superRefine((schedule, context) => {
         // A merged or imported trip may keep times that could not be typed.
-        if (hasSameTimes(schedule, getTripSchedule(trip))) return;
-        const message = findScheduleError(schedule);
-        if (message !== null) context.addIssue({ code: 'custom', message });
+        if (!hasSameTimes(schedule, getTripSchedule(trip))) validateSchedule(schedule, context);
       }),
   });
 }

@@ -1,4 +1,5 @@
 // The date and times of a typed or imported trip, as a form holds them.
+import type { z } from 'zod';
 import {
   computeTimestamp,
   convertToInstant,
@@ -49,7 +50,7 @@ export function isOvernight({ startTime, endTime }: TripSchedule): boolean {
   return startTime !== null && endTime !== null && endTime < startTime;
 }
 
-export function findScheduleError(schedule: TripSchedule): string | null {
+function findScheduleError(schedule: TripSchedule): string | null {
   const { startTime, endTime } = schedule;
   if (endTime === null) return null;
   if (startTime === null) return 'Set the start time too.';
@@ -57,6 +58,11 @@ export function findScheduleError(schedule: TripSchedule): string | null {
   return durationMs === 0 || (isOvernight(schedule) && durationMs > MAX_OVERNIGHT_DURATION_MS)
     ? 'The end time must be after the start time.'
     : null;
+}
+
+export function validateSchedule(schedule: TripSchedule, context: z.RefinementCtx): void {
+  const message = findScheduleError(schedule);
+  if (message !== null) context.addIssue({ code: 'custom', message });
 }
 
 /** Returns the end time that keeps the duration of `schedule` when it starts at `nextStartTime`. */

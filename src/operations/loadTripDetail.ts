@@ -3,7 +3,7 @@ import type { PropertyMemory } from '../domain/propertyMemory';
 import { findBusinessTour } from '../domain/tours';
 import type { Trip } from '../domain/trip';
 import { findSurroundingTrips } from './findSurroundingTrips';
-import { recallProperty } from './recallProperty';
+import { loadPropertyMemory } from './loadPropertyMemory';
 
 export interface TripDetail {
   trip: Trip;
@@ -25,7 +25,7 @@ export async function loadTripDetail(core: Core, tripId: string): Promise<TripDe
     tripIndex === -1 ? null : (surroundingTrips[tripIndex + offset]?.id ?? null);
   return {
     trip,
-    memory: await recallProperty(core, trip),
+    memory: await loadPropertyMemory(core, trip),
     previousTripId: findNeighborId(-1),
     nextTripId: findNeighborId(1),
     tourTripIds: findBusinessTour(surroundingTrips, tripId)?.map(({ id }) => id) ?? null,

@@ -21,15 +21,26 @@ const TOUR: Omit<Scenario, 'name'> = {
 export const scenarios: Scenario[] = [
   { ...TOUR, name: 'empty' },
   {
+    name: 'card-after-lunch',
+    namedLocations: SAMPLE_LOCATIONS,
+    trips: TRIPS.map((trip, index) =>
+      index === 1
+        ? { ...trip, status: 'personal', classifiedBy: 'user' }
+        : { ...trip, status: 'unclassified' },
+    ),
+  },
+  {
     ...TOUR,
     name: 'remembered',
     isFullHeight: true,
+    preparePage: pressButtons('Sample Buyer'),
     trips: [
       ...TRIPS,
       {
         date: '2026-11-03',
         stops: ['office', 'canyonRoad'],
         status: 'business',
+        purposeId: 'showing',
         clientName: 'Sample Buyer',
         propertyAddress: SAMPLE_PLACES.canyonRoad.address,
       },

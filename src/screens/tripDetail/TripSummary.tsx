@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { RouteCard } from '../../components/RouteCard';
 import { StopTimeline } from '../../components/StopTimeline';
+import { describeMiles } from '../../domain/describeTrip';
 import { getTripStopRows } from '../../domain/stopRows';
 import { getStops, type Trip } from '../../domain/trip';
-import { describeMiles } from '../../domain/tripNotes';
 import { SPACING } from '../../theme/metrics';
 
 interface TripSummaryProps {

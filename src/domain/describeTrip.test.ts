@@ -1,6 +1,6 @@
 import { buildNamedLocation } from '../../test/helpers/buildNamedLocation';
 import { buildTrip } from '../../test/helpers/buildTrip';
-import { describeClassificationRule, describeMiles } from './tripNotes';
+import { describeClassificationRule, describeMiles } from './describeTrip';
 
 test.each([
   [[buildNamedLocation({ defaultStatus: 'personal' })], 'Home'],

@@ -16,7 +16,7 @@ const MAX_NEARBY_TRIP_COUNT = 50;
 const MAX_VISIT_COUNT = 8;
 
 /** Resolves to what earlier business trips recorded about the end of `trip`, or to null. */
-export async function recallProperty(core: Core, trip: Trip): Promise<PropertyMemory | null> {
+export async function loadPropertyMemory(core: Core, trip: Trip): Promise<PropertyMemory | null> {
   const stop = getEndStop(trip);
   if (!stop.position) return null;
   const location = findNamedLocation(core.settingsStore.namedLocations, stop.position);

@@ -5,7 +5,7 @@ import { buildTour } from '../../test/helpers/buildTour';
 import { buildTrip } from '../../test/helpers/buildTrip';
 import { createTestCore } from '../../test/helpers/createTestCore';
 import { suggestPurposeId } from '../domain/propertyMemory';
-import { recallProperty } from './recallProperty';
+import { loadPropertyMemory } from './loadPropertyMemory';
 
 const { position } = SAMPLE_PLACES.alderCourt;
 const SHOWING = {
@@ -24,17 +24,17 @@ function buildVisit(options) {
   });
 }
 
-async function recallAt(endPosition, storedTrips, namedLocations = []) {
+async function loadMemoryAt(endPosition, storedTrips, namedLocations = []) {
   const { core } = await createTestCore();
   await core.database.trips.insertTrips(storedTrips);
   await core.database.namedLocations.saveItems(namedLocations);
-  return recallProperty(core, buildTrip({ end: { position: endPosition } }));
+  return loadPropertyMemory(core, buildTrip({ end: { position: endPosition } }));
 }
 
-test('recalls the latest visit to a spot 30 m away', async () => {
+test('returns the latest visit to a spot 30 m away', async () => {
   const visits = [buildVisit({ date: '2026-02-01', clientName: 'Sample Investor' }), buildVisit()];
 
-  expect(await recallAt(offsetPosition(position, 30, 0), visits)).toMatchObject({
+  expect(await loadMemoryAt(offsetPosition(position, 30, 0), visits)).toMatchObject({
     lastVisitDate: '2026-03-03',
     clientName: 'Sample Buyer',
     propertyAddress: '418 Alder Court',
@@ -42,7 +42,20 @@ test('recalls the latest visit to a spot 30 m away', async () => {
 });
 
 test('does not confuse two houses 100 m apart', async () => {
-  expect(await recallAt(offsetPosition(position, 100, 0), [buildVisit()])).toBeNull();
+  expect(await loadMemoryAt(offsetPosition(position, 100, 0), [buildVisit()])).toBeNull();
+});
+
+test('does not mix the clients of two units at one spot', async () => {
+  const visits = [
+    buildVisit({ date: '2026-02-01', propertyAddress: 'Unit 1' }),
+    buildVisit({ propertyAddress: 'Unit 2', clientName: null }),
+  ];
+
+  expect(await loadMemoryAt(position, visits)).toMatchObject({
+    propertyAddress: 'Unit 2',
+    clientName: null,
+    shownClientKeys: [],
+  });
 });
 
 test.each([
@@ -50,7 +63,7 @@ test.each([
   ['a later visit', { date: '2026-03-11' }],
   ['a visit without details', { clientName: null, propertyAddress: null }],
 ])('ignores %s', async (_, options) => {
-  expect(await recallAt(position, [buildVisit(options)])).toBeNull();
+  expect(await loadMemoryAt(position, [buildVisit(options)])).toBeNull();
 });
 
 test.each([
@@ -58,25 +71,27 @@ test.each([
   ['showing', 'Sample Investor', null],
   ['inspection', 'Sample Buyer', null],
 ])('after a %s, the purpose for %s is %s', async (purposeId, clientName, expectedPurposeId) => {
-  const memory = await recallAt(position, [buildVisit({ purposeId })]);
+  const memory = await loadMemoryAt(position, [buildVisit({ purposeId })]);
 
   expect(suggestPurposeId(memory, clientName)).toBe(expectedPurposeId);
 });
 
-test.each(['home', 'office'])('recalls nothing at the location marked %s', async (role) => {
+test.each(['home', 'office'])('returns nothing at the location marked %s', async (role) => {
   const location = buildNamedLocation({ position, role });
 
-  expect(await recallAt(position, [buildVisit()], [location])).toBeNull();
+  expect(await loadMemoryAt(position, [buildVisit()], [location])).toBeNull();
 });
 
-test('recalls nothing at the unnamed spot where a tour started and ended', async () => {
+test('returns nothing at the unnamed spot where a tour started and ended', async () => {
   const tour = buildTour(7, () => SHOWING);
 
-  expect(await recallAt(SAMPLE_PLACES.office.position, tour)).toBeNull();
+  expect(await loadMemoryAt(SAMPLE_PLACES.office.position, tour)).toBeNull();
 });
 
-test('recalls no client at an unmarked named location that was never a property', async () => {
+test('returns no client at an unmarked named location that was never a property', async () => {
   const location = buildNamedLocation({ name: 'Office', position });
 
-  expect(await recallAt(position, [buildVisit({ propertyAddress: null })], [location])).toBeNull();
+  expect(
+    await loadMemoryAt(position, [buildVisit({ propertyAddress: null })], [location]),
+  ).toBeNull();
 });
