@@ -72,8 +72,9 @@ function checkEntitlements(projectRoot: string): void {
 
 function checkAppDelegate(projectRoot: string): void {
   const { contents } = IOSConfig.Paths.getAppDelegate(projectRoot);
-  assert.match(contents, /#if !DEBUG[^#]+\.background[^#]+initializeReactHost\([^#]+#endif/);
+  assert.match(contents, /#if !DEBUG[^#]+main\.async[^#]+initializeReactHost\([^#]+#endif/);
   assert.match(contents, /let factory = .+initializeReactHost.+return super\.application/s);
+  assert.match(contents, /class AppDelegate.+StyleDidChange.+didFinishLaunching/s);
   assert.match(contents, /"Documents\/SQLite".+isExcludedFromBackup = true.+return super/s);
 }
 
