@@ -1,5 +1,6 @@
 import '../../test/expoMocks/mockExpoModules';
 import { getDocumentAsync } from 'expo-document-picker';
+import { Platform } from 'react-native';
 import {
   listSandboxFiles,
   readFileText,
@@ -9,6 +10,15 @@ import {
 import { deviceFileStore } from './deviceFileStore';
 
 setUpSandbox();
+
+/** iOS copies the file to `tmp` before the module receives it. Android passes a content URI. */
+function mockPickedFile(name, text) {
+  getDocumentAsync.mockImplementation(async ({ copyToCacheDirectory }) => {
+    const systemUri = Platform.OS === 'ios' ? writeCacheFile('../tmp', name, text) : 'content://1';
+    const uri = copyToCacheDirectory ? writeCacheFile('DocumentPicker', name, text) : systemUri;
+    return { canceled: false, assets: [{ uri, name }] };
+  });
+}
 
 test('writing a file name again replaces the file', async () => {
   await deviceFileStore.writeTextFile('Log 2026.csv', 'first');
@@ -29,10 +39,30 @@ test('moves a printed file over an earlier export', async () => {
 });
 
 test('measures a picked file whose provider gives no size', async () => {
-  const uri = writeCacheFile('DocumentPicker', 'a.csv', '12345');
-  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri, name: 'Trips.csv' }] });
+  mockPickedFile('Trips.csv', '12345');
 
-  expect(await deviceFileStore.pickFile()).toEqual({ uri, name: 'Trips.csv', sizeBytes: 5 });
+  const { uri, ...file } = await deviceFileStore.pickFile();
+
+  expect(file).toEqual({ name: 'Trips.csv', sizeBytes: 5 });
+  expect(readFileText(uri)).toBe('12345');
+});
+
+test('keeps a copy of the last picked file only', async () => {
+  for (const name of ['First.csv', 'Second.csv']) {
+    mockPickedFile(name, 'Sample Buyer');
+    await deviceFileStore.pickFile();
+  }
+
+  expect(listSandboxFiles()).toHaveLength(1);
+});
+
+test('deletes every copy of a picked file', async () => {
+  mockPickedFile('Trips.csv', 'Sample Buyer');
+  await deviceFileStore.pickFile();
+
+  await deviceFileStore.deleteAllFiles();
+
+  expect(listSandboxFiles()).toEqual([]);
 });
 
 test('resolves to null if the picker is cancelled', async () => {
