@@ -49,7 +49,7 @@ module.exports = {
     createPlatformProject('ios', SOURCE_DIRECTORIES),
     createPlatformProject(
       'android',
-      '<rootDir>/{src/app,src/device,test/acceptance,test/onboarding}',
+      '<rootDir>/{src/app,src/device,test/acceptance,test/onboarding,test/phone}',
     ),
   ],
 };

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { type Tone, TONES } from '../theme/colors';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
@@ -18,6 +19,8 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, tone = 'accent', action }: EmptyStateProps) {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
+  const isError = tone === 'danger' || tone === 'warning';
+  useAnnouncement(isError ? `${title}. ${message}` : undefined);
   return (
     <View style={styles.container}>
       <View style={[styles.circle, { backgroundColor: colors[background] }]}>

@@ -13,7 +13,7 @@ export function ExportProgress({ fraction }: { fraction: number }) {
   return (
     <View style={styles.container}>
       <View style={styles.status}>
-        <AppText variant="bodyStrong" aria-live="polite" style={styles.label}>
+        <AppText variant="bodyStrong" style={styles.label}>
           Preparing your file…
         </AppText>
         <ActivityIndicator aria-hidden color={colors.accent} />

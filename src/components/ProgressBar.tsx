@@ -1,9 +1,10 @@
 import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADIUS } from '../theme/metrics';
 
 interface ProgressBarProps {
-  /** Read by screen readers. */
+  /** Announced by screen readers. */
   label: string;
   /** From 0 to 1. */
   fraction: number;
@@ -11,6 +12,7 @@ interface ProgressBarProps {
 
 export function ProgressBar({ label, fraction }: ProgressBarProps) {
   const styles = useStyles();
+  useAnnouncement(label);
   const percent = Math.floor(fraction * 100);
   return (
     <View

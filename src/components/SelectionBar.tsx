@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 import { formatInteger } from '../domain/formatNumber';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useSelectionActions } from '../hooks/useSelectionActions';
 import type { TripSelection } from '../hooks/useTripSelection';
@@ -25,6 +26,8 @@ export function SelectionBar({ selection, findAllIds }: SelectionBarProps) {
   }, 'Couldn’t select the trips');
   const selectedCount = selection.selectedIds.size;
   const isDisabled = selectedCount === 0 || actions.isPending;
+  const statusText = actions.isPending ? 'Updating…' : `${formatInteger(selectedCount)} selected`;
+  useAnnouncement(statusText);
   return (
     <>
       <View style={styles.titleRow}>
@@ -34,8 +37,8 @@ export function SelectionBar({ selection, findAllIds }: SelectionBarProps) {
           color="textMuted"
           onPress={selection.endSelection}
         />
-        <AppText variant="bodyStrong" aria-live="polite" style={styles.count}>
-          {actions.isPending ? 'Updating…' : `${formatInteger(selectedCount)} selected`}
+        <AppText variant="bodyStrong" style={styles.count}>
+          {statusText}
         </AppText>
         <TextButton label="Select all" onPress={selectAll.run} />
       </View>

@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, use, useEffect, useMemo, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { announceMessage } from '../hooks/useAnnouncement';
 import type { LabeledAction } from './LabeledAction';
 
 const MESSAGE_TIMEOUT_MS = 4_000;
@@ -26,7 +26,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
     () => ({
       showSnackbar: (message, action) => {
         setSnackbar({ message, action });
-        AccessibilityInfo.announceForAccessibility(message);
+        announceMessage(action ? `${message}. ${action.label} is available.` : message);
       },
       hideSnackbar: () => {
         setSnackbar(null);

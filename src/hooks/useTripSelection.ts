@@ -1,5 +1,5 @@
-import { useEffect, useMemo, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useMemo, useState } from 'react';
+import { useBackButton } from './useBackButton';
 
 const NO_IDS: ReadonlySet<string> = new Set();
 
@@ -24,16 +24,9 @@ export function useTripSelection(): TripSelection {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
   const isActive = selectedIds !== null;
 
-  useEffect(() => {
-    if (!isActive || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setSelectedIds(null);
-      return true;
-    });
-    return () => {
-      subscription.remove();
-    };
-  }, [isActive]);
+  useBackButton(isActive, () => {
+    setSelectedIds(null);
+  });
 
   return useMemo(
     () => ({

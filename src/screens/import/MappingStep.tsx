@@ -6,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextButton } from '../../components/TextButton';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { IMPORT_FIELDS, type ImportField } from '../../import/columnNames';
 import { FIELD_LABELS } from '../../import/fieldLabels';
@@ -53,6 +54,11 @@ export function MappingStep({ source, onSubmit, onChooseFile }: MappingStepProps
   const initialMapping = source.options.mapping;
   const [mapping, setMapping] = useState(initialMapping);
   const missingColumns = describeMissingColumns(mapping.columnIndexes);
+  const instruction =
+    missingColumns !== null
+      ? `Show us where to find ${missingColumns}.`
+      : 'A date and miles are enough. The rest is optional.';
+  useAnnouncement(instruction);
   // A rare field is listed only if a column matched it, so that the match can be corrected.
   const matchedRareFields = IMPORT_FIELDS.filter(
     (field) => !LISTED_FIELDS.includes(field) && field in initialMapping.columnIndexes,
@@ -86,11 +92,7 @@ export function MappingStep({ source, onSubmit, onChooseFile }: MappingStepProps
         <AppText role="heading" variant="figure">
           Match your columns
         </AppText>
-        <AppText color={missingColumns !== null ? 'warning' : 'textMuted'} aria-live="polite">
-          {missingColumns !== null
-            ? `Show us where to find ${missingColumns}.`
-            : 'A date and miles are enough. The rest is optional.'}
-        </AppText>
+        <AppText color={missingColumns !== null ? 'warning' : 'textMuted'}>{instruction}</AppText>
       </Card>
       <Section title="Required">
         <ListCard>{REQUIRED_FIELDS.map(renderField)}</ListCard>
