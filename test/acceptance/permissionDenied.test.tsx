@@ -1,21 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { expectSwitch, setSwitch } from '../helpers/formControls';
 import { pressDialogButton } from '../helpers/nativeControls';
-import {
-  createServicesWithPermissions,
-  expectAutoTrackingSwitch,
-  LOCATION_DENIED,
-  setAutoTrackingSwitch,
-} from '../helpers/permissions';
+import { createServicesWithPermissions, LOCATION_DENIED } from '../helpers/permissions';
 import { renderApp } from '../helpers/renderApp';
 
 test('check 12: with location denied, the toggle stays off and a banner links to settings', async () => {
   const services = createServicesWithPermissions(LOCATION_DENIED);
   const { core, user } = await renderApp({ services });
 
-  await setAutoTrackingSwitch(true);
+  await setSwitch('Auto-tracking', true);
   await pressDialogButton(services, 'Not now');
 
-  await expectAutoTrackingSwitch(false);
+  await expectSwitch('Auto-tracking', false);
   expect(core.settingsStore.settings.autoTracking).toBe(false);
   expect(screen.getByText('Drives aren’t being recorded')).toBeOnTheScreen();
   await user.press(screen.getByRole('button', { name: 'Open Settings' }));

@@ -1,9 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { METERS_PER_MILE } from '../../src/domain/geo';
 import { deliverFixes } from '../helpers/deliverFixes';
-import { fillField, pressButton } from '../helpers/formControls';
+import { fillField, pressButton, setSwitch } from '../helpers/formControls';
 import { goBack, waitForRoute } from '../helpers/nativeControls';
-import { setAutoTrackingSwitch } from '../helpers/permissions';
 import { renderApp } from '../helpers/renderApp';
 import { buildRoadTrack, driveTo, stopForMinutes } from '../helpers/trackSteps';
 import { chooseRadio, setSwitch } from '../helpers/tripScreens';
@@ -16,7 +15,7 @@ const MONDAY_19_00 = Date.parse('2026-03-16T19:00:00-06:00');
 async function renderTrackingApp() {
   const workHours = DEFAULT_SETTINGS.workHours.map((hours) => ({ ...hours, enabled: false }));
   const app = await renderApp({ settings: { workHours } });
-  await setAutoTrackingSwitch(true);
+  await setSwitch('Auto-tracking', true);
   await screen.findByText('Auto-tracking is on');
   return app;
 }

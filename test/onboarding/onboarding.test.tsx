@@ -1,12 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
+import { expectSwitch } from '../helpers/formControls';
 import { pressDialogButton, waitForRoute } from '../helpers/nativeControls';
 import {
   answerOnboardingStep,
   createFreshInstallServices,
   skipOnboarding,
 } from '../helpers/onboarding';
-import { expectAutoTrackingSwitch } from '../helpers/permissions';
 import { renderApp } from '../helpers/renderApp';
 
 const isAndroid = Platform.OS === 'android';
@@ -69,7 +69,7 @@ test('requests foreground location, background location, motion and notification
 test('granting Always turns auto-tracking on', async () => {
   const { services } = await renderOnboarding(7);
 
-  await expectAutoTrackingSwitch(true);
+  await expectSwitch('Auto-tracking', true);
   expect(services.location.configuration.mode).toBe('armed');
 });
 

@@ -1,12 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { expectSwitch, setSwitch } from '../helpers/formControls';
 import { pressDialogButton } from '../helpers/nativeControls';
 import { createFreshInstallServices } from '../helpers/onboarding';
 import {
   changeSystemSettings,
   createServicesWithPermissions,
-  expectAutoTrackingSwitch,
   LOCATION_DENIED,
-  setAutoTrackingSwitch,
 } from '../helpers/permissions';
 import { renderApp } from '../helpers/renderApp';
 
@@ -18,7 +17,7 @@ test.each([
 ])('with Always, switching to %s takes effect', async (isOn, statusText, expectedMode) => {
   const { services } = await renderApp({ settings: { autoTracking: !isOn } });
 
-  await setAutoTrackingSwitch(isOn);
+  await setSwitch('Auto-tracking', isOn);
 
   expect(await screen.findByText(statusText)).toBeOnTheScreen();
   await waitFor(() => expect(services.location.configuration.mode).toBe(expectedMode));
@@ -27,18 +26,19 @@ test.each([
 test('explains and requests foreground, then background location', async () => {
   const { services } = await renderApp({ services: createFreshInstallServices() });
 
-  await setAutoTrackingSwitch(true);
+  await setSwitch('Auto-tracking', true);
   await pressDialogButton(services, 'Continue');
   await pressDialogButton(services, 'Continue');
 
-  await expectAutoTrackingSwitch(true);
+  await screen.findByText('Auto-tracking is on');
+  await expectSwitch('Auto-tracking', true);
   expect(services.permissions.requestedKinds).toEqual(['foregroundLocation', 'backgroundLocation']);
 });
 
 test('declining the explanation shows no system prompt', async () => {
   const { services } = await renderApp({ services: createFreshInstallServices() });
 
-  await setAutoTrackingSwitch(true);
+  await setSwitch('Auto-tracking', true);
   await pressDialogButton(services, 'Not now');
 
   expect(services.permissions.requestedKinds).toEqual([]);
@@ -49,23 +49,24 @@ test('stays off if Always is refused', async () => {
   services.permissions.promptAnswer = 'denied';
   await renderApp({ services });
 
-  await setAutoTrackingSwitch(true);
+  await setSwitch('Auto-tracking', true);
   await pressDialogButton(services, 'Continue');
 
   await screen.findByRole('button', { name: 'Open Settings' });
-  await expectAutoTrackingSwitch(false);
+  await expectSwitch('Auto-tracking', false);
 });
 
 test('turns on when the user returns from system settings with Always', async () => {
   const { services } = await renderApp({
     services: createServicesWithPermissions(LOCATION_DENIED),
   });
-  await setAutoTrackingSwitch(true);
+  await setSwitch('Auto-tracking', true);
   await pressDialogButton(services, 'Open Settings');
 
   await changeSystemSettings(services, LOCATION_ALWAYS);
 
-  await expectAutoTrackingSwitch(true);
+  await screen.findByText('Auto-tracking is on');
+  await expectSwitch('Auto-tracking', true);
 });
 
 test('stays off after a grant that the app did not ask for', async () => {
@@ -75,5 +76,5 @@ test('stays off after a grant that the app did not ask for', async () => {
 
   await changeSystemSettings(services, LOCATION_ALWAYS);
 
-  await expectAutoTrackingSwitch(false);
+  await expectSwitch('Auto-tracking', false);
 });

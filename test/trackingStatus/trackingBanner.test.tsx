@@ -1,13 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createAppServices } from '../helpers/createAppServices';
+import { expectSwitch, setSwitch } from '../helpers/formControls';
 import { pressDialogButton } from '../helpers/nativeControls';
 import { createFreshInstallServices } from '../helpers/onboarding';
 import {
   changeSystemSettings,
   createServicesWithPermissions,
-  expectAutoTrackingSwitch,
   LOCATION_DENIED,
-  setAutoTrackingSwitch,
 } from '../helpers/permissions';
 import { closeApp, renderApp } from '../helpers/renderApp';
 
@@ -45,7 +44,7 @@ test('before any request, the action leads through the prompts', async () => {
   await pressDialogButton(services, 'Continue');
   await pressDialogButton(services, 'Continue');
 
-  await expectAutoTrackingSwitch(true);
+  await expectSwitch('Auto-tracking', true);
 });
 
 test('a dismissed banner stays hidden after a relaunch', async () => {
@@ -57,7 +56,7 @@ test('a dismissed banner stays hidden after a relaunch', async () => {
   await closeApp();
   await renderApp({ services });
 
-  await expectAutoTrackingSwitch(false);
+  await expectSwitch('Auto-tracking', false);
   expect(screen.queryByText(TITLE)).toBeNull();
 });
 
@@ -65,7 +64,7 @@ test('trying the toggle shows a dismissed banner again', async () => {
   const services = createServicesWithPermissions(LOCATION_DENIED);
   await renderApp({ services, settings: { isLocationBannerDismissed: true } });
 
-  await setAutoTrackingSwitch(true);
+  await setSwitch('Auto-tracking', true);
 
   expect(await screen.findByText(TITLE)).toBeOnTheScreen();
 });

@@ -8,7 +8,7 @@ import {
   getAutoTrackingStatus,
   type TrackingConditions,
 } from '../../domain/trackingHealth';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncSwitch } from '../../hooks/useAsyncSwitch';
 import { useAutoTrackingSetup } from '../../hooks/useAutoTrackingSetup';
 import { useTrackingSelector } from '../../hooks/useTrackingSelector';
 import { updateSettings } from '../../operations/updateSettings';
@@ -38,7 +38,7 @@ export function TrackingRow() {
   const isRecording = useTrackingSelector(selectIsRecording);
   const { startRecording, stopRecording } = useRecordingControls();
   const setUpAutoTracking = useAutoTrackingSetup();
-  const toggle = useAsyncAction((isOn: boolean) =>
+  const switchProps = useAsyncSwitch(status !== 'off', (isOn) =>
     isOn ? setUpAutoTracking() : updateSettings(core, { autoTracking: false }),
   );
   return (
@@ -52,7 +52,7 @@ export function TrackingRow() {
           color="headerAccent"
           onPress={isRecording ? stopRecording : startRecording}
         />
-        <AppSwitch label="Auto-tracking" value={status !== 'off'} onChange={toggle.run} />
+        <AppSwitch label="Auto-tracking" {...switchProps} />
       </View>
     </View>
   );

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useCore } from '../../app/AppContext';
 import type { ListRowProps } from '../../components/ListRow';
 import { SwitchRow } from '../../components/SwitchRow';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncSwitch } from '../../hooks/useAsyncSwitch';
 import { updateSettings } from '../../operations/updateSettings';
 
 interface SettingSwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
@@ -14,14 +14,8 @@ export const SettingSwitchRow = observer(function SettingSwitchRow({
   ...rowProps
 }: SettingSwitchRowProps) {
   const core = useCore();
-  const saveAction = useAsyncAction((value: boolean) =>
+  const switchProps = useAsyncSwitch(core.settingsStore.settings[settingName], (value) =>
     updateSettings(core, { [settingName]: value }),
   );
-  return (
-    <SwitchRow
-      {...rowProps}
-      value={core.settingsStore.settings[settingName]}
-      onChange={saveAction.run}
-    />
-  );
+  return <SwitchRow {...rowProps} {...switchProps} />;
 });
