@@ -1,5 +1,11 @@
 import type { Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputInstance,
+  type TextInputProps,
+} from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { MIN_TOUCH_SIZE } from '../theme/metrics';
 import { MAX_FONT_SCALES, type TextVariant, TYPOGRAPHY } from '../theme/typography';
@@ -27,6 +33,9 @@ export function AppTextInput({ variant = 'bodyMedium', style, ...inputProps }: A
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.accent}
+      selectionHandleColor={colors.accent}
+      // iOS takes its caret's color from this prop. Android would fill the selection with it.
+      selectionColor={Platform.OS === 'ios' ? colors.accent : undefined}
       style={[styles.input, { fontFamily, fontSize, letterSpacing, color: colors.text }, style]}
       {...(inputProps.returnKeyType === 'next' && NEXT_KEY_PROPS)}
       {...inputProps}

@@ -42,7 +42,7 @@ export function ScreenFrame({ footer, children }: ScreenFrameProps) {
           </View>
         </KeyboardStickyView>
       )}
-      <SnackbarHost bottomOffset={insets.bottom + (footerHeight ?? 0)} />
+      <SnackbarHost footerHeight={footerHeight ?? 0} />
     </View>
   );
 }

@@ -1,5 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { use } from 'react';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { MIN_ROW_HEIGHT, RADIUS, SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
@@ -7,43 +9,46 @@ import { SlideInView } from './SlideInView';
 import { CurrentSnackbarContext, useSnackbar } from './SnackbarProvider';
 import { TextButton } from './TextButton';
 
-/** Renders the current snackbar `bottomOffset` above the bottom of the focused screen. */
-export function SnackbarHost({ bottomOffset }: { bottomOffset: number }) {
+/** Renders the current snackbar on the focused screen, above its footer and the keyboard. */
+export function SnackbarHost({ footerHeight }: { footerHeight: number }) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const snackbar = use(CurrentSnackbarContext);
   const { hideSnackbar } = useSnackbar();
   const isFocused = useIsFocused();
   if (!snackbar || !isFocused) return null;
   const { message, action } = snackbar;
   return (
-    <SlideInView distance={SPACING.md} style={[styles.snackbar, { bottom: bottomOffset }]}>
-      <AppText color="background" style={styles.message}>
-        {message}
-      </AppText>
-      {action && (
-        <TextButton
-          label={action.label}
-          color="background"
-          onPress={() => {
-            hideSnackbar();
-            action.onPress();
-          }}
-        />
-      )}
-    </SlideInView>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.container, { bottom: insets.bottom + footerHeight + SPACING.md }]}
+    >
+      <SlideInView distance={SPACING.md} style={styles.snackbar}>
+        <AppText color="background" style={styles.message}>
+          {message}
+        </AppText>
+        {action && (
+          <TextButton
+            label={action.label}
+            color="background"
+            onPress={() => {
+              hideSnackbar();
+              action.onPress();
+            }}
+          />
+        )}
+      </SlideInView>
+    </KeyboardStickyView>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  container: { position: 'absolute', left: SPACING.lg, right: SPACING.lg },
   snackbar: {
-    position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
     minHeight: MIN_ROW_HEIGHT,
-    marginBottom: SPACING.md,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.md,
     borderRadius: RADIUS.primary,
