@@ -1,8 +1,11 @@
 import { getItemAt, groupItems } from './arrays';
 
-/** Returns a key that is equal for names that differ only in letter case or spacing. */
+/**
+ * Returns a key that is equal for names that differ only in letter case, spacing or apostrophe.
+ * The iOS keyboard types a curly apostrophe, while Android and imported files have a straight one.
+ */
 export function getTextKey(text: string): string {
-  return text.normalize('NFC').trim().replace(/\s+/g, ' ').toLowerCase();
+  return text.normalize('NFC').trim().replace(/\s+/g, ' ').replaceAll('’', "'").toLowerCase();
 }
 
 /** Omits nulls, and keeps the first spelling of each text key. */
