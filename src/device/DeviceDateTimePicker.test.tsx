@@ -1,6 +1,7 @@
 import { DateTimePicker as NativePicker } from '@expo/ui/community/datetime-picker';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { changeTimeZone } from '../../test/helpers/changeTimeZone';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 
 jest.mock('@expo/ui/community/datetime-picker', () => ({ DateTimePicker: jest.fn(() => null) }));
@@ -15,7 +16,7 @@ async function renderPicker(props) {
 
 test.each([
   ['date', '2026-12-31', new Date(2026, 11, 31, 12)],
-  ['time', '02:30', new Date(2001, 0, 15, 2, 30)],
+  ['time', '02:30', new Date(2027, 0, 15, 2, 30)],
 ])('shows the %s %s in local time', async (mode, value, expectedDate) => {
   const { nativeProps } = await renderPicker({ mode, value });
 
@@ -34,6 +35,14 @@ test.each([
   expect(onConfirm.mock.calls).toEqual([[expectedValue]]);
 });
 
+test('shows a time in the zone that the phone has moved to', async () => {
+  changeTimeZone('America/Denver');
+
+  const { nativeProps } = await renderPicker({ mode: 'time', value: '09:00' });
+
+  expect(nativeProps.value.toISOString()).toBe('2027-01-15T16:00:00.000Z');
+});
+
 test('a value on both limits is within the range', async () => {
   const value = '2026-03-10';
 
@@ -46,6 +55,12 @@ test('a value on both limits is within the range', async () => {
 
   expect(nativeProps.value.getTime()).toBeGreaterThan(nativeProps.minimumDate.getTime());
   expect(nativeProps.value.getTime()).toBeLessThan(nativeProps.maximumDate.getTime());
+});
+
+test('the time picker keeps the system colors', async () => {
+  const { nativeProps } = await renderPicker({ mode: 'time', value: '09:00' });
+
+  expect(nativeProps.accentColor).toBeUndefined();
 });
 
 test('closing the picker cancels', async () => {

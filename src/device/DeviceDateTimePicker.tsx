@@ -1,17 +1,27 @@
 import { DateTimePicker as NativePicker } from '@expo/ui/community/datetime-picker';
-import { endOfDay } from 'date-fns/endOfDay';
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { Button } from '../components/Button';
 import { Sheet } from '../components/Sheet';
-import { convertToLocalDate } from '../domain/localDate';
+import {
+  computeTimestamp,
+  getLocalDate,
+  getTimeOfDay,
+  type LocalDate,
+  resolveUtcOffsetMinutes,
+  type TimeOfDay,
+} from '../domain/localDate';
 import type { DateTimePickerProps } from '../services/DateTimePicker';
 import { useTheme } from '../theme/useTheme';
+import { systemClock } from './systemClock';
 
 /** A day with no daylight saving transition, so that every time of day exists on it. */
-const TIME_REFERENCE_DATE = '2001-01-15';
+const TIME_REFERENCE_DATE = '2027-01-15';
+
+/** The native picker uses the phone's current time zone, which `Date` may not have. */
+function createPickerDate(date: LocalDate, time: TimeOfDay): Date {
+  return new Date(computeTimestamp(date, time, resolveUtcOffsetMinutes(date, time, systemClock)));
+}
 
 /** Android has a native dialog. iOS has only an inline picker, which is shown in a sheet. */
 export function DeviceDateTimePicker(props: DateTimePickerProps) {
@@ -40,14 +50,19 @@ function PickerControl(props: DateTimePickerProps & { onChange: (value: string) 
     <NativePicker
       mode={mode}
       display={Platform.OS === 'ios' ? iosDisplay : 'default'}
-      value={parseISO(isDate ? `${value}T12:00` : `${TIME_REFERENCE_DATE}T${value}`)}
-      minimumDate={minimumDate === undefined ? undefined : parseISO(minimumDate)}
-      maximumDate={maximumDate === undefined ? undefined : endOfDay(parseISO(maximumDate))}
+      value={
+        isDate ? createPickerDate(value, '12:00') : createPickerDate(TIME_REFERENCE_DATE, value)
+      }
+      minimumDate={minimumDate === undefined ? undefined : createPickerDate(minimumDate, '00:00')}
+      maximumDate={maximumDate === undefined ? undefined : createPickerDate(maximumDate, '23:59')}
       is24Hour={false}
-      accentColor={colors.accent}
+      // Android would fill the selected hour with this color, behind text of similar luminance.
+      accentColor={isDate ? colors.accent : undefined}
       themeVariant={isDark ? 'dark' : 'light'}
       onValueChange={(_event, date) => {
-        onChange(isDate ? convertToLocalDate(date) : lightFormat(date, 'HH:mm'));
+        const timestamp = date.getTime();
+        const getValue = isDate ? getLocalDate : getTimeOfDay;
+        onChange(getValue(timestamp, systemClock.getUtcOffsetMinutes(timestamp)));
       }}
       onDismiss={onCancel}
     />

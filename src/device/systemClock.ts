@@ -1,9 +1,9 @@
 import type { Clock } from '../services/Clock';
+import { getUtcOffsetMinutes } from './systemTimeZone';
 
 export const systemClock: Clock = {
   getTimestamp: () => Date.now(),
-  // Subtraction, because negating the offset of UTC would give -0.
-  getUtcOffsetMinutes: (timestamp) => 0 - new Date(timestamp).getTimezoneOffset(),
+  getUtcOffsetMinutes,
   startTimer(delayMs, callback) {
     const timer = setTimeout(callback, delayMs);
     return () => {
