@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { formatInteger } from '../../domain/formatNumber';
 import { createDecimalField, createOptionalField } from '../../domain/formFields';
 import { getVehicleYear, type Vehicle, vehicleYearSchema } from '../../domain/vehicle';
@@ -21,7 +21,7 @@ export const vehicleYearFormSchema = vehicleYearSchema
       start === null || end === null || new Big(end).gte(start),
     {
       path: ['endOdometerMiles'],
-      message: 'This can’t be less than the reading at the start of the year.',
+      error: 'This can’t be less than the reading at the start of the year.',
     },
   );
 
