@@ -5,8 +5,7 @@ import { useCore } from '../app/AppContext';
 import { createTextField } from '../domain/formFields';
 import { MAX_LABEL_LENGTH } from '../domain/limits';
 import { useAsyncAction } from '../hooks/useAsyncAction';
-import { useConfirm } from '../hooks/useConfirm';
-import { DISCARD_PROMPT } from '../hooks/useDiscardGuard';
+import { useConfirmedClose } from '../hooks/useDiscardGuard';
 import { useSuggestions } from '../hooks/useSuggestions';
 import { resolveClientName } from '../operations/suggestions';
 import { Button } from './Button';
@@ -29,20 +28,18 @@ export function SelectionClientSheet({
   onSave,
 }: SelectionClientSheetProps) {
   const core = useCore();
-  const confirm = useConfirm();
   const { clients } = useSuggestions();
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { clientName: '' } });
   const save = useAsyncAction(
     form.handleSubmit(async ({ clientName }) => onSave(await resolveClientName(core, clientName))),
   );
   const { isDirty } = form.formState;
-  const dismiss = useAsyncAction(async () => {
-    if (isDirty && !(await confirm(DISCARD_PROMPT))) return;
+  const requestClose = useConfirmedClose(isDirty, () => {
     form.reset();
     onClose();
   });
   return (
-    <Sheet isOpen={isOpen} title={title} onClose={dismiss.run}>
+    <Sheet isOpen={isOpen} title={title} onClose={requestClose}>
       <ListCard>
         <ClientField
           control={form.control}

@@ -4,8 +4,7 @@ import { useForm } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 import { z } from 'zod';
 import { useAsyncAction } from '../hooks/useAsyncAction';
-import { useConfirm } from '../hooks/useConfirm';
-import { DISCARD_PROMPT } from '../hooks/useDiscardGuard';
+import { useConfirmedClose } from '../hooks/useDiscardGuard';
 import { Button } from './Button';
 import { ListCard } from './Card';
 import { Section } from './Section';
@@ -37,7 +36,6 @@ export function TextEntrySheet({
   onSave,
   children,
 }: TextEntrySheetProps) {
-  const confirm = useConfirm();
   const {
     control,
     handleSubmit,
@@ -57,12 +55,10 @@ export function TextEntrySheet({
       onClose();
     })(),
   );
-  const dismiss = useAsyncAction(async () => {
-    if (!isDirty || (await confirm(DISCARD_PROMPT))) onClose();
-  });
+  const requestClose = useConfirmedClose(isDirty, onClose);
 
   return (
-    <Sheet isOpen={isOpen} title={title} onClose={dismiss.run}>
+    <Sheet isOpen={isOpen} title={title} onClose={requestClose}>
       <Section footnote={footnote}>
         <ListCard>
           <TextField

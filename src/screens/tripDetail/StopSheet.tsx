@@ -13,8 +13,7 @@ import { optionalLabelField } from '../../domain/formFields';
 import { getExportLabel, type Stop } from '../../domain/stop';
 import type { Trip } from '../../domain/trip';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useConfirm } from '../../hooks/useConfirm';
-import { DISCARD_PROMPT } from '../../hooks/useDiscardGuard';
+import { useConfirmedClose } from '../../hooks/useDiscardGuard';
 import { relabelStops } from '../../operations/relabelStops';
 import { StopPositionActions } from './StopPositionActions';
 
@@ -36,7 +35,6 @@ interface StopSheetProps {
 export function StopSheet({ trip, stop, stopIndex, onClosed }: StopSheetProps) {
   const core = useCore();
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const [isOpen, setIsOpen] = useState(true);
   const isLocationFormNextRef = useRef(false);
   const { position } = stop;
@@ -54,8 +52,8 @@ export function StopSheet({ trip, stop, stopIndex, onClosed }: StopSheetProps) {
       setIsOpen(false);
     })(),
   );
-  const dismiss = useAsyncAction(async () => {
-    if (!isDirty || (await confirm(DISCARD_PROMPT))) setIsOpen(false);
+  const requestClose = useConfirmedClose(isDirty, () => {
+    setIsOpen(false);
   });
 
   function handleClosed(): void {
@@ -69,7 +67,7 @@ export function StopSheet({ trip, stop, stopIndex, onClosed }: StopSheetProps) {
     <Sheet
       isOpen={isOpen}
       title={getExportLabel(stop)}
-      onClose={dismiss.run}
+      onClose={requestClose}
       onClosed={handleClosed}
     >
       <Section footnote={position ? 'Future stops at this spot get the same name.' : undefined}>
