@@ -4,12 +4,16 @@ import { observer } from 'mobx-react-lite';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { SnackbarProvider } from '../components/SnackbarProvider';
+import { UserError } from '../domain/UserError';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { FONT_ASSETS } from '../theme/fonts';
 import { CoreContext, useServices } from './AppContext';
 import { AppNavigation } from './AppNavigation';
 import type { AppRuntime } from './AppRuntime';
 import { FailureScreen } from './FailureScreen';
+
+const OPEN_FAILURE_MESSAGE =
+  'Nothing was deleted, but drives aren’t recorded until it opens. Check that your phone has free storage. If Retry doesn’t help, restart the phone. Don’t reinstall the app: that erases your trips.';
 
 /** Returns true once the fonts have loaded or failed. After a failure, text uses the system font. */
 function useAreFontsSettled(): boolean {
@@ -32,7 +36,9 @@ export const AppContent = observer(function AppContent({ runtime }: { runtime: A
       <FailureScreen
         icon={DatabaseZap}
         title="Couldn’t open your log"
-        message="Nothing was deleted, but drives aren’t recorded until it opens. Check that your phone has free storage. If Retry doesn’t help, restart the phone. Don’t reinstall the app: that erases your trips."
+        message={
+          coreState.error instanceof UserError ? coreState.error.message : OPEN_FAILURE_MESSAGE
+        }
         onRetry={() => runtime.openCore()}
       />
     );

@@ -3,7 +3,8 @@ import type { Services } from '../services/Services';
 import type { Core } from './Core';
 import { createCore } from './createCore';
 
-type CoreState = { status: 'opening' } | { status: 'open'; core: Core } | { status: 'failed' };
+type CoreState =
+  { status: 'opening' } | { status: 'open'; core: Core } | { status: 'failed'; error: unknown };
 
 /** `tripId` is null for the tracking warning. */
 interface NotificationTap {
@@ -36,7 +37,7 @@ export class AppRuntime {
       },
       (error: unknown) => {
         this.corePromise = null;
-        this.setCoreState({ status: 'failed' });
+        this.setCoreState({ status: 'failed', error });
         throw error;
       },
     );

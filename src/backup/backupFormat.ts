@@ -8,8 +8,6 @@ import type { CryptoProvider } from '../services/CryptoProvider';
 
 /** `MILE` in ASCII. */
 export const BACKUP_APPLICATION_ID = 0x4d494c45;
-/** Raise it with any change to a stored schema or to the checksum. */
-export const BACKUP_FORMAT_VERSION = 1;
 export const BACKUP_FILE_EXTENSION = '.mileagebackup';
 
 const BACKUP_COLLECTIONS: readonly CollectionDefinition<unknown>[] = [

@@ -4,12 +4,7 @@ import { convertToInstant, type Instant } from '../domain/localDate';
 import type { ProgressListener } from '../domain/processInBatches';
 import type { Trip } from '../domain/trip';
 import { getToday } from '../operations/currentTime';
-import {
-  BACKUP_APPLICATION_ID,
-  BACKUP_FILE_EXTENSION,
-  BACKUP_FORMAT_VERSION,
-  computeChecksum,
-} from './backupFormat';
+import { BACKUP_APPLICATION_ID, BACKUP_FILE_EXTENSION, computeChecksum } from './backupFormat';
 
 export interface BackupFile {
   uri: string;
@@ -52,7 +47,7 @@ export function createBackup(core: Core, onProgress?: ProgressListener): Promise
         );
         const checksum = await computeChecksum(snapshot, { crypto, times, onProgress });
         await snapshot.writeManifest({ ...times, checksum });
-        await snapshot.writeHeader(BACKUP_APPLICATION_ID, BACKUP_FORMAT_VERSION);
+        await snapshot.writeApplicationId(BACKUP_APPLICATION_ID);
       });
       const title = `Mileage Backup ${getToday(clock)}`;
       const uri = await sqlite.exportSnapshot('backup', title + BACKUP_FILE_EXTENSION);

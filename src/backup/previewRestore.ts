@@ -1,9 +1,12 @@
 import type { Core } from '../app/Core';
 import { COLLECTIONS } from '../database/collections';
+import { getEnclosingRange } from '../domain/enclosingRange';
+import type { DateRange } from '../domain/localDate';
 import type { ProgressListener } from '../domain/processInBatches';
 import type { PickedFile } from '../services/FileStore';
 import { selectTripsForRestore } from './selectTrips';
-import { collectLegIds, hasLegOutside, summarizeTrip, type TripSummary } from './tripSummary';
+import { summarizeTrip, type TripSummary } from './tripSummary';
+import { TripVersionIndex } from './TripVersionIndex';
 import { validateHeader } from './validateHeader';
 import { type ValidatedBackup, validateSnapshot } from './validateSnapshot';
 
@@ -16,6 +19,8 @@ export interface RestorePreview {
   replacedTripCount: number;
   /** The replaced trips that the backup has no version of. */
   removedTripCount: number;
+  /** Null if no trip is removed. */
+  removedRange: DateRange | null;
   /** The backup's trips that no retained trip supersedes. */
   copiedTripCount: number;
 }
@@ -27,12 +32,14 @@ function createPreview(backup: ValidatedBackup, phoneTrips: TripSummary[]): Rest
     ({ status }) => status !== 'recording',
   ).length;
   const replacedTrips = phoneTrips.filter((trip) => !retainedTrips.has(trip));
-  const backupLegIds = new Set(collectLegIds(backup.trips));
+  const backupIndex = new TripVersionIndex(backup.trips);
+  const removedTrips = replacedTrips.filter((trip) => !backupIndex.hasVersion(trip));
   return {
     backup,
     retainedTripCount,
     replacedTripCount: replacedTrips.length,
-    removedTripCount: replacedTrips.filter((trip) => hasLegOutside(trip, backupLegIds)).length,
+    removedTripCount: removedTrips.length,
+    removedRange: getEnclosingRange(removedTrips.map((trip) => trip.localDate)),
     copiedTripCount: selection.copiedTrips.length,
   };
 }

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { buildTrip } from '../../test/helpers/buildTrip';
 import { selectTripsForRestore } from './selectTrips';
-import { collectLegIds, summarizeTrip } from './tripSummary';
+import { summarizeTrip } from './tripSummary';
 
 /** Eight hourly legs. The backup has the first five. */
 const LEGS = Array.from(
@@ -12,6 +12,12 @@ const COMPLETE_UNTIL = LEGS[4].endedAt;
 
 function buildSummary(id, legIndexes, fields = {}) {
   return summarizeTrip(buildTrip({ id, legs: legIndexes.map((index) => LEGS[index]), ...fields }));
+}
+
+/** Returns `trip` as a second phone in the same car would have recorded it. */
+function copyToOtherPhone(trip) {
+  const legs = trip.legs.map((leg) => ({ ...leg, id: `other-${leg.id}` }));
+  return { ...trip, id: `other-${trip.id}`, legs };
 }
 
 function selectIds(phoneTrips, backupTrips) {
@@ -69,21 +75,38 @@ test('counts once a drive that two phones recorded under different ids', () => {
   });
 });
 
-test('selects each leg exactly once after any merges and splits', async () => {
-  const property = fc.asyncProperty(
-    createTripsArbitrary(8),
-    createTripsArbitrary(5),
-    async (phoneTrips, backupTrips) => {
-      const { retainedTrips, copiedTrips } = selectTripsForRestore(
-        phoneTrips,
-        backupTrips,
-        COMPLETE_UNTIL,
-      );
+test('copies a trip that another phone recorded between the legs of a retained trip', () => {
+  const backupTrips = [copyToOtherPhone(buildSummary('a', [2]))];
 
-      expect(collectLegIds([...retainedTrips, ...copiedTrips]).sort()).toEqual(
-        LEGS.map(({ id }) => id),
-      );
-    },
-  );
-  await fc.assert(property, { seed: 5, numRuns: 500 });
+  expect(selectIds([buildSummary('b', [0, 5])], backupTrips).copied).toEqual(['other-a']);
 });
+
+test('copies a trip of which this phone recorded only the last leg', () => {
+  const backupTrips = [copyToOtherPhone(buildSummary('a', [3, 4]))];
+
+  expect(selectIds([buildSummary('b', [4, 5])], backupTrips).copied).toEqual(['other-a']);
+});
+
+test.each([
+  ['this phone', (trip) => trip],
+  ['another phone', copyToOtherPhone],
+])(
+  'selects each leg once after any merges and splits, with a backup of %s',
+  async (_name, convertTrip) => {
+    const property = fc.asyncProperty(
+      createTripsArbitrary(8),
+      createTripsArbitrary(5),
+      async (phoneTrips, backupTrips) => {
+        const { retainedTrips, copiedTrips } = selectTripsForRestore(
+          phoneTrips,
+          backupTrips.map(convertTrip),
+          COMPLETE_UNTIL,
+        );
+
+        const legs = [...retainedTrips, ...copiedTrips].flatMap((trip) => trip.legs);
+        expect(legs.map((leg) => leg.startedAt).sort()).toEqual(LEGS.map((leg) => leg.startedAt));
+      },
+    );
+    await fc.assert(property, { seed: 5, numRuns: 500 });
+  },
+);

@@ -1,6 +1,7 @@
 // Decides which trips make up the log after a restore or its undo. No leg is selected twice.
 import type { Instant } from '../domain/localDate';
-import { hasLegOutside, type TripSummary } from './tripSummary';
+import type { TripSummary } from './tripSummary';
+import { TripVersionIndex } from './TripVersionIndex';
 
 export interface TripSelection {
   /** The trips of this phone that stay. */
@@ -11,52 +12,22 @@ export interface TripSelection {
 
 type Trips = readonly TripSummary[];
 
-/** Returns a function that finds the `trips` that share a trip's id or one of its legs. */
-function createVersionFinder(trips: Trips): (trip: TripSummary) => TripSummary[] {
-  const tripsById = new Map<string, TripSummary>();
-  const tripsByLegId = new Map<string, TripSummary>();
-  for (const trip of trips) {
-    tripsById.set(trip.id, trip);
-    for (const legId of trip.legIds) tripsByLegId.set(legId, trip);
-  }
-  return ({ id, legIds }) =>
-    [tripsById.get(id), ...legIds.map((legId) => tripsByLegId.get(legId))].filter(
-      (trip) => trip !== undefined,
-    );
-}
-
-/** Returns the `snapshotTrips` that another phone recorded during one of `phoneTrips`. */
-function findSimultaneousRecordings(snapshotTrips: Trips, phoneTrips: Trips): TripSummary[] {
-  const recordings = phoneTrips.filter((trip) => trip.source === 'auto');
-  const [firstStartedAt] = recordings.map((trip) => trip.startedAt).sort();
-  if (firstStartedAt === undefined) return [];
-  return snapshotTrips.filter(
-    ({ source, startedAt, endedAt }) =>
-      source === 'auto' &&
-      endedAt > firstStartedAt &&
-      recordings.some(
-        (recording) => recording.startedAt < endedAt && startedAt < recording.endedAt,
-      ),
-  );
-}
-
 /**
  * Selects `newTrips`, which are among `phoneTrips`, and the `snapshotTrips` that they do not repeat.
- * A repeated trip is replaced by all of the phone's trips that a merge or split made from it.
+ * A repeated trip is replaced by all of the phone's trips that have one of its legs.
  */
 function combineTrips(phoneTrips: Trips, snapshotTrips: Trips, newTrips: Trips): TripSelection {
-  const findPhoneVersions = createVersionFinder(phoneTrips);
-  const findSnapshotVersions = createVersionFinder(snapshotTrips);
+  const phoneIndex = new TripVersionIndex(phoneTrips);
+  const snapshotIndex = new TripVersionIndex(snapshotTrips);
+  const isOnPhone = (trip: TripSummary) =>
+    phoneIndex.findEditedVersions(trip).length > 0 || phoneIndex.hasRecordingOfEachLeg(trip);
   const retainedTrips = new Set(newTrips);
-  const supersededTrips = new Set([
-    ...newTrips.flatMap(findSnapshotVersions),
-    ...findSimultaneousRecordings(snapshotTrips, newTrips),
-  ]);
+  const supersededTrips = new Set<TripSummary>();
   // The iteration also visits the trips that it adds.
-  for (const supersededTrip of supersededTrips) {
-    for (const phoneTrip of findPhoneVersions(supersededTrip)) {
-      retainedTrips.add(phoneTrip);
-      for (const snapshotTrip of findSnapshotVersions(phoneTrip)) supersededTrips.add(snapshotTrip);
+  for (const retainedTrip of retainedTrips) {
+    for (const snapshotTrip of snapshotIndex.findVersions(retainedTrip).filter(isOnPhone)) {
+      supersededTrips.add(snapshotTrip);
+      for (const phoneTrip of phoneIndex.findVersions(snapshotTrip)) retainedTrips.add(phoneTrip);
     }
   }
   return {
@@ -94,7 +65,8 @@ export function selectTripsForUndo(
   const newTrips = phoneTrips.filter(
     (trip) =>
       trip.status === 'recording' ||
-      (hasLegOutside(trip, restoredLegIds) && !previousVersionKeys.has(getVersionKey(trip))),
+      (trip.legs.some((leg) => !restoredLegIds.has(leg.id)) &&
+        !previousVersionKeys.has(getVersionKey(trip))),
   );
   return combineTrips(phoneTrips, previousTrips, newTrips);
 }

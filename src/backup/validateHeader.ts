@@ -1,7 +1,8 @@
 // The offsets are those of the 100-byte header in SQLite's file format.
+import { FORMAT_VERSION } from '../database/formatVersion';
 import { MAX_BACKUP_BYTES } from '../domain/limits';
 import type { FileStore, PickedFile } from '../services/FileStore';
-import { BACKUP_APPLICATION_ID, BACKUP_FORMAT_VERSION } from './backupFormat';
+import { BACKUP_APPLICATION_ID } from './backupFormat';
 import { InvalidBackupError } from './InvalidBackupError';
 
 const HEADER_BYTES = 100;
@@ -24,7 +25,7 @@ export async function validateHeader(fileStore: FileStore, file: PickedFile): Pr
   if (header.getUint32(APPLICATION_ID_OFFSET) !== BACKUP_APPLICATION_ID) {
     throw new InvalidBackupError('foreign');
   }
-  if (header.getUint32(USER_VERSION_OFFSET) > BACKUP_FORMAT_VERSION) {
+  if (header.getUint32(USER_VERSION_OFFSET) > FORMAT_VERSION) {
     throw new InvalidBackupError('newerVersion');
   }
   if (file.sizeBytes < header.getUint16(PAGE_SIZE_OFFSET) * header.getUint32(PAGE_COUNT_OFFSET)) {

@@ -4,6 +4,7 @@ import type { Observable } from 'rxjs';
 import type { Position } from '../domain/geo';
 import type { DateRange, Instant } from '../domain/localDate';
 import type { NamedLocation } from '../domain/namedLocation';
+import type { ProgressListener } from '../domain/processInBatches';
 import type { Purpose } from '../domain/purpose';
 import type { RatePeriod } from '../domain/ratePeriod';
 import type { Route } from '../domain/route';
@@ -52,8 +53,8 @@ export interface TripRepository {
    * deleted. Calls are serialized, so no other write falls between the read and the write.
    */
   replaceTrips(ids: readonly string[], transform: (trips: Trip[]) => Trip[]): Promise<TripChange>;
-  /** Inserts all of `trips` or none, yielding to the UI. `onProgress` receives 0 to 1. */
-  insertTrips(trips: readonly Trip[], onProgress?: (fraction: number) => void): Promise<void>;
+  /** Rejects, and stores nothing, if one of `trips` has the id of a stored trip. */
+  insertTrips(trips: readonly Trip[]): Promise<void>;
 }
 
 export interface RouteRepository {
@@ -118,11 +119,24 @@ export interface Repositories {
   pointChunks: PointChunkRepository;
 }
 
-export interface Database extends Repositories {
+export interface ImportedIds {
+  tripIds: string[];
+  purposeIds: string[];
+  vehicleIds: string[];
+}
+
+/** Each method is one transaction across three collections. Reads and other writes wait for it. */
+export interface ImportWriter {
+  saveImport(
+    records: { trips: Trip[]; purposes: Purpose[]; vehicles: Vehicle[] },
+    onProgress?: ProgressListener,
+  ): Promise<void>;
+  deleteImport(ids: ImportedIds): Promise<void>;
+}
+
+export interface Database extends Repositories, ImportWriter {
   /** For `src/backup`. */
   files: DatabaseFiles;
-  /** Deletes the existing trips among `ids` in one statement, without reading them. Routes stay. */
-  eraseTrips(ids: readonly string[]): Promise<void>;
   /** Erases the tombstones of deleted records from the database file and its WAL. */
   purgeDeletedRecords(): Promise<void>;
   close(): Promise<void>;

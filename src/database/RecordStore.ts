@@ -1,25 +1,15 @@
-import { type BulkWriteRow, type MangoQuery, type RxDocument, uncacheRxQuery } from 'rxdb';
+import type { BulkWriteRow, MangoQuery, RxDocument } from 'rxdb';
 import { map, type Observable, startWith } from 'rxjs';
-import type { ProgressListener } from '../domain/processInBatches';
 import type { CollectionDefinition, RecordDocument } from './collections';
 import { createDocuments, MAX_INCREMENTAL_ROW_COUNT, type StoredDocument } from './createDocuments';
 import type { RecordCollection, RxClient } from './RxClient';
+import { createTransientQuery } from './transientQueries';
 
 export type RecordQuery<Item> = MangoQuery<RecordDocument<Item>>;
 type WriteRow<Item> = BulkWriteRow<RecordDocument<Item>>;
 
 function getRecords<Item>(documents: RxDocument<RecordDocument<Item>>[]): Item[] {
   return documents.map((document) => document.toJSON(true).record as Item);
-}
-
-/**
- * Returns a query that RxDB's cache does not hold. A cached query keeps its whole result after its
- * last subscriber has left, and after one failed read it rejects forever.
- */
-function createUncachedQuery<Item>(collection: RecordCollection<Item>, query: RecordQuery<Item>) {
-  const rxQuery = collection.find(query);
-  uncacheRxQuery(collection._queryCache, rxQuery);
-  return rxQuery;
 }
 
 /**
@@ -44,7 +34,7 @@ export class RecordStore<Item> {
   async findRecords(query: RecordQuery<Item>): Promise<Item[]> {
     const collection = await this.client.getCollection(this.definition);
     const result = await collection.storageInstance.query(
-      createUncachedQuery(collection, query).getPreparedQuery(),
+      createTransientQuery(collection, query).getPreparedQuery(),
     );
     return result.documents.map((document) => document.record);
   }
@@ -52,7 +42,7 @@ export class RecordStore<Item> {
   async countRecords(query: RecordQuery<Item>): Promise<number> {
     const collection = await this.client.getCollection(this.definition);
     const result = await collection.storageInstance.count(
-      createUncachedQuery(collection, query).getPreparedQuery(),
+      createTransientQuery(collection, query).getPreparedQuery(),
     );
     return result.count;
   }
@@ -71,7 +61,7 @@ export class RecordStore<Item> {
 
   observeRecords(query: RecordQuery<Item>): Observable<Item[]> {
     return this.client.observeCollection(this.definition, (collection) =>
-      createUncachedQuery(collection, query).$.pipe(map(getRecords)),
+      createTransientQuery(collection, query).$.pipe(map(getRecords)),
     );
   }
 
@@ -114,26 +104,6 @@ export class RecordStore<Item> {
 
   async deleteRecords(ids: readonly string[]): Promise<void> {
     await this.replaceRecords(ids, () => []);
-  }
-
-  /** Rejects, and stores nothing, if an id exists. Other writes proceed during the validation. */
-  async insertRecords(
-    records: readonly Item[],
-    onValidationProgress: ProgressListener,
-  ): Promise<void> {
-    const documents = await createDocuments(this.definition, records, onValidationProgress);
-    await this.client.runExclusive(async () => {
-      const storedDocuments = await this.findDocuments(
-        documents.map(({ id }) => id),
-        true,
-      );
-      const existing = storedDocuments.find((stored) => !stored._deleted);
-      if (existing) throw new Error(`id ${existing.id} already exists in ${this.definition.name}`);
-      const tombstonesById = new Map(storedDocuments.map((stored) => [stored.id, stored]));
-      await this.writeRows(
-        documents.map((document) => ({ document, previous: tombstonesById.get(document.id) })),
-      );
-    });
   }
 
   private async findDocuments(

@@ -8,6 +8,7 @@ import {
   type CollectionDefinition,
   type RecordDocument,
 } from './collections';
+import { evictTransientQueries } from './transientQueries';
 
 export type Storage = RxStorage<unknown, unknown>;
 export type RecordCollection<Item> = RxCollection<RecordDocument<Item>>;
@@ -26,7 +27,7 @@ async function openRxDatabase(storage: Storage, crypto: CryptoProvider): Promise
       Object.fromEntries(
         ALL_COLLECTIONS.map((definition) => [
           definition.name,
-          { schema: buildJsonSchema(definition) },
+          { schema: buildJsonSchema(definition), cacheReplacementPolicy: evictTransientQueries },
         ]),
       ),
     );

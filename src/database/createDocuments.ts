@@ -1,5 +1,5 @@
 import { deepEqual, getDefaultRevision, getDefaultRxDocumentMeta, type RxDocumentData } from 'rxdb';
-import { processInBatches, type ProgressListener } from '../domain/processInBatches';
+import { processInBatches } from '../domain/processInBatches';
 import { type CollectionDefinition, createDocument, type RecordDocument } from './collections';
 
 /** A write of more rows runs the live queries again, and leaves nothing in RxDB's caches. */
@@ -11,7 +11,6 @@ export type StoredDocument<Item> = RxDocumentData<RecordDocument<Item>>;
 export async function createDocuments<Item>(
   definition: CollectionDefinition<Item>,
   records: readonly Item[],
-  onProgress?: ProgressListener,
 ): Promise<StoredDocument<Item>[]> {
   const isLargeWrite = records.length > MAX_INCREMENTAL_ROW_COUNT;
   const documentsById = new Map<string, StoredDocument<Item>>();
@@ -34,6 +33,6 @@ export async function createDocuments<Item>(
     }
   }
 
-  await processInBatches(records, addDocuments, onProgress);
+  await processInBatches(records, addDocuments);
   return [...documentsById.values()];
 }

@@ -1,9 +1,9 @@
-import { Subject } from 'rxjs';
 import { BUNDLED_RATE_PERIODS, selectRateUpdates } from '../domain/bundledRates';
 import { BUILT_IN_PURPOSES } from '../domain/purpose';
 import type { CoreServices } from '../services/Services';
-import { COLLECTIONS } from './collections';
+import { createImportWriter } from './createImportWriter';
 import type { Database, Repositories } from './Database';
+import { ensureFormatVersion } from './formatVersion';
 import { createRepositories } from './repositories/createRepositories';
 import { RxClient, type Storage } from './RxClient';
 import { serializeConnection } from './serializeConnection';
@@ -46,23 +46,17 @@ export async function openDatabase(services: CoreServices, storage?: Storage): P
 
   try {
     await connection.execAsync(CONNECTION_PRAGMAS);
-    const stagingProgress = new Subject<number>();
-    const indexedStorage = createSqliteStorage(connection, (fraction) => {
-      stagingProgress.next(fraction);
-    });
-    const client = await RxClient.open(storage ?? indexedStorage, services.crypto);
+    await ensureFormatVersion(connection);
+    const client = await RxClient.open(storage ?? createSqliteStorage(connection), services.crypto);
     openClient = client;
-    const repositories = createRepositories(client, stagingProgress);
+    const repositories = createRepositories(client);
     await seedDatabase(repositories);
     const files = new DatabaseFiles(connection, client, services);
     await files.deleteAllSnapshots();
     return {
       ...repositories,
+      ...createImportWriter(files, repositories),
       files,
-      eraseTrips: (ids) =>
-        client.runExclusive(() =>
-          client.runWhileClosed(() => files.mainTables.deleteRows(COLLECTIONS.trips, ids)),
-        ),
       purgeDeletedRecords: () =>
         client.runExclusive(async () => {
           await client.deleteTombstones();

@@ -1,4 +1,5 @@
 import type { Core } from '../app/Core';
+import type { ImportedIds } from '../database/Database';
 import type { DateRange } from '../domain/localDate';
 import type { ProgressListener } from '../domain/processInBatches';
 import type { Classification, Trip } from '../domain/trip';
@@ -6,10 +7,7 @@ import { classifyTotals, type ImportTotals } from '../import/summarizeImport';
 import type { ImportPreview } from './previewImport';
 
 /** What an import added. It holds ids only, so that the trips can be freed before an undo. */
-export interface ImportResult {
-  tripIds: string[];
-  purposeIds: string[];
-  vehicleIds: string[];
+export interface ImportResult extends ImportedIds {
   totals: ImportTotals;
   range: DateRange | null;
 }
@@ -24,23 +22,18 @@ export async function importTrips(
   classification: Classification | null,
   onProgress?: ProgressListener,
 ): Promise<ImportResult> {
-  const { newPurposes, newVehicles, range } = preview;
-  const purposeIds = newPurposes.map(({ id }) => id);
-  const vehicleIds = newVehicles.map(({ id }) => id);
+  const { newPurposes: purposes, newVehicles: vehicles, range } = preview;
   const trips = preview.trips.map((trip): Trip =>
     classification && trip.status === 'unclassified'
       ? { ...trip, status: classification, classifiedBy: 'user' }
       : trip,
   );
-  try {
-    await database.purposes.saveItems(newPurposes);
-    await database.vehicles.saveItems(newVehicles);
-    await database.trips.insertTrips(trips, onProgress);
-  } catch (error) {
-    await database.vehicles.deleteItems(vehicleIds);
-    await database.purposes.deleteItems(purposeIds);
-    throw error;
-  }
-  const totals = classifyTotals(preview.totals, classification);
-  return { tripIds: trips.map(({ id }) => id), purposeIds, vehicleIds, totals, range };
+  await database.saveImport({ trips, purposes, vehicles }, onProgress);
+  return {
+    tripIds: trips.map(({ id }) => id),
+    purposeIds: purposes.map(({ id }) => id),
+    vehicleIds: vehicles.map(({ id }) => id),
+    totals: classifyTotals(preview.totals, classification),
+    range,
+  };
 }

@@ -38,7 +38,11 @@ test.each([
 test('follows a change that reopens the database', async () => {
   await firstValueFrom(totals);
 
-  await core.database.eraseTrips(['2026-01-01', '2026-12-31']);
+  await core.database.deleteImport({
+    tripIds: ['2026-01-01', '2026-12-31'],
+    purposeIds: [],
+    vehicleIds: [],
+  });
 
   const nextTotals = await firstValueFrom(totals.pipe(filter(({ tripCount }) => tripCount === 1)));
   expect(nextTotals.deduction.toFixed(2)).toBe('7.25');

@@ -2,11 +2,14 @@ import { cpSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { deleteAllData } from '../../src/backup/deleteAllData';
 import { restoreBackup, undoRestore } from '../../src/backup/restoreBackup';
+import { importTrips } from '../../src/operations/importTrips';
+import { undoImport } from '../../src/operations/undoImport';
 import { buildNamedLocation } from '../helpers/buildNamedLocation';
 import { buildTrip } from '../helpers/buildTrip';
 import { buildVehicle } from '../helpers/buildVehicle';
 import { closeTestCore, createTestCore, createTestServices } from '../helpers/createTestCore';
 import { failNextStatement, isWriteStatement } from '../helpers/sqlStatements';
+import { importCsv, previewCsv, readFixture } from '../import/importHelpers';
 import {
   buildRoute,
   createBackupOf,
@@ -28,6 +31,14 @@ const OPERATIONS = Object.entries({
     return () => undoRestore(core);
   },
   deleteAllData: (core) => () => deleteAllData(core),
+  async importTrips(core) {
+    const preview = await previewCsv(core, readFixture('mileiq.csv'));
+    return () => importTrips(core, preview, null);
+  },
+  async undoImport(core) {
+    const result = await importCsv(core, readFixture('mileiq.csv'));
+    return () => undoImport(core, result);
+  },
 });
 
 async function prepareScenario(prepareOperation) {
@@ -48,15 +59,19 @@ async function prepareScenario(prepareOperation) {
   return { core, services, runOperation, previousData: await readAllData(core) };
 }
 
-/** Copies the open database files before each write, as a kill would leave them. */
-function captureKillPoints({ sqlite }) {
+/** Copies the open database files before each write and after the last, as a kill would leave them. */
+async function captureKillPoints({ sqlite }, runOperation) {
   const copies = [];
-  sqlite.onStatement = (sql) => {
-    if (/^(SELECT|CREATE TABLE IF NOT EXISTS)/.test(sql)) return;
+  function copyFiles() {
     const copy = createTestServices();
     cpSync(dirname(sqlite.databasePath), dirname(copy.sqlite.databasePath), { recursive: true });
     copies.push(copy);
+  }
+  sqlite.onStatement = (sql) => {
+    if (!/^(SELECT|CREATE TABLE IF NOT EXISTS)/.test(sql)) copyFiles();
   };
+  await runOperation();
+  copyFiles();
   return copies;
 }
 
@@ -64,8 +79,7 @@ test.each(OPERATIONS)(
   'a kill at any write of %s leaves all old or all new data',
   async (_name, prepareOperation) => {
     const { core, services, runOperation, previousData } = await prepareScenario(prepareOperation);
-    const killPoints = captureKillPoints(services);
-    await runOperation();
+    const killPoints = await captureKillPoints(services, runOperation);
     const nextData = await readAllData(core);
     await closeTestCore(core);
 

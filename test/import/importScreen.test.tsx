@@ -49,7 +49,7 @@ test('Undo removes the imported trips', async () => {
 
 test('the screen shows progress and stays open during the write', async () => {
   const { core, user } = await chooseFixture('mileiq.csv');
-  jest.spyOn(core.database.trips, 'insertTrips').mockImplementation((_trips, onProgress) => {
+  jest.spyOn(core.database, 'saveImport').mockImplementation((_records, onProgress) => {
     onProgress(0.4);
     return new Promise(() => {});
   });

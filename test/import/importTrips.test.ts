@@ -126,7 +126,7 @@ test('a second vehicle takes no existing trip', async () => {
 test('a long import reports rising progress up to 1', async () => {
   const preview = await previewCsv(
     core,
-    buildCsv('Date,Miles', 1_200, () => '3/1/26,1'),
+    buildCsv('Date,Miles', 1_600, () => '3/1/26,1'),
   );
   const fractions = [];
 

@@ -1,5 +1,6 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { App } from '../../src/app/App';
+import { FORMAT_VERSION } from '../../src/database/formatVersion';
 import { buildTrip } from '../helpers/buildTrip';
 import { createAppServices } from '../helpers/createAppServices';
 import { getCurrentRoute, getHeaderTitle, goBack, waitForRoute } from '../helpers/nativeControls';
@@ -54,6 +55,18 @@ test('shows an error when the database fails to open', async () => {
   await render(<App runtime={startHeadlessApp(services)} />);
 
   expect(await screen.findByText('Couldn’t open your log')).toBeOnTheScreen();
+});
+
+test('asks for an update when a newer version saved the database', async () => {
+  const services = createAppServices();
+  jest.spyOn(services.logger, 'logError').mockImplementation();
+  const connection = await services.sqlite.openConnection();
+  await connection.execAsync(`PRAGMA user_version = ${FORMAT_VERSION + 1}`);
+  await connection.closeAsync();
+
+  await render(<App runtime={startHeadlessApp(services)} />);
+
+  expect(await screen.findByText(/Update the app/)).toBeOnTheScreen();
 });
 
 test('opens the same trips on Retry after a failed open', async () => {

@@ -1,4 +1,3 @@
-import type { Observable } from 'rxjs';
 import { type CollectionDefinition, COLLECTIONS } from '../collections';
 import type { Repositories } from '../Database';
 import { RecordStore } from '../RecordStore';
@@ -15,14 +14,11 @@ export function compareBySort(first: { sort: number }, second: { sort: number })
   return first.sort - second.sort;
 }
 
-export function createRepositories(
-  client: RxClient,
-  stagingProgress: Observable<number>,
-): Repositories {
+export function createRepositories(client: RxClient): Repositories {
   const createStore = <Item>(definition: CollectionDefinition<Item>) =>
     new RecordStore(client, definition);
   return {
-    trips: createTripRepository(createStore(COLLECTIONS.trips), stagingProgress),
+    trips: createTripRepository(createStore(COLLECTIONS.trips)),
     routes: createRouteRepository(createStore(COLLECTIONS.routes)),
     purposes: createListRepository(createStore(COLLECTIONS.purposes), compareBySort),
     ratePeriods: createListRepository(createStore(COLLECTIONS.ratePeriods), (first, second) =>

@@ -1,14 +1,10 @@
-import { type Observable, switchMap } from 'rxjs';
+import { switchMap } from 'rxjs';
 import { computeDistanceMeters, type Position } from '../../domain/geo';
 import { getEndStop, type Trip, VISIBLE_STATUSES } from '../../domain/trip';
 import { NULL_KEY, TRIP_INDEXES, TRIP_SORT_FIELDS } from '../collections';
 import type { TripQuery, TripRepository } from '../Database';
 import { buildAreaSelector } from '../positionIndex';
 import type { RecordQuery, RecordStore } from '../RecordStore';
-
-// The shares of the progress of `insertTrips`. The rest is the final statement.
-const VALIDATION_FRACTION = 0.6;
-const STAGING_FRACTION = 0.25;
 
 function buildSort(order: TripQuery['order']): RecordQuery<Trip>['sort'] {
   return TRIP_SORT_FIELDS.map((field) => ({ [field]: order === 'newestFirst' ? 'desc' : 'asc' }));
@@ -56,11 +52,7 @@ async function findTripsEndingNear(
   }
 }
 
-/** `stagingProgress` emits the storage's progress through a large write, from 0 to 1. */
-export function createTripRepository(
-  store: RecordStore<Trip>,
-  stagingProgress: Observable<number>,
-): TripRepository {
+export function createTripRepository(store: RecordStore<Trip>): TripRepository {
   return {
     findByIds: (ids) => store.findByIds(ids),
     findTrips: (query) => store.findRecords(buildQuery(query)),
@@ -97,18 +89,12 @@ export function createTripRepository(
       return { previousTrips: previousRecords, nextTrips: nextRecords };
     },
 
-    async insertTrips(trips, onProgress) {
-      const subscription = stagingProgress.subscribe((fraction) => {
-        onProgress?.(VALIDATION_FRACTION + fraction * STAGING_FRACTION);
+    async insertTrips(trips) {
+      const ids = trips.map(({ id }) => id);
+      await store.replaceRecords(ids, ([storedTrip]) => {
+        if (storedTrip) throw new Error(`id ${storedTrip.id} already exists in trips`);
+        return trips;
       });
-      try {
-        await store.insertRecords(trips, (fraction) =>
-          onProgress?.(fraction * VALIDATION_FRACTION),
-        );
-      } finally {
-        subscription.unsubscribe();
-      }
-      onProgress?.(1);
     },
   };
 }

@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { nextTick, requestIdlePromise } from 'rxdb';
 import { filter, firstValueFrom, ReplaySubject } from 'rxjs';
 import { offsetPosition } from '../../../dev/fakes/buildRoadPath';
 import { buildTrip } from '../../../test/helpers/buildTrip';
@@ -22,6 +23,11 @@ const TRIPS = [
     end: { position: CENTER },
   }),
 ];
+
+async function waitForCachePolicy() {
+  await nextTick();
+  await requestIdlePromise();
+}
 
 async function openTrips(trips = TRIPS) {
   const { database, services } = await openTestDatabase();
@@ -155,6 +161,18 @@ test('observeTrips can be subscribed again after a failed read', async () => {
   failNextStatement(services, /^SELECT/);
 
   await expect(firstValueFrom(yearTrips)).rejects.toThrow('disk is full');
+  await waitForCachePolicy();
 
   expect(await firstValueFrom(yearTrips)).toHaveLength(3);
+});
+
+test('observeTrips keeps no result after its last subscriber has left', async () => {
+  const { trips, services } = await openTrips();
+  await firstValueFrom(trips.observeTrips(YEAR_QUERY));
+  await waitForCachePolicy();
+  const statements = recordStatements(services);
+
+  await firstValueFrom(trips.observeTrips(YEAR_QUERY));
+
+  expect(statements).toHaveLength(1);
 });

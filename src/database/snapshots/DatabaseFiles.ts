@@ -28,7 +28,10 @@ export class DatabaseFiles {
     this.logger = logger;
   }
 
-  /** Serializes backups, restores and wipes. The lock order is this, the tracker, `blockWrites`. */
+  /**
+   * Serializes the tasks that attach a snapshot or open a transaction. The lock order is this, the
+   * tracker, `blockWrites`.
+   */
   runExclusive<Result>(task: () => Promise<Result>): Promise<Result> {
     return this.mutex.runExclusive(task);
   }

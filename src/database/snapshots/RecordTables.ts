@@ -1,6 +1,6 @@
 import { createRevision, now, randomToken } from 'rxdb';
 import { getItemAt } from '../../domain/arrays';
-import { processInBatches } from '../../domain/processInBatches';
+import { processInBatches, type ProgressListener } from '../../domain/processInBatches';
 import type { SqliteConnection } from '../../services/Sqlite';
 import {
   type CollectionDefinition,
@@ -83,6 +83,7 @@ export class RecordTables {
   saveRecords<Item>(
     collection: CollectionDefinition<Item>,
     records: readonly Item[],
+    onProgress?: ProgressListener,
   ): Promise<void> {
     const metadata = {
       _deleted: false,
@@ -90,17 +91,17 @@ export class RecordTables {
       _rev: createRevision(randomToken()),
       _meta: { lwt: now() },
     };
-    return processInBatches(records, async (batch) => {
-      const documents = batch.map((record) => ({
-        ...createDocument(collection, record),
-        ...metadata,
-      }));
+    const saveBatch = async (batch: Item[]) => {
+      const documents = batch.map((record) =>
+        Object.assign(createDocument(collection, record), metadata),
+      );
       await this.connection.runAsync(
         `INSERT OR REPLACE INTO ${this.getTableSql(collection)} (id, data)
          SELECT json_extract(value, '$.id'), value FROM json_each(?)`,
         [JSON.stringify(documents)],
       );
-    });
+    };
+    return processInBatches(records, saveBatch, onProgress);
   }
 
   /** Copies the rows of `source` that have one of `ids`, except those whose id exists here. */

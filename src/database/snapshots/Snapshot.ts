@@ -11,12 +11,8 @@ export class Snapshot extends RecordTables {
     return row?.integrity_check === 'ok';
   }
 
-  /** Sets the two fields that SQLite's file header reserves for the application. */
-  writeHeader(applicationId: number, userVersion: number): Promise<void> {
-    return this.connection.execAsync(
-      `PRAGMA ${this.schemaSql}.application_id = ${applicationId};
-       PRAGMA ${this.schemaSql}.user_version = ${userVersion}`,
-    );
+  writeApplicationId(applicationId: number): Promise<void> {
+    return this.connection.execAsync(`PRAGMA ${this.schemaSql}.application_id = ${applicationId}`);
   }
 
   /** Stores `manifest` as JSON. Call it once for a snapshot. */

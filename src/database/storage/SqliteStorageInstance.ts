@@ -22,7 +22,6 @@ import {
 } from 'rxdb';
 import { type Observable, Subject } from 'rxjs';
 import { getItemAt } from '../../domain/arrays';
-import type { ProgressListener } from '../../domain/processInBatches';
 import type { SqliteConnection, SqlValue } from '../../services/Sqlite';
 import { getFieldSql, type Table } from './tableSql';
 import { translateQuery } from './translateQuery';
@@ -31,7 +30,6 @@ import { upsertRows } from './upsertRows';
 export interface SqliteInternals {
   connection: SqliteConnection;
   table: Table;
-  onStagingProgress?: ProgressListener;
 }
 
 type ChangeBulk<Document> = EventBulk<RxStorageChangeEvent<Document>, Checkpoint>;
@@ -66,7 +64,7 @@ export class SqliteStorageInstance<Document> implements RxStorageInstance<
     rows: BulkWriteRow<Document>[],
     context: string,
   ): Promise<RxStorageBulkWriteResponse<Document>> {
-    const { connection, table, onStagingProgress } = this.internals;
+    const { connection, table } = this.internals;
     return this.writeMutex.runExclusive(async () => {
       const ids = rows.map((row) => this.getId(row.document));
       const storedDocuments = await this.findDocumentsById(ids, true);
@@ -75,7 +73,7 @@ export class SqliteStorageInstance<Document> implements RxStorageInstance<
         categorizeBulkWriteRows(this, this.primaryField, storedById, rows, context);
       if (newestRow) {
         const documents = [...bulkInsertDocs, ...bulkUpdateDocs].map((row) => row.document);
-        await upsertRows(connection, table, documents, onStagingProgress);
+        await upsertRows(connection, table, documents);
         if (eventBulk.events.length > 0) {
           this.changes.next({ ...eventBulk, checkpoint: this.getCheckpoint(newestRow.document) });
         }

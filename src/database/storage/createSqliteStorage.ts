@@ -1,5 +1,4 @@
 import { ensureRxStorageInstanceParamsAreCorrect, RXDB_VERSION, type RxStorage } from 'rxdb';
-import type { ProgressListener } from '../../domain/processInBatches';
 import type { SqliteConnection } from '../../services/Sqlite';
 import { type SqliteInternals, SqliteStorageInstance } from './SqliteStorageInstance';
 import { buildCreateTableSql, describeTable } from './tableSql';
@@ -10,7 +9,6 @@ import { buildCreateTableSql, describeTable } from './tableSql';
  */
 export function createSqliteStorage(
   connection: SqliteConnection,
-  onStagingProgress?: ProgressListener,
 ): RxStorage<SqliteInternals, unknown> {
   return {
     name: 'indexed-sqlite',
@@ -19,7 +17,7 @@ export function createSqliteStorage(
       ensureRxStorageInstanceParamsAreCorrect(parameters);
       const table = describeTable(parameters.collectionName, parameters.schema);
       await connection.execAsync(buildCreateTableSql(table));
-      return new SqliteStorageInstance(parameters, { connection, table, onStagingProgress });
+      return new SqliteStorageInstance(parameters, { connection, table });
     },
   };
 }

@@ -1,4 +1,4 @@
-import { processInBatches, type ProgressListener } from '../../domain/processInBatches';
+import { processInBatches } from '../../domain/processInBatches';
 import type { SqliteConnection } from '../../services/Sqlite';
 import type { Table } from './tableSql';
 
@@ -13,7 +13,6 @@ export async function upsertRows(
   connection: SqliteConnection,
   table: Table,
   documents: readonly unknown[],
-  onStagingProgress?: ProgressListener,
 ): Promise<void> {
   const upsertSql = `INSERT OR REPLACE INTO "${table.name}" (id, data)`;
   const selectJsonSql = `SELECT json_extract(value, '$.${table.primaryField}'), value FROM json_each(?)`;
@@ -26,15 +25,11 @@ export async function upsertRows(
   const dropSql = `DROP TABLE IF EXISTS ${stagingTable}`;
   await connection.execAsync(`${dropSql}; CREATE TABLE ${stagingTable} (id, data)`);
   try {
-    await processInBatches(
-      documents,
-      async (batch) => {
-        await connection.runAsync(`INSERT INTO ${stagingTable} ${selectJsonSql}`, [
-          JSON.stringify(batch),
-        ]);
-      },
-      onStagingProgress,
-    );
+    await processInBatches(documents, async (batch) => {
+      await connection.runAsync(`INSERT INTO ${stagingTable} ${selectJsonSql}`, [
+        JSON.stringify(batch),
+      ]);
+    });
     await connection.runAsync(`${upsertSql} SELECT id, data FROM ${stagingTable}`, []);
   } finally {
     await connection.execAsync(dropSql);

@@ -8,7 +8,7 @@ import { Card, Separator } from '../../components/Card';
 import { FigureRow } from '../../components/FigureRow';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { formatDate, formatTime } from '../../domain/formatDate';
+import { formatDate, formatDateRange, formatTime } from '../../domain/formatDate';
 import { formatCount, formatInteger } from '../../domain/formatNumber';
 import { getLocalDate } from '../../domain/localDate';
 
@@ -53,11 +53,11 @@ export function PreviewStep({ preview, onConfirm, onChooseFile }: PreviewStepPro
           {`Made ${formatDate(getLocalDate(createdAt, utcOffsetMinutes))} at ${formatTime(createdAt, utcOffsetMinutes)}`}
         </AppText>
       </Card>
-      {removedTripCount > 0 && (
+      {preview.removedRange && (
         <Banner
           icon={TriangleAlert}
           title={`${formatCount(removedTripCount, 'trip')} will be removed`}
-          message="The backup doesn’t have every earlier trip that’s on this phone. Check that it’s your latest one."
+          message={`The backup doesn’t have these earlier trips (${formatDateRange(preview.removedRange)}). To keep them, export a CSV of all trips for those dates from Reports first, then import it after the restore.`}
         />
       )}
       <Section
