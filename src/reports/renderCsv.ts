@@ -69,7 +69,8 @@ function getCells(row: ExportRow): CsvCells {
 }
 
 function formatLines(records: string[][]): string {
-  return unparse(records, { newline: LINE_ENDING }) + LINE_ENDING;
+  // `unparse` returns a rope of all the cells. Unlike `+`, `join` flattens it within this batch.
+  return [unparse(records, { newline: LINE_ENDING }), LINE_ENDING].join('');
 }
 
 /** Returns a header and one line per trip. There is no total row, so any column can be summed. */
