@@ -1,4 +1,4 @@
-import { computeDistanceMeters, SAME_SPOT_RADIUS_METERS } from './geo';
+import { computeDistanceMeters, METERS_PER_LATITUDE_DEGREE, SAME_SPOT_RADIUS_METERS } from './geo';
 import type { Stop } from './stop';
 import { getTextKey } from './textKey';
 
@@ -10,6 +10,9 @@ export function isSameStop(
 ): boolean {
   if (first.locationId !== null && first.locationId === second.locationId) return true;
   if (first.position && second.position) {
+    // Each Inbox card compares 1,000 stops, and latitude alone rules out most of them.
+    const latitudeDegrees = Math.abs(first.position.lat - second.position.lat);
+    if (latitudeDegrees * METERS_PER_LATITUDE_DEGREE > radiusMeters) return false;
     return computeDistanceMeters(first.position, second.position) <= radiusMeters;
   }
   if (first.label === null || second.label === null) return false;
