@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -13,7 +12,6 @@ export function App({ runtime }: { runtime: AppRuntime }) {
       <SafeAreaProvider>
         <KeyboardProvider>
           <ServicesContext value={runtime.services}>
-            <StatusBar style="auto" />
             <ErrorBoundary>
               <AppContent runtime={runtime} />
             </ErrorBoundary>

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTransition } from 'react';
 import { ScrollView } from 'react-native';
@@ -21,6 +22,7 @@ export function FailureScreen({ onRetry, ...content }: FailureScreenProps) {
   const [isRetrying, startRetry] = useTransition();
   return (
     <SafeAreaView style={styles.screen}>
+      <StatusBar style="auto" />
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <EmptyState tone="danger" {...content} />
       </ScrollView>

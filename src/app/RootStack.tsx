@@ -31,7 +31,7 @@ import { VehiclesScreen } from '../screens/vehicles/VehiclesScreen';
 import { VehicleYearScreen } from '../screens/vehicleYear/VehicleYearScreen';
 import { WorkHoursScreen } from '../screens/workHours/WorkHoursScreen';
 import type { RootStackParamList } from './routes';
-import { getManualTripOptions, getScreenOptions, renderDarkHeaderLayout } from './screenOptions';
+import { DARK_HEADER_OPTIONS, getManualTripOptions, getScreenOptions } from './screenOptions';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -46,7 +46,7 @@ declare module '@react-navigation/core' {
 export function RootStack({ isOnboarded }: { isOnboarded: boolean }) {
   return (
     <Stack.Navigator screenOptions={getScreenOptions}>
-      <Stack.Group screenOptions={{ headerShown: false }} screenLayout={renderDarkHeaderLayout}>
+      <Stack.Group screenOptions={DARK_HEADER_OPTIONS}>
         {isOnboarded ? (
           <Stack.Screen name="Inbox" getComponent={() => InboxScreen} />
         ) : (

@@ -1,7 +1,5 @@
-import { type Theme, useIsFocused } from '@react-navigation/native';
+import type { Theme } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
 import { HeaderButton } from '../components/HeaderButton';
 import { TYPOGRAPHY } from '../theme/typography';
 import type { RootStackParamList, ScreenProps } from './routes';
@@ -26,6 +24,8 @@ export function getScreenOptions({
     // The long-press menu pops several screens natively, past a form's question about its edits.
     headerBackButtonMenuEnabled: false,
     headerShadowVisible: false,
+    // On iOS the top screen's view controller sets the style, and a `StatusBar` has no effect.
+    statusBarStyle: theme.dark ? 'light' : 'dark',
   };
 }
 
@@ -47,16 +47,8 @@ export function getManualTripOptions({
   };
 }
 
-function LightStatusBar() {
-  return useIsFocused() ? <StatusBar style="light" /> : null;
-}
-
-/** Wraps a screen whose own header is dark in both color schemes. */
-export function renderDarkHeaderLayout({ children }: { children: ReactElement }) {
-  return (
-    <>
-      <LightStatusBar />
-      {children}
-    </>
-  );
-}
+/** For a screen whose own header is dark in both color schemes. */
+export const DARK_HEADER_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  statusBarStyle: 'light',
+};

@@ -44,7 +44,7 @@ export async function openRoute(name, params) {
 }
 
 export function getCurrentRoute() {
-  return navigationRef.getCurrentRoute();
+  return navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
 }
 
 export async function waitForRoute(expectedName) {
