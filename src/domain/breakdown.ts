@@ -1,5 +1,5 @@
 import { getItemAt, groupItems } from './arrays';
-import type { Purpose } from './purpose';
+import { findPurposeLabel, type Purpose } from './purpose';
 import type { BreakdownKind } from './reportCriteria';
 import { getTextKey } from './textKey';
 import type { Trip } from './trip';
@@ -33,7 +33,7 @@ export function getBusinessDetail(
   if (trip.status !== 'business') return null;
   if (kind === 'client') return trip.clientName;
   if (kind === 'property') return trip.propertyAddress;
-  return purposes.find((purpose) => purpose.id === trip.purposeId)?.label ?? null;
+  return findPurposeLabel(purposes, trip.purposeId);
 }
 
 function getGroupKey(detail: string | null): string | null {

@@ -27,3 +27,15 @@ export const BUILT_IN_PURPOSES: readonly Purpose[] = [
   { id: 'supply-run', label: 'Supply Run' },
   { id: 'office-meeting', label: 'Office Meeting' },
 ].map((purpose, sort) => ({ ...purpose, builtIn: true, isArchived: false, sort }));
+
+const labelsByList = new WeakMap<readonly Purpose[], Map<string | null, string>>();
+
+/** An import can add a purpose for each of its rows, so each list of `purposes` is indexed once. */
+export function findPurposeLabel(purposes: readonly Purpose[], id: string | null): string | null {
+  let labelsById = labelsByList.get(purposes);
+  if (!labelsById) {
+    labelsById = new Map(purposes.map((purpose) => [purpose.id, purpose.label]));
+    labelsByList.set(purposes, labelsById);
+  }
+  return labelsById.get(id) ?? null;
+}

@@ -4,16 +4,8 @@ import { UserError } from '../domain/UserError';
 import { unescapeFormula } from '../reports/csvColumns';
 import { decodeHtmlEntities, isPlaceholderCell, truncateText } from './cellText';
 import type { ImportField } from './columnNames';
+import type { FileFormat } from './detectFileFormat';
 import { FIELD_LABELS } from './fieldLabels';
-import type { ColumnMapping } from './matchColumns';
-import type { DateOrder } from './parseDateCell';
-
-/** What holds for every row of one file. */
-interface FileFormat extends ColumnMapping {
-  dateOrder: DateOrder;
-  usesDecimalComma: boolean;
-  isOwnExport: boolean;
-}
 
 const MAX_QUOTED_LENGTH = 30;
 

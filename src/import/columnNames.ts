@@ -1,23 +1,39 @@
 // The table that drives the importer. To read another app's export, add its column names here.
 import { CSV_HEADERS } from '../reports/csvColumns';
 import { normalizeKeyword } from './cellText';
-import { parseBooleanCell, parseCategoryCell } from './parseCategoryCell';
-import { isDateCell } from './parseDateCell';
-import { parseNumberCell } from './parseNumberCell';
-import { parseTimeCell } from './parseTimeCell';
+import {
+  hasCategories,
+  hasDates,
+  hasDistances,
+  hasFlags,
+  hasNumbers,
+  hasRoundTripFlags,
+  hasTimes,
+  type ValuesPredicate,
+} from './columnValues';
 
 export interface ColumnDefinition {
   /** In order of preference. */
   names: readonly string[];
-  /** Names with several meanings. They match only if most of the column's cells pass `isValue`. */
-  ambiguous?: { names: readonly string[]; isValue: (cell: string) => boolean };
+  /** Names with several meanings. They match only if the column's cells pass `hasValues`. */
+  ambiguous?: { names: readonly string[]; hasValues: ValuesPredicate };
 }
 
-const isNumber = (cell: string) => parseNumberCell(cell) !== null;
-const isWrittenDate = (cell: string) => isDateCell(cell) && !isNumber(cell);
-const isTime = (cell: string) => parseTimeCell(cell) !== null || isWrittenDate(cell);
-const isCategory = (cell: string) => parseCategoryCell(cell) !== null;
-const isBoolean = (cell: string) => parseBooleanCell(cell) !== null;
+const ODOMETER_WORDS = [
+  'Odometer',
+  'Odometer Reading',
+  'Odometer Readings',
+  'Odo',
+  'Mileage',
+  'Miles',
+];
+
+/** Returns names such as `Start Odometer` and `Odometer Start`. */
+function buildOdometerNames(qualifiers: readonly string[]): string[] {
+  return ODOMETER_WORDS.flatMap((word) =>
+    qualifiers.flatMap((qualifier) => [`${qualifier} ${word}`, `${word} ${qualifier}`]),
+  );
+}
 
 const START_NAMES = [
   'Start Time',
@@ -51,13 +67,15 @@ export const COLUMN_DEFINITIONS = {
       'Drive Date',
       'Travel Date',
       'Date of Trip',
+      'Date of Drive',
+      'Date of Travel',
       'Date Time',
     ],
-    ambiguous: { names: [...START_NAMES, 'Day'], isValue: isWrittenDate },
+    ambiguous: { names: [...START_NAMES, 'Day'], hasValues: hasDates },
   },
   endDate: { names: ['End Date'] },
-  startTime: { names: [], ambiguous: { names: START_NAMES, isValue: isTime } },
-  endTime: { names: [], ambiguous: { names: END_NAMES, isValue: isTime } },
+  startTime: { names: [], ambiguous: { names: START_NAMES, hasValues: hasTimes } },
+  endTime: { names: [], ambiguous: { names: END_NAMES, hasValues: hasTimes } },
   utcOffset: { names: [CSV_HEADERS.utcOffset] },
 
   distance: {
@@ -65,6 +83,7 @@ export const COLUMN_DEFINITIONS = {
       'Miles',
       'Miles Driven',
       'Trip Miles',
+      'Miles This Trip',
       'Distance',
       'Trip Distance',
       'Mileage',
@@ -76,35 +95,39 @@ export const COLUMN_DEFINITIONS = {
       'Km',
       'Kms',
       'Total Km',
+      'One Way Miles',
     ],
   },
   businessDistance: {
     names: ['Business Miles', 'Business Mileage', 'Business Km'],
-    ambiguous: { names: ['Business'], isValue: isNumber },
+    ambiguous: { names: ['Business'], hasValues: hasDistances },
   },
   personalDistance: {
     names: ['Personal Miles', 'Personal Mileage', 'Personal Km'],
-    ambiguous: { names: ['Personal'], isValue: isNumber },
+    ambiguous: { names: ['Personal'], hasValues: hasDistances },
   },
   commuteDistance: {
     names: ['Commute Miles', 'Commuting Miles'],
-    ambiguous: { names: ['Commute', 'Commuting'], isValue: isNumber },
+    ambiguous: { names: ['Commute', 'Commuting'], hasValues: hasDistances },
   },
   startOdometer: {
-    names: [
-      'Start Odometer',
-      'Odometer Start',
-      'Starting Odometer',
-      'Beginning Odometer',
-      'Start Mileage',
-      'Starting Mileage',
-      'Beginning Mileage',
-    ],
-    ambiguous: { names: ['Start', 'Begin'], isValue: isNumber },
+    names: buildOdometerNames(['Start', 'Starting', 'Begin', 'Beginning', 'Beg']),
+    ambiguous: { names: ['Start', 'Begin'], hasValues: hasNumbers },
   },
   endOdometer: {
-    names: ['End Odometer', 'Odometer End', 'Ending Odometer', 'End Mileage', 'Ending Mileage'],
-    ambiguous: { names: ['End', 'Stop', 'Finish'], isValue: isNumber },
+    names: buildOdometerNames(['End', 'Ending', 'Stop', 'Finish']),
+    ambiguous: { names: ['End', 'Stop', 'Finish'], hasValues: hasNumbers },
+  },
+  roundTripDistance: {
+    names: ['Round Trip Miles', 'Miles Round Trip', 'Round Trip Mileage', 'RT Miles'],
+    ambiguous: { names: ['Round Trip'], hasValues: hasDistances },
+  },
+  isRoundTrip: {
+    names: [],
+    ambiguous: {
+      names: ['Round Trip', 'RT', 'One Way or Round Trip', 'One Way/Round Trip', 'Trip Type'],
+      hasValues: hasRoundTripFlags,
+    },
   },
   distanceUnit: { names: ['Distance Unit', 'Unit', 'Units'] },
 
@@ -146,15 +169,19 @@ export const COLUMN_DEFINITIONS = {
         'Trip Type',
         'Business/Personal',
         'Business or Personal',
+        'Bus/Pers',
+        'B/P',
+        'B or P',
         'Status',
         'Activity',
         'Purpose',
       ],
-      isValue: isCategory,
+      hasValues: hasCategories,
     },
   },
-  isBusiness: { names: [], ambiguous: { names: ['Business', 'Deductible'], isValue: isBoolean } },
-  isCommute: { names: [], ambiguous: { names: ['Commute'], isValue: isBoolean } },
+  isBusiness: { names: [], ambiguous: { names: ['Business', 'Deductible'], hasValues: hasFlags } },
+  isPersonal: { names: [], ambiguous: { names: ['Personal'], hasValues: hasFlags } },
+  isCommute: { names: [], ambiguous: { names: ['Commute'], hasValues: hasFlags } },
   purpose: {
     names: [
       'Purpose',
@@ -165,6 +192,7 @@ export const COLUMN_DEFINITIONS = {
       'Category',
       'Activity',
       'Type',
+      'Description',
     ],
   },
   client: { names: ['Client', 'Client Name', 'Customer'] },
@@ -178,7 +206,7 @@ export const COLUMN_DEFINITIONS = {
   tolls: { names: ['Tolls', 'Toll', 'Toll Fees'] },
   reimbursedAmount: {
     names: [CSV_HEADERS.reimbursed, 'Amount Reimbursed'],
-    ambiguous: { names: ['Reimbursed'], isValue: isNumber },
+    ambiguous: { names: ['Reimbursed'], hasValues: hasNumbers },
   },
   reimbursedDate: { names: [CSV_HEADERS.reimbursedDate, 'Date Reimbursed'] },
   tripId: { names: [CSV_HEADERS.tripId] },
@@ -187,23 +215,3 @@ export const COLUMN_DEFINITIONS = {
 export type ImportField = keyof typeof COLUMN_DEFINITIONS;
 
 export const IMPORT_FIELDS = Object.keys(COLUMN_DEFINITIONS) as ImportField[];
-
-const MAX_NAME_LENGTH = 60;
-
-/** Removes case, spaces, punctuation, a note in brackets and a trailing unit from `name`. */
-export function normalizeColumnName(name: string): string {
-  const [nameBeforeNote = ''] = name.slice(0, MAX_NAME_LENGTH).normalize('NFKC').split(/[([]/);
-  return normalizeKeyword(nameBeforeNote)
-    .replace(/^(.*(?:distance|odometer).*?) ?(?:in )?(?:mi|miles|kms?|kilomet(?:er|re)s)$/, '$1')
-    .replaceAll(' ', '');
-}
-
-const KNOWN_NAMES = new Set(
-  Object.values<ColumnDefinition>(COLUMN_DEFINITIONS)
-    .flatMap(({ names, ambiguous }) => [...names, ...(ambiguous?.names ?? [])])
-    .map(normalizeColumnName),
-);
-
-export function isColumnName(cell: string): boolean {
-  return KNOWN_NAMES.has(normalizeColumnName(cell));
-}

@@ -4,7 +4,7 @@ import { createStop } from '../domain/stop';
 import type { Leg, Trip } from '../domain/trip';
 import { getImportedLegId, type IdentifiedRecord } from './identifyRecords';
 
-type ResolvedFields = Pick<Trip, 'purposeId' | 'notes' | 'vehicleId' | 'createdAt'>;
+type ResolvedFields = Pick<Trip, 'purposeId' | 'vehicleId' | 'createdAt'>;
 
 export function createImportedTrip(record: IdentifiedRecord, fields: ResolvedFields): Trip {
   const { tripId, schedule, details } = record;
@@ -19,6 +19,7 @@ export function createImportedTrip(record: IdentifiedRecord, fields: ResolvedFie
     legs: createLegs(record),
     utcOffsetMinutes: schedule.utcOffsetMinutes,
     hasTimes: schedule.hasTimes,
+    notes: details.notes,
     clientName: details.clientName,
     propertyAddress: details.propertyAddress,
     parkingAmount: details.parkingAmount,

@@ -2,7 +2,7 @@ import type { DateOrder } from './parseDateCell';
 
 const MONTH_COUNT = 12;
 /** A date whose first two parts are numbers that could each be a day. */
-const NUMERIC_DATE_PATTERN = /^\D*(\d{1,2})[-/., ]+(\d{1,2})[-/., ]+\d\d/;
+const NUMERIC_DATE_PATTERN = /^\D*(\d{1,2})[-/., ]+(\d{1,2})\b/;
 const MONTH_NAME_PATTERN = /jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec/i;
 
 /**

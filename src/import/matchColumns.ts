@@ -4,8 +4,8 @@ import {
   type ColumnDefinition,
   IMPORT_FIELDS,
   type ImportField,
-  normalizeColumnName,
 } from './columnNames';
+import { normalizeColumnName } from './normalizeColumnName';
 import { type DistanceUnit, findDistanceUnit } from './parseNumberCell';
 
 export interface CsvColumn {
@@ -28,6 +28,7 @@ export const DISTANCE_FIELDS = [
   'businessDistance',
   'personalDistance',
   'commuteDistance',
+  'roundTripDistance',
 ] as const;
 
 /** Assigns `columns` to fields by `COLUMN_DEFINITIONS`. A column has at most one field. */
@@ -46,7 +47,7 @@ export function matchColumns(columns: readonly CsvColumn[]): ColumnMapping {
   for (const field of IMPORT_FIELDS) {
     const { names, ambiguous }: ColumnDefinition = COLUMN_DEFINITIONS[field];
     const confirmedColumns = ambiguous
-      ? findColumns(ambiguous.names).filter(({ values }) => isMajority(values, ambiguous.isValue))
+      ? findColumns(ambiguous.names).filter(({ values }) => ambiguous.hasValues(values))
       : [];
     const candidates = [...findColumns(names), ...confirmedColumns];
     const match = candidates.find(({ values }) => values.length > 0) ?? candidates[0];
@@ -87,8 +88,4 @@ export function describeMissingColumns(columnIndexes: ColumnIndexes): string | n
     DISTANCE_FIELDS.some(hasField) || (hasField('startOdometer') && hasField('endOdometer'));
   if (hasField('date')) return hasMiles ? null : 'the miles';
   return hasMiles ? 'the date' : 'the date and the miles';
-}
-
-function isMajority(values: readonly string[], isValue: (cell: string) => boolean): boolean {
-  return values.length > 0 && values.filter(isValue).length * 2 >= values.length;
 }

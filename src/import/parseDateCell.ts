@@ -1,4 +1,4 @@
-import { isExists } from 'date-fns';
+import { isExists } from 'date-fns/isExists';
 import {
   DAY_MS,
   getLocalDate,
@@ -21,6 +21,7 @@ export interface DateCell {
 
 const MIN_YEAR = 2000;
 const MAX_YEAR = 2099;
+const LEAP_YEAR = 2024;
 const MONTH_NAMES =
   'january february march april may june july august september october november december'.split(
     ' ',
@@ -35,10 +36,11 @@ const DATE_TIME_PATTERN =
   /^(.+?)(?:t|,? +(?:at +)?)(\d{1,2}(?::\d\d[\d:.]*(?: ?[ap]\.?m\.?)?| ?[ap]\.?m\.?)) ?(.*)$/;
 /** A US time zone's abbreviation, which marks the time as local already. */
 const LOCAL_ZONE_PATTERN = /^(|(?:[ecmph]|ak)[sd]?t)$/;
-const WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,]* +/;
+const WEEKDAY_PATTERN = /[-, (]*\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[-., )]*/;
 const YEAR_FIRST_PATTERN = /^(\d{4})[-/. ](\d{1,2}|[a-z]{3,9})[-/. ](\d{1,2})$/;
 const COMPACT_PATTERN = /^(\d{4})(\d\d)(\d\d)$/;
-const YEAR_LAST_PATTERN = /^(\d{1,2}|[a-z]{3,9})[-/., ]+(\d{1,2}|[a-z]{3,9})[-/., ]+(\d{4}|\d\d)$/;
+const YEAR_LAST_PATTERN =
+  /^(\d{1,2}|[a-z]{3,9})[-/., ]+(\d{1,2}|[a-z]{3,9})[-/., '’]+(\d{4}|\d\d)$/;
 
 /** Parses a date in one of the spellings in `docs/import.md`, with an optional time after it. */
 export function parseDateCell(cell: string, dateOrder: DateOrder): DateCell | null {
@@ -59,6 +61,11 @@ export function isDateCell(cell: string): boolean {
   return (parseDateCell(cell, 'monthFirst') ?? parseDateCell(cell, 'dayFirst')) !== null;
 }
 
+/** True for `3/4` and for `4-Mar`, which is how Excel saves a date that was typed without a year. */
+export function isYearlessDateCell(cell: string): boolean {
+  return !isDateCell(cell) && isDateCell(`${cell} ${LEAP_YEAR}`);
+}
+
 function parseSerialDate(serial: number): DateCell | null {
   const timestamp = SERIAL_EPOCH_TIMESTAMP + Math.round((serial * DAY_MS) / MINUTE_MS) * MINUTE_MS;
   if (!isSupportedYear(new Date(timestamp).getUTCFullYear())) return null;
@@ -67,7 +74,10 @@ function parseSerialDate(serial: number): DateCell | null {
 }
 
 function parseCalendarDate(dateText: string, dateOrder: DateOrder): LocalDate | null {
-  const text = dateText.replace(WEEKDAY_PATTERN, '').replace(/(\d)(?:st|nd|rd|th)\b/, '$1');
+  const text = dateText
+    .replace(WEEKDAY_PATTERN, ' ')
+    .trim()
+    .replace(/(\d)(?:st|nd|rd|th)\b/, '$1');
   const [, year, month, day] = YEAR_FIRST_PATTERN.exec(text) ?? COMPACT_PATTERN.exec(text) ?? [];
   if (year && month && day) return buildLocalDate(year, month, day);
 

@@ -29,9 +29,13 @@ export function parseNumberCell(cell: string, usesDecimalComma = false): Big | n
   return parseDecimal(text);
 }
 
-/** Parses a reading. No odometer shows three decimal places, so `41.200` is 41,200. */
+/** Parses a reading. No odometer shows three decimal places, so `41.200` is 41,200, as is `41 200`. */
 export function parseOdometerCell(cell: string): Big | null {
-  return parseNumberCell(removeUnit(cell).replace(AMBIGUOUS_PATTERN, '$1$3'));
+  return parseNumberCell(
+    removeUnit(cell)
+      .replace(/ (?=\d{3}\b)/g, '')
+      .replace(AMBIGUOUS_PATTERN, '$1$3'),
+  );
 }
 
 /** Returns the unit that a header or cell names, as in `Distance (km)` and `12.4 mi`. */

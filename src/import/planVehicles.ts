@@ -24,7 +24,7 @@ export function planVehicles(
   const newVehicles = findNewNames(
     names,
     vehicles.map(({ name }) => name),
-  ).map((name, index) => ({
+  ).map(({ name }, index) => ({
     id: createId(),
     name,
     placedInServiceDate: null,

@@ -1,8 +1,8 @@
 import { parse, type ParseResult, type Parser } from 'papaparse';
 import { formatInteger } from '../domain/formatNumber';
 import { UserError } from '../domain/UserError';
-import { isColumnName } from './columnNames';
 import { assertRowCount, MAX_TITLE_ROW_COUNT } from './importLimits';
+import { isColumnName } from './normalizeColumnName';
 import { isDateCell } from './parseDateCell';
 
 export interface CsvRow {

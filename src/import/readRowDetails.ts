@@ -69,8 +69,9 @@ function readPurposeLabel(row: RowReader): string | null {
 
 function readBusinessFlag(row: RowReader): Category | null {
   const isBusiness = parseBooleanCell(row.getCell('isBusiness'));
-  if (isBusiness === null) return null;
-  return isBusiness ? 'business' : 'personal';
+  const isPersonal = parseBooleanCell(row.getCell('isPersonal'));
+  if (isBusiness === isPersonal) return null;
+  return (isBusiness ?? !isPersonal) ? 'business' : 'personal';
 }
 
 /** Reads the name of a purpose or vehicle, so that `n/a` does not create one. */

@@ -1,10 +1,11 @@
 import Big from 'big.js';
+import { sumDecimals } from '../domain/decimal';
 import { formatDecimal, formatInteger } from '../domain/formatNumber';
 import { METERS_PER_MILE } from '../domain/geo';
 import { MAX_TRIP_MILES } from '../domain/limits';
 import { UserError } from '../domain/UserError';
 import type { ImportField } from './columnNames';
-import type { Category } from './parseCategoryCell';
+import { type Category, parseRoundTripCell } from './parseCategoryCell';
 import { findDistanceUnit, parseNumberCell, parseOdometerCell } from './parseNumberCell';
 import type { RowReader } from './RowReader';
 
@@ -16,6 +17,8 @@ interface RowDistance {
 }
 
 const METERS_PER_KILOMETER = 1_000;
+/** A smaller difference between a row's total and its parts is rounding. */
+const MIN_REMAINDER_MILES = 0.5;
 
 const CATEGORY_COLUMNS = [
   { field: 'businessDistance', category: 'business' },
@@ -25,15 +28,45 @@ const CATEGORY_COLUMNS = [
 
 /** Returns one distance, or one for each of the row's business, personal and commute miles. */
 export function readRowDistances(row: RowReader): RowDistance[] {
-  const categoryDistances = CATEGORY_COLUMNS.flatMap(({ field, category }) => {
+  const parts = CATEGORY_COLUMNS.flatMap(({ field, category }) => {
     const miles = readMiles(row, field);
-    return miles === null || miles.eq(0) ? [] : [{ miles: validateMiles(miles), category }];
+    return miles === null || miles.eq(0)
+      ? []
+      : [{ miles: validateMiles(addReturnMiles(row, miles)), category }];
   });
-  if (categoryDistances.length > 0) return categoryDistances;
+  if (parts[0]?.category === 'business') return parts;
 
-  const miles = readMiles(row, 'distance') ?? readOdometerMiles(row);
-  if (miles === null) throw new UserError('No miles.');
-  return [{ miles: validateMiles(miles), category: null }];
+  const totalMiles = readTotalMiles(row);
+  const otherMiles = totalMiles?.minus(sumDecimals(parts.map((part) => part.miles)));
+  if (parts.length > 0 && !otherMiles?.gte(MIN_REMAINDER_MILES)) return parts;
+  if (!otherMiles) throw new UserError('No miles.');
+  const hasZeroBusinessMiles = readMiles(row, 'businessDistance') !== null;
+  return [
+    { miles: validateMiles(otherMiles), category: hasZeroBusinessMiles ? 'personal' : null },
+    ...parts,
+  ];
+}
+
+function readTotalMiles(row: RowReader): Big | null {
+  const miles = readMiles(row, 'distance');
+  const roundTripMiles = readMiles(row, 'roundTripDistance');
+  if (roundTripMiles === null || roundTripMiles.eq(0)) {
+    return miles ? addReturnMiles(row, miles) : readOdometerMiles(row);
+  }
+  if (miles?.gt(roundTripMiles)) throw new UserError('The round-trip miles are below the miles.');
+  return roundTripMiles;
+}
+
+function addReturnMiles(row: RowReader, miles: Big): Big {
+  const { milesScope } = row.format;
+  if (
+    milesScope === 'wholeTrip' ||
+    !row.readValue('isRoundTrip', 'yes or no', parseRoundTripCell)
+  ) {
+    return miles;
+  }
+  if (milesScope === 'oneWay') return miles.times(2);
+  throw new UserError('A round trip, but the file doesn’t say if its miles are one way or both.');
 }
 
 function readMiles(row: RowReader, field: ImportField): Big | null {

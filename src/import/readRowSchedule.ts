@@ -8,7 +8,8 @@ import {
 } from '../domain/localDate';
 import { UserError } from '../domain/UserError';
 import type { ImportField } from './columnNames';
-import { type DateCell, parseDateCell } from './parseDateCell';
+import { FIELD_LABELS } from './fieldLabels';
+import { type DateCell, isYearlessDateCell, parseDateCell } from './parseDateCell';
 import { parseTimeCell, parseUtcOffsetCell } from './parseTimeCell';
 import type { RowReader } from './RowReader';
 
@@ -24,11 +25,18 @@ export interface RowSchedule {
 
 const MIDNIGHT = '00:00';
 const NOON = '12:00';
+/** A time such as `1:10`, which after a start at `12:30` is in the afternoon. */
+const TWELVE_HOUR_PATTERN = /^[1-9]:\d\d$/;
 
 export function readDate(row: RowReader, field: ImportField): DateCell | null {
-  const { dateOrder } = row.format;
+  const { dateOrder, year } = row.format;
   const example = dateOrder === 'monthFirst' ? '12/31/2026' : '31/12/2026';
-  return row.readValue(field, `a date like ${example}`, (cell) => parseDateCell(cell, dateOrder));
+  return row.readValue(field, `a date like ${example}`, (cell) => {
+    const dateCell = parseDateCell(cell, dateOrder);
+    if (dateCell || !isYearlessDateCell(cell)) return dateCell;
+    if (year === undefined) throw new UserError(`${FIELD_LABELS[field]}: “${cell}” has no year.`);
+    return parseDateCell(`${cell} ${year}`, dateOrder);
+  });
 }
 
 /** Reads the row's date and times. A time that names no zone is local to `timeZone`. */
@@ -68,7 +76,8 @@ export function readRowSchedule(row: RowReader, timeZone: TimeZone): RowSchedule
       end.time,
       end.utcOffsetMinutes ?? writtenOffsetMinutes,
     );
-    if (endTimestamp < startTimestamp && end.date === start.date) endTimestamp += DAY_MS;
+    const clockPeriodMs = TWELVE_HOUR_PATTERN.test(row.getCell('endTime')) ? DAY_MS / 2 : DAY_MS;
+    while (endTimestamp < startTimestamp && end.date === start.date) endTimestamp += clockPeriodMs;
     if (endTimestamp < startTimestamp) throw new UserError('The trip ends before it starts.');
   }
   // A timestamp in UTC does not say where the trip was, and its date can be in another tax year.

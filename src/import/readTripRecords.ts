@@ -1,12 +1,8 @@
 import type { TimeZone } from '../domain/localDate';
 import { processInBatches, type ProgressListener } from '../domain/processInBatches';
 import { UserError } from '../domain/UserError';
-import type { ImportField } from './columnNames';
-import { detectDateOrder } from './detectDateOrder';
-import { hasOnlyTotalLabels, isSummaryRow } from './isSummaryRow';
-import { type ColumnMapping, DISTANCE_FIELDS } from './matchColumns';
-import type { DateOrder } from './parseDateCell';
-import { hasDecimalComma } from './parseNumberCell';
+import { detectFileFormat, type FormatSummary, type ReadOptions } from './detectFileFormat';
+import { isSummaryRow, isTotalLabel } from './isSummaryRow';
 import type { CsvRow } from './readCsvRows';
 import type { CsvTable } from './readCsvTable';
 import { readRowDetails, type RowDetails } from './readRowDetails';
@@ -27,37 +23,18 @@ export interface SkippedRow {
   reason: string;
 }
 
-export interface ReadOptions {
-  mapping: ColumnMapping;
-  /** Overrides the order that the file's dates show. */
-  dateOrder?: DateOrder;
-}
-
-interface TripRecords {
-  records: TripRecord[];
+export interface ReadSummary extends FormatSummary {
   skippedRows: SkippedRow[];
-  /** Null if no date in the file depends on it. */
-  dateOrder: DateOrder | null;
 }
 
 /** Reads each row of `table` as trips, or as a skipped row with its reason. */
 export async function readTripRecords(
   table: CsvTable,
-  { mapping, dateOrder }: ReadOptions,
+  options: ReadOptions,
   timeZone: TimeZone,
   onProgress?: ProgressListener,
-): Promise<TripRecords> {
-  const getCells = (field: ImportField) => {
-    const columnIndex = mapping.columnIndexes[field];
-    return columnIndex === undefined ? [] : table.rows.map(({ cells }) => cells[columnIndex] ?? '');
-  };
-  const detectedOrder = detectDateOrder(getCells('date'));
-  const format = {
-    ...mapping,
-    dateOrder: dateOrder ?? detectedOrder ?? 'monthFirst',
-    usesDecimalComma: DISTANCE_FIELDS.some((field) => getCells(field).some(hasDecimalComma)),
-    isOwnExport: table.isOwnExport,
-  };
+): Promise<ReadSummary & { records: TripRecord[] }> {
+  const { format, summary } = detectFileFormat(table, options);
   const hasExtraCells = createExtraCellCheck(table);
 
   const records: TripRecord[] = [];
@@ -66,8 +43,9 @@ export async function readTripRecords(
     const row = new RowReader(cells, format);
     if (isSummaryRow(cells, row.getCell('date'))) return;
     try {
-      if (hasOnlyTotalLabels(cells, row.getCell('date')))
+      if (!format.isOwnExport && cells.some(isTotalLabel)) {
         throw new UserError('A total, not a trip.');
+      }
       if (hasExtraCells(cells)) {
         throw new UserError(
           'More cells than the header has. Put quotes around any text with a comma.',
@@ -87,7 +65,7 @@ export async function readTripRecords(
     },
     onProgress,
   );
-  return { records, skippedRows, dateOrder: detectedOrder && format.dateOrder };
+  return { ...summary, records, skippedRows };
 }
 
 function readRowRecords(row: RowReader, rowNumber: number, timeZone: TimeZone): TripRecord[] {

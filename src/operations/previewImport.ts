@@ -6,12 +6,12 @@ import type { Purpose } from '../domain/purpose';
 import type { Trip } from '../domain/trip';
 import type { Vehicle } from '../domain/vehicle';
 import { createImportedTrip } from '../import/createImportedTrip';
+import type { ReadOptions } from '../import/detectFileFormat';
 import { type IdentifiedRecord, identifyRecords } from '../import/identifyRecords';
-import type { DateOrder } from '../import/parseDateCell';
 import { planPurposes } from '../import/planPurposes';
 import { planVehicles, type VehiclePlan } from '../import/planVehicles';
 import type { CsvTable } from '../import/readCsvTable';
-import { type ReadOptions, readTripRecords, type SkippedRow } from '../import/readTripRecords';
+import { type ReadSummary, readTripRecords } from '../import/readTripRecords';
 import { type ImportTotals, summarizeImport } from '../import/summarizeImport';
 import { getCurrentInstant } from './currentTime';
 import { findDuplicateIds } from './findDuplicateIds';
@@ -21,21 +21,16 @@ interface ImportPlan {
   trips: Trip[];
   newPurposes: Purpose[];
   newVehicles: Vehicle[];
-  /** How many trips have their purpose in their notes. */
-  overflowTripCount: number;
   vehicleFallback: VehiclePlan['fallback'];
 }
 
-export interface ImportPreview extends ImportPlan {
+export interface ImportPreview extends ImportPlan, ReadSummary {
   totals: ImportTotals;
   /** Null if there is no trip to add. */
   range: DateRange | null;
-  /** Null if no date in the file depends on it. */
-  dateOrder: DateOrder | null;
   /** True if the file does not classify its trips, so that the user must be asked. */
   needsClassification: boolean;
   duplicateRowNumbers: number[];
-  skippedRows: SkippedRow[];
   /** How many trips in the log the first of `newVehicles` takes, as the phone's first vehicle. */
   reassignedTripCount: number;
 }
@@ -55,7 +50,7 @@ export async function previewImport(
   const scaleProgress = (start: number, end: number) => (fraction: number) =>
     onProgress?.(start + fraction * (end - start));
 
-  const { records, skippedRows, dateOrder } = await readTripRecords(
+  const { records, ...readResult } = await readTripRecords(
     table,
     options,
     services.clock,
@@ -77,13 +72,12 @@ export async function previewImport(
     records.some(({ details }) => details.category !== null);
   const addsFirstVehicle = settingsStore.vehicles.length === 0 && plan.newVehicles.length > 0;
   return {
+    ...readResult,
     ...plan,
     totals,
     range: getEnclosingRange(plan.trips.map((trip) => trip.localDate)),
-    dateOrder,
     needsClassification: !hasClassifications && totals.unclassified.tripCount > 0,
     duplicateRowNumbers: duplicateRecords.map(({ rowNumber }) => rowNumber),
-    skippedRows,
     reassignedTripCount: addsFirstVehicle ? await database.trips.countTrips({}) : 0,
   };
 }
@@ -103,9 +97,9 @@ async function planImport(
   const trips: Trip[] = [];
   const addTrips = (batch: IdentifiedRecord[]) => {
     for (const record of batch) {
-      const { purposeId, notes } = purposePlan.getPurposeFields(record.details);
+      const purposeId = purposePlan.getPurposeId(record.details);
       const vehicleId = vehiclePlan.getVehicleId(record.details);
-      trips.push(createImportedTrip(record, { purposeId, notes, vehicleId, createdAt }));
+      trips.push(createImportedTrip(record, { purposeId, vehicleId, createdAt }));
     }
   };
   await processInBatches(records, addTrips, onProgress);
@@ -113,7 +107,6 @@ async function planImport(
     trips,
     newPurposes: purposePlan.newPurposes,
     newVehicles: vehiclePlan.newVehicles,
-    overflowTripCount: purposePlan.overflowTripCount,
     vehicleFallback: vehiclePlan.fallback,
   };
 }

@@ -31,8 +31,10 @@ function formatUtcOffset(utcOffsetMinutes: number): string {
 function getTimeCells({ startedAt, endedAt, utcOffsetMinutes }: Trip): CsvCells {
   return {
     startTime: getTimeOfDay(startedAt, utcOffsetMinutes),
-    endDate: getLocalDate(endedAt, utcOffsetMinutes),
-    endTime: getTimeOfDay(endedAt, utcOffsetMinutes),
+    ...(endedAt > startedAt && {
+      endDate: getLocalDate(endedAt, utcOffsetMinutes),
+      endTime: getTimeOfDay(endedAt, utcOffsetMinutes),
+    }),
     utcOffset: formatUtcOffset(utcOffsetMinutes),
   };
 }

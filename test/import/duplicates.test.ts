@@ -1,8 +1,9 @@
 import { editTrips } from '../../src/operations/editTrips';
 import { mergeTrips } from '../../src/operations/mergeTrips';
+import { readTrips } from '../backup/backupHelpers';
 import { buildTrip } from '../helpers/buildTrip';
 import { createTestCore } from '../helpers/createTestCore';
-import { findAllTrips, importCsv, previewCsv, readFixture } from './importHelpers';
+import { importCsv, previewCsv, readFixture } from './importHelpers';
 
 const HEADER = 'Date,From,To,Miles\n';
 const ROW = '2026-03-10,Office,418 Alder Court,5\n';
@@ -24,7 +25,7 @@ test('a second import of a file lists each row as a duplicate', async () => {
 test('two identical rows are two trips', async () => {
   await importCsv(core, HEADER + ROW + ROW);
 
-  expect(await findAllTrips(core)).toHaveLength(2);
+  expect(await readTrips(core)).toHaveLength(2);
 });
 
 test('a file with one more identical row adds one trip', async () => {
@@ -70,7 +71,7 @@ test('a recorded trip accounts for one of two identical rows, at every import', 
   await importCsv(core, HEADER + ROW + ROW);
   await importCsv(core, HEADER + ROW + ROW);
 
-  expect(await findAllTrips(core)).toHaveLength(2);
+  expect(await readTrips(core)).toHaveLength(2);
 });
 
 test('a row with the same miles at another time of day is new', async () => {

@@ -2,11 +2,12 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { screen } from '@testing-library/react-native';
 import { MAX_IMPORT_BYTES } from '../../src/domain/limits';
+import { readTrips } from '../backup/backupHelpers';
 import { buildTrip } from '../helpers/buildTrip';
 import { pressButton } from '../helpers/formControls';
 import { getCurrentRoute, goBack, pressDialogButton } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
-import { findAllTrips, getFixturePath, importCsv, readFixture } from './importHelpers';
+import { getFixturePath, importCsv, readFixture } from './importHelpers';
 
 async function chooseFixture(fileName, options = {}) {
   const app = await renderApp({ route: 'Import', ...options });
@@ -44,7 +45,7 @@ test('Undo removes the imported trips', async () => {
   await pressButton(user, /^Undo import/);
 
   expect(await screen.findByText('Import undone')).toBeOnTheScreen();
-  expect(await findAllTrips(core)).toEqual([]);
+  expect(await readTrips(core)).toEqual([]);
 });
 
 test('the screen shows progress and stays open during the write', async () => {
@@ -149,4 +150,13 @@ test.each([
   await pressButton(user, 'Choose a CSV file');
 
   expect(await screen.findByText(expected)).toBeVisible();
+});
+
+test('the screen asks for a missing year and about round trips before the preview', async () => {
+  const { user } = await chooseFixture('ambiguous.csv');
+
+  await pressButton(user, '2025');
+  await pressButton(user, /^No, they’re one way/);
+
+  expect(await screen.findByText(/^24.0 mi · Jan 6 .* 2025$/)).toBeVisible();
 });

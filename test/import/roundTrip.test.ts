@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
-import { parse } from 'papaparse';
-import { getYearRange, shiftLocalDate } from '../../src/domain/localDate';
+import { parse, unparse } from 'papaparse';
+import { shiftLocalDate } from '../../src/domain/localDate';
 import { createReportCriteria } from '../../src/domain/reportCriteria';
 import { editTrips } from '../../src/operations/editTrips';
 import { loadReport } from '../../src/operations/loadReport';
@@ -10,11 +10,14 @@ import { renderCsv } from '../../src/reports/renderCsv';
 import { buildTrip } from '../helpers/buildTrip';
 import { buildVehicle } from '../helpers/buildVehicle';
 import { closeTestCore, createTestCore } from '../helpers/createTestCore';
-import { importCsv, previewCsv } from './importHelpers';
+import { importCsv, previewCsv, readFixture } from './importHelpers';
 
 const PROPERTY_OPTIONS = { seed: 20260310, numRuns: 30 };
 const TEST_TIMEOUT_MS = 120_000;
-const CRITERIA = { ...createReportCriteria(getYearRange(2026)), classification: 'all' };
+const CRITERIA = {
+  ...createReportCriteria({ startDate: '2025-01-01', endDate: '2026-12-31' }),
+  classification: 'all',
+};
 /** These say how the miles were measured, which an import does not claim to know. */
 const PROVENANCE_HEADERS = [
   CSV_HEADERS.source,
@@ -198,4 +201,31 @@ test('an export adds nothing after its recorded trips are merged', async () => {
   );
 
   expect((await previewCsv(core, csvText)).duplicateRowNumbers).toEqual([2, 3]);
+});
+
+test('an export imports to the same text after a spreadsheet reformats its cells', async () => {
+  const expected = await runWithCore(async (core) => {
+    await importCsv(core, readFixture('mileiq.csv'));
+    return exportLog(core);
+  });
+  const reformatCell = (cell) =>
+    cell
+      .replace(/^(\d{4})-0?(\d+)-0?(\d+)$/, '$2/$3/$1')
+      .replace(/^0(\d:\d\d)$/, '$1')
+      .replace(/^\d+\.\d+$/, Number);
+  const { core } = await createTestCore();
+
+  await importCsv(core, unparse(parse(expected.csvText, { transform: reformatCell }).data));
+
+  expect(expected.rowsById.size).toBe(5);
+  expect((await exportLog(core)).rowsById).toEqual(expected.rowsById);
+});
+
+test('an export has no end time for a row that had only a start time', async () => {
+  const { core } = await createTestCore();
+  await importCsv(core, 'Date,Start Time,Miles\n3/4/26,9:00,5');
+
+  const [row] = (await exportLog(core)).rowsById.values();
+
+  expect(row).toMatchObject({ [CSV_HEADERS.startTime]: '09:00', [CSV_HEADERS.endTime]: '' });
 });

@@ -47,6 +47,15 @@ export const scenarios: Scenario[] = [
       await page.getByRole('button', { name: /^Miles,/ }).click();
     },
   },
+  { name: 'year-question', route, preparePage: (page) => chooseFile(page, 'ambiguous.csv') },
+  {
+    name: 'round-trip-question',
+    route,
+    async preparePage(page) {
+      await chooseFile(page, 'ambiguous.csv');
+      await pressButton(page, '2025');
+    },
+  },
   {
     name: 'preview',
     route,

@@ -4,7 +4,6 @@ import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { formatCount, formatInteger } from '../../domain/formatNumber';
-import { OVERFLOW_PURPOSE_LABEL } from '../../import/planPurposes';
 import type { ImportPreview } from '../../operations/previewImport';
 
 const MAX_LISTED_NAME_COUNT = 5;
@@ -17,12 +16,12 @@ function listNames(names: readonly string[]): string {
     : listedNames;
 }
 
-function describeDefaults({ vehicleFallback, overflowTripCount }: ImportPreview): string[] {
+function describeDefaults({ vehicleFallback, newPurposes }: ImportPreview): string[] {
   return [
     vehicleFallback !== null &&
       `${formatCount(vehicleFallback.tripCount, 'trip')} with no vehicle will count under ${vehicleFallback.vehicleName}.`,
-    overflowTripCount > 0 &&
-      `To keep your list of purposes short, “${OVERFLOW_PURPOSE_LABEL}” is used for ${formatCount(overflowTripCount, 'trip')}, with the file’s wording in the notes.`,
+    newPurposes.some((purpose) => purpose.isArchived) &&
+      'Each trip keeps its purpose as you wrote it. Only the most used ones join your list.',
   ].filter((sentence) => sentence !== false);
 }
 

@@ -4,8 +4,8 @@ import { ListRow } from '../../components/ListRow';
 import { OptionSheet } from '../../components/OptionSheet';
 import { Section } from '../../components/Section';
 import { IMPORT_FIELDS } from '../../import/columnNames';
+import type { ReadOptions } from '../../import/detectFileFormat';
 import type { DateOrder } from '../../import/parseDateCell';
-import type { ReadOptions } from '../../import/readTripRecords';
 import type { ImportSource } from './useImportFlow';
 
 const DATE_ORDER_OPTIONS = [

@@ -1,7 +1,8 @@
+import { ProgressScreen } from '../../components/ProgressScreen';
 import { IntroStep } from './IntroStep';
 import { MappingStep } from './MappingStep';
 import { PreviewStep } from './PreviewStep';
-import { ProgressStep } from './ProgressStep';
+import { QuestionStep } from './QuestionStep';
 import { RefusalStep } from './RefusalStep';
 import { ResultStep } from './ResultStep';
 import { useImportFlow } from './useImportFlow';
@@ -12,9 +13,7 @@ export function ImportScreen() {
     case 'intro':
       return <IntroStep onChooseFile={chooseFile} />;
     case 'reading':
-      return (
-        <ProgressStep title="Reading your file" message={step.fileName} fraction={step.fraction} />
-      );
+      return <ProgressScreen label="Reading your file…" fraction={step.fraction} />;
     case 'refused':
       return (
         <RefusalStep fileName={step.fileName} message={step.message} onChooseFile={chooseFile} />
@@ -25,6 +24,16 @@ export function ImportScreen() {
           source={step.source}
           onSubmit={(mapping) => {
             changeOptions(step.source, { mapping });
+          }}
+          onChooseFile={chooseFile}
+        />
+      );
+    case 'question':
+      return (
+        <QuestionStep
+          optionName={step.optionName}
+          onAnswer={(changes) => {
+            changeOptions(step.source, changes);
           }}
           onChooseFile={chooseFile}
         />

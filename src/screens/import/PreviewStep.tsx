@@ -4,6 +4,7 @@ import { useCore, useServices } from '../../app/AppContext';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { ProgressScreen } from '../../components/ProgressScreen';
 import { Screen } from '../../components/Screen';
 import { useSnackbar } from '../../components/SnackbarProvider';
 import { formatCount } from '../../domain/formatNumber';
@@ -18,7 +19,6 @@ import { ClassificationQuestion } from './ClassificationQuestion';
 import { FileOptions, type FileOptionsProps } from './FileOptions';
 import { OmittedRows } from './OmittedRows';
 import { PreviewWarnings } from './PreviewWarnings';
-import { ProgressStep } from './ProgressStep';
 import { TotalsCard } from './TotalsCard';
 
 interface PreviewStepProps extends FileOptionsProps {
@@ -56,9 +56,7 @@ export function PreviewStep({ preview, onImported, ...fileProps }: PreviewStepPr
   }
 
   if (isPending) {
-    return (
-      <ProgressStep title={`Importing ${trips}`} message="Keep the app open." fraction={fraction} />
-    );
+    return <ProgressScreen label={`Importing ${trips}…`} fraction={fraction} />;
   }
   const footer = range ? (
     <Button

@@ -3,9 +3,9 @@ import { useCore, useServices } from '../../app/AppContext';
 import { getErrorMessage } from '../../domain/errorMessage';
 import { UserError } from '../../domain/UserError';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import type { ReadOptions } from '../../import/detectFileFormat';
 import { describeMissingColumns, matchColumns } from '../../import/matchColumns';
 import type { CsvTable } from '../../import/readCsvTable';
-import type { ReadOptions } from '../../import/readTripRecords';
 import type { ImportResult } from '../../operations/importTrips';
 import { type ImportPreview, previewImport } from '../../operations/previewImport';
 import { readImportFile } from '../../operations/readImportFile';
@@ -19,9 +19,10 @@ export interface ImportSource {
 
 type ImportStep =
   | { name: 'intro' }
-  | { name: 'reading'; fileName: string; fraction: number }
+  | { name: 'reading'; fraction: number }
   | { name: 'refused'; fileName: string; message: string }
   | { name: 'mapping'; source: ImportSource }
+  | { name: 'question'; source: ImportSource; optionName: 'year' | 'milesScope' }
   | { name: 'preview'; source: ImportSource; preview: ImportPreview }
   | { name: 'result'; result: ImportResult };
 
@@ -32,7 +33,7 @@ export function useImportFlow() {
 
   /** Shows progress while `loadStep` runs, and then its step or its refusal. */
   async function showLoadedStep(fileName: string, loadStep: () => Promise<ImportStep>) {
-    setStep({ name: 'reading', fileName, fraction: 0 });
+    setStep({ name: 'reading', fraction: 0 });
     try {
       setStep(await loadStep());
     } catch (error) {
@@ -45,8 +46,14 @@ export function useImportFlow() {
     const { fileName, table, options } = source;
     if (describeMissingColumns(options.mapping.columnIndexes)) return { name: 'mapping', source };
     const preview = await previewImport(core, table, options, (fraction) => {
-      setStep({ name: 'reading', fileName, fraction });
+      setStep({ name: 'reading', fraction });
     });
+    if (preview.needsYear && options.year === undefined) {
+      return { name: 'question', source, optionName: 'year' };
+    }
+    if (preview.needsMilesScope && options.milesScope === undefined) {
+      return { name: 'question', source, optionName: 'milesScope' };
+    }
     return { name: 'preview', source, preview };
   }
 

@@ -6,10 +6,10 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { ProgressScreen } from '../../components/ProgressScreen';
 import { Screen } from '../../components/Screen';
 import { useSnackbar } from '../../components/SnackbarProvider';
 import { PreviewStep } from './PreviewStep';
-import { ProgressStep } from './ProgressStep';
 import { RestoredStep } from './RestoredStep';
 import { useRestoreFlow } from './useRestoreFlow';
 
@@ -20,7 +20,7 @@ export function RestoreScreen() {
     showSnackbar('One moment, this is almost done');
   });
 
-  if (progress) return <ProgressStep {...progress} />;
+  if (progress) return <ProgressScreen {...progress} />;
   if (step.name === 'restored') return <RestoredStep onUndo={requestUndo} />;
   if (step.name === 'preview') {
     return (

@@ -3,6 +3,7 @@ import { useCore, useServices } from '../../app/AppContext';
 import { InvalidBackupError } from '../../backup/InvalidBackupError';
 import { discardPreview, previewRestore, type RestorePreview } from '../../backup/previewRestore';
 import { canUndoRestore, restoreBackup, undoRestore } from '../../backup/restoreBackup';
+import type { Progress } from '../../components/ProgressScreen';
 import { useSnackbar } from '../../components/SnackbarProvider';
 import type { ProgressListener } from '../../domain/processInBatches';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -13,11 +14,6 @@ type RestoreStep =
   | { name: 'rejected'; message: string }
   | { name: 'preview'; preview: RestorePreview }
   | { name: 'restored' };
-
-export interface Progress {
-  label: string;
-  fraction: number;
-}
 
 /** Holds the state of the Restore screen. After a failed action the step is unchanged. */
 export function useRestoreFlow() {

@@ -1,12 +1,16 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { ProgressBar } from '../../components/ProgressBar';
-import { Screen } from '../../components/Screen';
-import { SPACING } from '../../theme/metrics';
-import { useTheme } from '../../theme/useTheme';
-import type { Progress } from './useRestoreFlow';
+import { SPACING } from '../theme/metrics';
+import { useTheme } from '../theme/useTheme';
+import { AppText } from './AppText';
+import { ProgressBar } from './ProgressBar';
+import { Screen } from './Screen';
 
-export function ProgressStep({ label, fraction }: Progress) {
+export interface Progress {
+  label: string;
+  fraction: number;
+}
+
+export function ProgressScreen({ label, fraction }: Progress) {
   const { colors } = useTheme();
   return (
     <Screen>
