@@ -27,12 +27,18 @@ const ICON_BARREL = {
   allowTypeImports: true,
   message: 'Import lucide-react-native/icons/<name>. The barrel bundles every icon.',
 };
+const DATE_BARREL = {
+  regex: '^date-fns$',
+  message: 'Import date-fns/<name>. The barrel evaluates every function at launch.',
+};
 
 /** A later call replaces an earlier one for the files that both match. */
 function forbidPackages(files, patterns) {
   return {
     files,
-    rules: { 'no-restricted-imports': ['error', { patterns: [ICON_BARREL, ...patterns] }] },
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [ICON_BARREL, DATE_BARREL, ...patterns] }],
+    },
   };
 }
 
