@@ -1,18 +1,19 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { classifyTrips } from '../../src/operations/classifyTrips';
 import { saveRate } from '../../src/operations/editRates';
 import { buildTrip } from '../helpers/buildTrip';
 import { goBack, openRoute, waitForRoute } from '../helpers/nativeControls';
+import { readSharedFile } from '../helpers/readExports';
 import { renderApp } from '../helpers/renderApp';
 
 /** Loads `route` with two trips worth $7.25 each, and covers it with a screen that reads no trips. */
 async function renderCoveredRoute(route) {
   const trips = ['first', 'second'].map((id) => buildTrip({ id, miles: '10', status: 'business' }));
-  const { core } = await renderApp({ trips, route });
+  const app = await renderApp({ trips, route });
   await screen.findAllByLabelText(/\$14\.50/);
   if (route === 'Reports') await screen.findByText('No business trips in 2025');
   await openRoute('About');
-  return { core, findTrips: jest.spyOn(core.database.trips, 'findTrips') };
+  return { ...app, findTrips: jest.spyOn(app.core.database.trips, 'findTrips') };
 }
 
 describe.each(['Reports', 'AllTrips'])('%s', (route) => {
@@ -50,4 +51,21 @@ describe.each(['Reports', 'AllTrips'])('%s', (route) => {
 
     expect(await screen.findAllByLabelText(/\$16\.00/)).not.toHaveLength(0);
   });
+});
+
+test('an export that starts before the report has reloaded has the new trip', async () => {
+  const { core, services, user, findTrips } = await renderCoveredRoute('Reports');
+  await core.database.trips.insertTrips([buildTrip({ id: 'added-trip', status: 'business' })]);
+  const trips = await core.database.trips.findTrips({ order: 'oldestFirst' });
+  const pendingRead = Promise.withResolvers();
+  findTrips.mockImplementation(async ({ range }) =>
+    range.startDate === '2026-01-01' ? pendingRead.promise : [],
+  );
+  await goBack();
+
+  await user.press(await screen.findByRole('button', { name: 'CSV' }));
+  pendingRead.resolve(trips);
+
+  await waitFor(() => expect(services.sharer.sharedFiles).toHaveLength(1));
+  expect(readSharedFile(services).text).toContain('added-trip');
 });
