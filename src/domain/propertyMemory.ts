@@ -19,6 +19,7 @@ export interface PropertyMemory {
  * marked so, and counts only where `visit` gave it a property address.
  */
 export function isPropertyVisit(visit: Trip, location: NamedLocation | null): boolean {
+  if (visit.status !== 'business') return false;
   return !location || (location.role === null && visit.propertyAddress !== null);
 }
 
@@ -31,10 +32,6 @@ export function isReturnTrip(visit: Trip, sameDayTrips: readonly Trip[]): boolea
     (trip) =>
       trip.startedAt <= visit.startedAt && isSameStop(getStartStop(trip), getEndStop(visit)),
   );
-}
-
-export function isEarlierVisit(visit: Trip, trip: Trip): boolean {
-  return visit.status === 'business' && visit.startedAt < trip.startedAt;
 }
 
 function findLatestValue(

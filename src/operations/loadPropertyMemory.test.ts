@@ -5,6 +5,7 @@ import { buildTour } from '../../test/helpers/buildTour';
 import { buildTrip } from '../../test/helpers/buildTrip';
 import { createTestCore } from '../../test/helpers/createTestCore';
 import { suggestPurposeId } from '../domain/propertyMemory';
+import { createStop } from '../domain/stop';
 import { loadPropertyMemory } from './loadPropertyMemory';
 
 const { position } = SAMPLE_PLACES.alderCourt;
@@ -28,7 +29,11 @@ async function loadMemoryAt(endPosition, storedTrips, namedLocations = []) {
   const { core } = await createTestCore();
   await core.database.trips.insertTrips(storedTrips);
   await core.database.namedLocations.saveItems(namedLocations);
-  return loadPropertyMemory(core, buildTrip({ end: { position: endPosition } }));
+  return loadPropertyMemory(
+    core,
+    createStop({ position: endPosition }),
+    '2026-03-10T16:00:00.000Z',
+  );
 }
 
 test('returns the latest visit to a spot 30 m away', async () => {

@@ -1,23 +1,27 @@
 import type { Core } from '../app/Core';
 import { SAME_SPOT_RADIUS_METERS } from '../domain/geo';
+import type { Instant } from '../domain/localDate';
 import { findNamedLocation } from '../domain/namedLocation';
 import {
-  isEarlierVisit,
   isPropertyVisit,
   isReturnTrip,
   type PropertyMemory,
   summarizeVisits,
 } from '../domain/propertyMemory';
-import { getEndStop, type Trip } from '../domain/trip';
+import type { Stop } from '../domain/stop';
+import type { Trip } from '../domain/trip';
 import { findDayTrips } from './findSurroundingTrips';
 
 const MAX_NEARBY_TRIP_COUNT = 50;
 /** Each visit costs one query for the trips of its day. */
 const MAX_VISIT_COUNT = 8;
 
-/** Resolves to what earlier business trips recorded about the end of `trip`, or to null. */
-export async function loadPropertyMemory(core: Core, trip: Trip): Promise<PropertyMemory | null> {
-  const stop = getEndStop(trip);
+/** Resolves to what the business trips before `startedAt` recorded about `stop`, or to null. */
+export async function loadPropertyMemory(
+  core: Core,
+  stop: Stop,
+  startedAt: Instant,
+): Promise<PropertyMemory | null> {
   if (!stop.position) return null;
   const location = findNamedLocation(core.settingsStore.namedLocations, stop.position);
   const nearbyTrips = await core.database.trips.findTripsEndingNear(
@@ -26,7 +30,7 @@ export async function loadPropertyMemory(core: Core, trip: Trip): Promise<Proper
     MAX_NEARBY_TRIP_COUNT,
   );
   const earlierVisits = nearbyTrips.filter(
-    (visit) => isEarlierVisit(visit, trip) && isPropertyVisit(visit, location),
+    (visit) => visit.startedAt < startedAt && isPropertyVisit(visit, location),
   );
   const propertyVisits: Trip[] = [];
   for (const visit of earlierVisits.slice(0, MAX_VISIT_COUNT)) {

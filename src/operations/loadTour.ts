@@ -1,9 +1,13 @@
 import type { Core } from '../app/Core';
 import { createTour, type Tour } from '../domain/tourStops';
+import { getEndStop } from '../domain/trip';
 import { loadPropertyMemory } from './loadPropertyMemory';
 
 /** Resolves to those of `tripIds`, which are in time order, that are still in the log. */
 export async function loadTour(core: Core, tripIds: readonly string[]): Promise<Tour> {
   const trips = await core.database.trips.findByIds(tripIds);
-  return createTour(trips, await Promise.all(trips.map((trip) => loadPropertyMemory(core, trip))));
+  const memories = await Promise.all(
+    trips.map((trip) => loadPropertyMemory(core, getEndStop(trip), trip.startedAt)),
+  );
+  return createTour(trips, memories);
 }

@@ -1,3 +1,4 @@
+import { buildMultiLegTrip } from '../../test/helpers/buildMultiLegTrip';
 import { buildTour, TOUR_PLACES } from '../../test/helpers/buildTour';
 import { buildTrip } from '../../test/helpers/buildTrip';
 import { createTestCore } from '../../test/helpers/createTestCore';
@@ -5,6 +6,7 @@ import { getTourValues, tourSchema } from '../domain/tourForm';
 import { createTour } from '../domain/tourStops';
 import { createTripEditSchema, getTripEditValues } from '../domain/tripEditForm';
 import { saveTour, saveTripEdit } from './saveTripForms';
+import { splitTrip } from './splitTrip';
 
 describe('saveTour', () => {
   async function submitTour(trips, changes) {
@@ -83,6 +85,20 @@ describe('saveTripEdit', () => {
     const trip = buildTrip({ status: 'business', clientName: 'Sample buyer' });
 
     expect(await saveClientName(trip, 'Sample Buyer')).toBe('Sample Buyer');
+  });
+
+  test('refuses values that were read before a split', async () => {
+    const { core } = await createTestCore();
+    const trip = buildMultiLegTrip({ source: 'manual' });
+    await core.database.trips.insertTrips([trip]);
+    await splitTrip(core, trip.id, 1);
+
+    const output = createTripEditSchema(trip).parse({
+      ...getTripEditValues(trip, null),
+      miles: '20',
+    });
+
+    await expect(saveTripEdit(core, trip, null, output)).rejects.toThrow('stops have changed');
   });
 
   test('a client from over 12 months ago is not looked up', async () => {

@@ -8,6 +8,7 @@ import { getTourEdit, getTourRelabelings, type TourOutput } from '../domain/tour
 import type { Tour } from '../domain/tourStops';
 import type { Trip } from '../domain/trip';
 import { getTripEdit, type TripEditOutput } from '../domain/tripEditForm';
+import { UserError } from '../domain/UserError';
 import { getCurrentInstant } from './currentTime';
 import { editTrips } from './editTrips';
 import { relabelStops } from './relabelStops';
@@ -45,7 +46,13 @@ export async function saveTripEdit(
   const edit = getTripEdit(trip, memory, output, core.services.clock);
   if (edit.clientName) edit.clientName = await resolveFormClient(core, edit.clientName, [trip]);
   if (Object.keys(edit).length === 0) return trip;
-  const { nextTrips } = await editTrips(core, [trip.id], () => edit);
+  const { nextTrips } = await editTrips(core, [trip.id], (storedTrip) => {
+    // The miles and times of `edit` are those of the legs of `trip`.
+    if (storedTrip.legs.length !== trip.legs.length) {
+      throw new UserError('This trip’s stops have changed. Open it again to edit it.');
+    }
+    return edit;
+  });
   return getItemAt(nextTrips, 0);
 }
 

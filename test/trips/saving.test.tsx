@@ -108,6 +108,18 @@ test('a form that was edited at a short stop can be saved after driving on', asy
   expect(await submitForm(app)).toMatchObject([{ id: trip.id, notes: 'Lockbox' }]);
 });
 
+test('keeps typed text when reading the trip again fails', async () => {
+  const { core, services, user } = await renderTripDetail(TRIPS[0], { trips: TRIPS });
+  const logError = jest.spyOn(services.logger, 'logError').mockImplementation();
+  await fillField(user, 'Notes', 'Lockbox');
+  jest.spyOn(core.database.trips, 'findByIds').mockRejectedValue(new Error('disk I/O error'));
+
+  await act(() => editTrips(core, [TRIPS[1].id], () => ({ notes: 'Gate code' })));
+
+  await waitFor(() => expect(logError).toHaveBeenCalled());
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Lockbox');
+});
+
 describe('after the stored trip changes under an edited form', () => {
   async function renderChangedTrip() {
     const trip = buildTrip({ status: 'business' });

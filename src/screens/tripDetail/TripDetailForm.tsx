@@ -12,7 +12,7 @@ import { describeClassificationRule } from '../../domain/describeTrip';
 import { getEndStop, getStops } from '../../domain/trip';
 import { createDraftTrip } from '../../domain/tripEditForm';
 import { useSuggestions } from '../../hooks/useSuggestions';
-import type { TripDetail } from '../../operations/loadTripDetail';
+import type { TripDetail } from '../../operations/observeTripDetail';
 import { MemoryNote } from './MemoryNote';
 import { MilesField } from './MilesField';
 import { StopSheet } from './StopSheet';

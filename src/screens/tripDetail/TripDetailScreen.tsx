@@ -1,19 +1,19 @@
-import { useCallback, useLayoutEffect } from 'react';
+import { useLayoutEffect, useMemo } from 'react';
 import { useCore } from '../../app/AppContext';
 import type { ScreenProps } from '../../app/routes';
 import { MissingTripState } from '../../components/MissingTripState';
 import { ReadFallback } from '../../components/ReadFallback';
 import { Screen } from '../../components/Screen';
 import { formatRelativeDate } from '../../domain/formatDate';
-import { useTripRead } from '../../hooks/useTripRead';
+import { useObservable } from '../../hooks/useObservable';
 import { getToday } from '../../operations/currentTime';
-import { loadTripDetail } from '../../operations/loadTripDetail';
+import { observeTripDetail } from '../../operations/observeTripDetail';
 import { TripDetailForm } from './TripDetailForm';
 
 export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'>) {
   const core = useCore();
   const { tripId, editedStopIndex = null } = route.params;
-  const read = useTripRead(useCallback(() => loadTripDetail(core, tripId), [core, tripId]));
+  const read = useObservable(useMemo(() => observeTripDetail(core, tripId), [core, tripId]));
   const detail = read.isLoading ? undefined : read.value;
   const date = detail?.trip.localDate;
 

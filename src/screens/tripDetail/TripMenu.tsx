@@ -14,7 +14,7 @@ import { formatCount } from '../../domain/formatNumber';
 import { getRepeatPrefill } from '../../domain/manualTripForm';
 import type { Trip } from '../../domain/trip';
 import { listTripSplits } from '../../domain/tripSplit';
-import type { TripDetail } from '../../operations/loadTripDetail';
+import type { TripDetail } from '../../operations/observeTripDetail';
 import { SplitSheet } from './SplitSheet';
 
 type TripAction = (savedTrip: Trip) => void;

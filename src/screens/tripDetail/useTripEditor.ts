@@ -14,7 +14,7 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useResumeGuard } from '../../hooks/useResumeGuard';
 import { deleteTrips } from '../../operations/deleteTrips';
-import type { TripDetail } from '../../operations/loadTripDetail';
+import type { TripDetail } from '../../operations/observeTripDetail';
 import { saveTripEdit } from '../../operations/saveTripForms';
 
 const DELETE_PROMPT = {

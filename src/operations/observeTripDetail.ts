@@ -1,7 +1,8 @@
+import type { Observable } from 'rxjs';
 import type { Core } from '../app/Core';
 import type { PropertyMemory } from '../domain/propertyMemory';
 import { findBusinessTour } from '../domain/tours';
-import type { Trip } from '../domain/trip';
+import { getEndStop, type Trip } from '../domain/trip';
 import { findSurroundingTrips } from './findSurroundingTrips';
 import { loadPropertyMemory } from './loadPropertyMemory';
 
@@ -14,8 +15,7 @@ export interface TripDetail {
   tourTripIds: string[] | null;
 }
 
-/** Resolves to null if `tripId` is not in the log. */
-export async function loadTripDetail(core: Core, tripId: string): Promise<TripDetail | null> {
+async function loadTripDetail(core: Core, tripId: string): Promise<TripDetail | null> {
   const [trip] = await core.database.trips.findByIds([tripId]);
   if (!trip) return null;
   const surroundingTrips = await findSurroundingTrips(core, trip.localDate);
@@ -25,9 +25,26 @@ export async function loadTripDetail(core: Core, tripId: string): Promise<TripDe
     tripIndex === -1 ? null : (surroundingTrips[tripIndex + offset]?.id ?? null);
   return {
     trip,
-    memory: await loadPropertyMemory(core, trip),
+    memory: await loadPropertyMemory(core, getEndStop(trip), trip.startedAt),
     previousTripId: findNeighborId(-1),
     nextTripId: findNeighborId(1),
     tourTripIds: findBusinessTour(surroundingTrips, tripId)?.map(({ id }) => id) ?? null,
   };
+}
+
+/**
+ * Emits the detail of `tripId`, or null if it is not in the log. After the first emission a failed
+ * read is logged and repeats the last detail, because an error would close the open form.
+ */
+export function observeTripDetail(core: Core, tripId: string): Observable<TripDetail | null> {
+  let lastDetail: TripDetail | null = null;
+  return core.database.trips.observeRead(async () => {
+    try {
+      lastDetail = await loadTripDetail(core, tripId);
+    } catch (error) {
+      if (!lastDetail) throw error;
+      core.services.logger.logError(`loadTripDetail failed for trip ${tripId}`, error);
+    }
+    return lastDetail;
+  });
 }
