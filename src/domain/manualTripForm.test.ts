@@ -1,4 +1,5 @@
 import { SAMPLE_PLACES } from '../../dev/fakes/samplePlaces';
+import { buildMultiLegTrip } from '../../test/helpers/buildMultiLegTrip';
 import { buildTrip } from '../../test/helpers/buildTrip';
 import {
   createManualTrip,
@@ -118,6 +119,10 @@ describe('getRepeatPrefill', () => {
       miles: '12.4',
       isRoundTrip: true,
     });
+  });
+
+  test('keeps the stops along the way as a note', () => {
+    expect(getRepeatPrefill(buildMultiLegTrip()).notes).toBe('Via Sign shop');
   });
 
   test('does not repeat a reimbursement or tolls', () => {

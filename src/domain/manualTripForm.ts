@@ -8,9 +8,9 @@ import { isSameStop } from './isSameStop';
 import { MAX_TRIP_MILES } from './limits';
 import type { Instant, TimeZone } from './localDate';
 import type { ManualTripPrefill } from './manualTripPrefill';
-import { createStop, type Stop, stopSchema } from './stop';
+import { createStop, getExportLabel, type Stop, stopSchema } from './stop';
 import { getTextKey } from './textKey';
-import { getEndStop, getStartStop, getTripMiles, type Trip } from './trip';
+import { getEndStop, getStartStop, getStops, getTripMiles, type Trip } from './trip';
 import { getTripDetailsValues, tripDetailsSchema } from './tripDetailsForm';
 import {
   createDefaultSchedule,
@@ -126,6 +126,8 @@ export function getRepeatPrefill(trip: Trip): ManualTripPrefill {
   const end = getEndStop(trip);
   const turnaroundStop = legs.length === 2 && isSameStop(start, end) ? legs[0]?.end : undefined;
   const miles = getTripMiles(trip).div(turnaroundStop ? 2 : 1);
+  // The form has two places, so any stops between them become a note.
+  const viaLabels = turnaroundStop ? [] : getStops(trip).slice(1, -1).map(getExportLabel);
   return {
     start,
     end: turnaroundStop ?? end,
@@ -136,5 +138,6 @@ export function getRepeatPrefill(trip: Trip): ManualTripPrefill {
     purposeId,
     clientName,
     propertyAddress,
+    notes: viaLabels.length > 0 ? `Via ${viaLabels.join('; ')}` : null,
   };
 }

@@ -2,7 +2,7 @@ import type { LocalDate, TimeOfDay } from './localDate';
 import type { Stop } from './stop';
 import type { Trip } from './trip';
 
-type TripDetails = Pick<Trip, 'purposeId' | 'clientName' | 'propertyAddress'>;
+type TripDetails = Pick<Trip, 'purposeId' | 'clientName' | 'propertyAddress' | 'notes'>;
 
 /** Initial values of the Manual Trip form, for a repeated trip or a missed drive. */
 export interface ManualTripPrefill extends Partial<TripDetails> {

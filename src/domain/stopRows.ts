@@ -37,7 +37,7 @@ function summarizeStop(arrival: TripLeg, departure: TripLeg | undefined): StopSu
     return trip.hasTimes && trip.endedAt > trip.startedAt ? { stop, arrivalTime } : { stop };
   }
   const isConnected = areLegsConnected(arrival, departure);
-  const originLabel = isConnected ? undefined : getExportLabel(departure.start);
+  const originLabel = isConnected ? undefined : (departure.start.label ?? 'another place');
   const durationMs = computeStopDurationMs(arrival, departure);
   if (!trip.hasTimes || durationMs === 0) return { stop, departure, originLabel };
   return {

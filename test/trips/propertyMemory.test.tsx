@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { SAMPLE_PLACES } from '../../dev/fakes/samplePlaces';
+import { createStop } from '../../src/domain/stop';
 import { buildTrip } from '../helpers/buildTrip';
 import { fillField, pressButton } from '../helpers/formControls';
 import { goBack, performSwipe, waitForRoute } from '../helpers/nativeControls';
@@ -72,4 +73,33 @@ test('an earlier client is completed without a database read', async () => {
 
   expect(screen.getByLabelText('Client')).toHaveDisplayValue('Sample Buyer');
   expect(services.sqlite.onStatement).not.toHaveBeenCalled();
+});
+
+describe('a manual trip to the same place', () => {
+  function renderManualVisit() {
+    const prefill = { start: createStop({ label: 'Office' }), end: createStop(end), miles: '5' };
+    return renderApp({ trips: [FIRST_VISIT], route: 'ManualTrip', params: { prefill } });
+  }
+
+  async function saveWithSuggestion(app) {
+    await pressButton(app.user, 'Sample Buyer · 418 Alder Court');
+    return (await submitForm(app, 'Save trip'))[1];
+  }
+
+  test('offers the last visit’s details in one tap', async () => {
+    const trip = await saveWithSuggestion(await renderManualVisit());
+
+    expect(trip).toMatchObject({ ...DETAILS, purposeId: 'second-showing' });
+  });
+
+  test('keeps the client that the user typed', async () => {
+    const app = await renderManualVisit();
+    await fillField(app.user, 'Client', 'Sample Investor');
+
+    expect(await saveWithSuggestion(app)).toMatchObject({
+      clientName: 'Sample Investor',
+      propertyAddress: '418 Alder Court',
+      purposeId: null,
+    });
+  });
 });

@@ -21,6 +21,7 @@ import { findRate } from '../../domain/ratePeriod';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useSuggestions } from '../../hooks/useSuggestions';
 import { addManualTrip } from '../../operations/saveTripForms';
+import { LastVisitSuggestion } from './LastVisitSuggestion';
 import { MilesCard } from './MilesCard';
 import { PlacesCard } from './PlacesCard';
 import { useCommuteDefault } from './useCommuteDefault';
@@ -66,6 +67,7 @@ export const ManualTripScreen = observer(function ManualTripScreen({
           deduction={status === 'business' ? deduction : null}
         />
         <ScheduleFields />
+        <LastVisitSuggestion />
         <TripDetailsFields
           classificationNote={isCommute ? COMMUTE_NOTE : undefined}
           suggestions={suggestions}

@@ -1,0 +1,53 @@
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
+import { useCallback } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useCore } from '../../app/AppContext';
+import { Chip } from '../../components/Chip';
+import { ChipGroup } from '../../components/ChipGroup';
+import { Section } from '../../components/Section';
+import { formatDate } from '../../domain/formatDate';
+import { convertToInstant } from '../../domain/localDate';
+import { getLinkedStop, type ManualTripValues } from '../../domain/manualTripForm';
+import { type PropertyMemory, suggestPurposeId } from '../../domain/propertyMemory';
+import { resolveTimeSpan } from '../../domain/tripSchedule';
+import { useAsyncRead } from '../../hooks/useAsyncRead';
+import { loadPropertyMemory } from '../../operations/loadPropertyMemory';
+
+/** Offers the details of the last visit to the destination. They fill only the empty fields. */
+export function LastVisitSuggestion() {
+  const core = useCore();
+  const { control, getValues, setValue } = useFormContext<ManualTripValues>();
+  const end = useWatch({ control, name: 'end', compute: getLinkedStop });
+  const [schedule, status] = useWatch({ control, name: ['schedule', 'status'] });
+  const startedAt = convertToInstant(resolveTimeSpan(schedule, core.services.clock).startTimestamp);
+  const { value: memory } = useAsyncRead(
+    useCallback(
+      async () => end && (await loadPropertyMemory(core, end, startedAt)),
+      [core, end, startedAt],
+    ),
+  );
+  if (!memory || status !== 'business') return null;
+
+  function applyMemory(visit: PropertyMemory): void {
+    const options = { shouldDirty: true };
+    const values = getValues();
+    const clientName = values.clientName || (visit.clientName ?? '');
+    setValue('clientName', clientName, options);
+    setValue('propertyAddress', values.propertyAddress || (visit.propertyAddress ?? ''), options);
+    setValue('purposeId', values.purposeId ?? suggestPurposeId(visit, clientName), options);
+  }
+
+  return (
+    <Section title={`Last visit, ${formatDate(memory.lastVisitDate)}`}>
+      <ChipGroup>
+        <Chip
+          icon={RotateCcwClock}
+          label={[memory.clientName, memory.propertyAddress].filter(Boolean).join(' · ')}
+          onPress={() => {
+            applyMemory(memory);
+          }}
+        />
+      </ChipGroup>
+    </Section>
+  );
+}
