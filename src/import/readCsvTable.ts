@@ -19,6 +19,7 @@ export interface CsvTable {
 
 const SAMPLE_CELL_COUNT = 50;
 const MAX_COLUMN_COUNT = 200;
+const LEADING_NUMBER_PATTERN = /^\W?\d/;
 const NO_TRIPS_MESSAGE = 'This file has no trips. Each trip needs a row with a date and its miles.';
 
 /** Reads the CSV file in `bytes`, and separates its header and data from the title rows. */
@@ -81,9 +82,10 @@ function removeHeaderRows(rows: readonly CsvRow[], headerRows: readonly string[]
   const getRowKey = (cells: readonly string[]) => cells.map(normalizeKeyword).join('\t').trimEnd();
   const headerKeys = headerRows.map(getRowKey);
   return rows.filter(({ cells, rowNumber }, index) => {
-    if (cells.some((cell) => /^\W?\d/.test(cell))) return true;
+    if (cells.some((cell) => LEADING_NUMBER_PATTERN.test(cell))) return true;
     if (headerKeys.includes(getRowKey(cells))) return false;
-    if (!isHeader(rows, index)) return true;
+    // `isHeader` is too slow for the thousands of unused rows that a template can have.
+    if (cells.filter(isColumnName).length < 2 || !isHeader(rows, index)) return true;
     throw new UserError(
       `Row ${formatInteger(rowNumber)} starts a table with different columns. Give each table the same columns, or save it as its own file.`,
     );

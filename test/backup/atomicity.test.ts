@@ -10,13 +10,13 @@ import { buildVehicle } from '../helpers/buildVehicle';
 import { closeTestCore, createTestCore, createTestServices } from '../helpers/createTestCore';
 import { failNextStatement, isWriteStatement } from '../helpers/sqlStatements';
 import { importCsv, previewCsv, readFixture } from '../import/importHelpers';
+import { readAllData } from '../helpers/storedData';
 import {
   buildRoute,
   createBackupOf,
   createCoreWith,
   LATER_DATE,
   previewFile,
-  readAllData,
   restoreFile,
 } from './backupHelpers';
 

@@ -9,7 +9,8 @@ import { buildNamedLocation } from '../helpers/buildNamedLocation';
 import { buildTrip } from '../helpers/buildTrip';
 import { buildVehicle } from '../helpers/buildVehicle';
 import { hasStoredText } from '../helpers/sqlStatements';
-import { createCoreWith, readTrips, restoreFile, saveBackup } from './backupHelpers';
+import { readTrips } from '../helpers/storedData';
+import { createCoreWith, restoreFile, saveBackup } from './backupHelpers';
 
 const position = { lat: 33.987654, lng: -96.123456 };
 

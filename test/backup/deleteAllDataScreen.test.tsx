@@ -4,7 +4,7 @@ import { fillField, pressButton } from '../helpers/formControls';
 import { pressDialogButton } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
 import { failNextStatement } from '../helpers/sqlStatements';
-import { readTrips } from './backupHelpers';
+import { readTrips } from '../helpers/storedData';
 
 function renderScreen() {
   return renderApp({ route: 'DeleteAllData', trips: [buildTrip()] });

@@ -6,13 +6,8 @@ import { MINUTE_MS } from '../../src/domain/localDate';
 import { closeTestCore, TEST_TIMESTAMP } from '../helpers/createTestCore';
 import { deliverFixes } from '../helpers/deliverFixes';
 import { failNextStatement, hasStoredText } from '../helpers/sqlStatements';
-import {
-  createBackupOf,
-  createCoreWith,
-  readAllData,
-  restoreFile,
-  saveBackup,
-} from './backupHelpers';
+import { readAllData } from '../helpers/storedData';
+import { createBackupOf, createCoreWith, restoreFile, saveBackup } from './backupHelpers';
 
 const { home, gym, signShop } = SAMPLE_PLACES;
 const FIXES = buildTrack(home.position, TEST_TIMESTAMP + MINUTE_MS, [

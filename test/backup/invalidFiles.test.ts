@@ -4,14 +4,8 @@ import * as fc from 'fast-check';
 import { InvalidBackupError } from '../../src/backup/InvalidBackupError';
 import { MAX_BACKUP_BYTES } from '../../src/domain/limits';
 import { buildTrip } from '../helpers/buildTrip';
-import {
-  buildRoute,
-  createCoreWith,
-  previewFile,
-  readAllData,
-  restoreFile,
-  saveBackup,
-} from './backupHelpers';
+import { readAllData } from '../helpers/storedData';
+import { buildRoute, createCoreWith, previewFile, restoreFile, saveBackup } from './backupHelpers';
 
 async function createCoreAndBackup(tripCount = 3) {
   const trips = Array.from({ length: tripCount }, () => buildTrip({ miles: '12.4' }));

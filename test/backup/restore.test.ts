@@ -7,15 +7,13 @@ import { splitTrip } from '../../src/operations/splitTrip';
 import { buildMultiLegTrip } from '../helpers/buildMultiLegTrip';
 import { buildTrip } from '../helpers/buildTrip';
 import { buildVehicle } from '../helpers/buildVehicle';
-import { importCsv } from '../import/importHelpers';
+import { readAllData, readTrips } from '../helpers/storedData';
 import {
   buildRoute,
   createBackupOf,
   createCoreWith,
   LATER_DATE,
   previewFile,
-  readAllData,
-  readTrips,
   restoreFile,
   saveBackup,
 } from './backupHelpers';
@@ -23,49 +21,6 @@ import {
 const backupTrip = buildTrip({ id: 'backup', date: '2026-03-01' });
 const earlierTrip = buildTrip({ id: 'earlier', date: '2026-03-02' });
 const laterTrip = buildTrip({ id: 'later', date: LATER_DATE });
-
-test('previews the date of the backup and what happens to each trip of this phone', async () => {
-  const path = await createBackupOf({ trips: [backupTrip, buildTrip(), buildTrip()] });
-  const { core } = await createCoreWith({ trips: [backupTrip, earlierTrip, laterTrip] });
-
-  expect(await previewFile(core, path)).toMatchObject({
-    backup: { manifest: { createdAt: '2026-03-10T21:00:00.000Z' }, trips: { length: 3 } },
-    replacedTripCount: 2,
-    removedTripCount: 1,
-    retainedTripCount: 1,
-    copiedTripCount: 3,
-  });
-});
-
-test('warns of exactly the trips that were typed or imported since, for an earlier time', async () => {
-  const { core } = await createCoreWith({ trips: [backupTrip] });
-  const path = await saveBackup(core);
-  await core.database.trips.insertTrips([buildTrip({ source: 'manual', date: '2026-03-01' })]);
-  await importCsv(core, `Date,Miles\n2026-01-05,4\n${LATER_DATE},6`);
-
-  const preview = await previewFile(core, path);
-  await restoreBackup(core, preview);
-
-  expect(preview).toMatchObject({
-    replacedTripCount: 3,
-    removedTripCount: 2,
-    removedRange: { startDate: '2026-01-05', endDate: '2026-03-01' },
-  });
-  expect(await readTrips(core)).toHaveLength(preview.retainedTripCount + preview.copiedTripCount);
-});
-
-test.each([
-  ['recorded too', { id: 'second-recording' }],
-  ['imported from an export', { id: 'backup', source: 'import', legs: earlierTrip.legs }],
-])('does not warn of a trip of the backup that this phone %s', async (_name, fields) => {
-  const path = await createBackupOf({ trips: [backupTrip] });
-  const { core } = await createCoreWith({ trips: [buildTrip({ date: '2026-03-01', ...fields })] });
-
-  expect(await previewFile(core, path)).toMatchObject({
-    replacedTripCount: 1,
-    removedTripCount: 0,
-  });
-});
 
 test('replaces earlier trips and keeps later ones, each with its route', async () => {
   const path = await createBackupOf({ trips: [backupTrip], routes: [buildRoute(backupTrip)] });

@@ -5,7 +5,8 @@ import { pressButton } from '../helpers/formControls';
 import { openRoute, pressDialogButton } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
 import { failNextStatement } from '../helpers/sqlStatements';
-import { createBackupOf, LATER_DATE, readTrips } from './backupHelpers';
+import { readTrips } from '../helpers/storedData';
+import { createBackupOf, LATER_DATE } from './backupHelpers';
 
 const backupTrips = [buildTrip(), buildTrip(), buildTrip({ status: 'business', miles: '12.4' })];
 const phoneTrips = [buildTrip({ date: '2026-03-02' }), buildTrip({ date: LATER_DATE })];

@@ -7,7 +7,8 @@ import { buildNamedLocation } from '../helpers/buildNamedLocation';
 import { buildTrip } from '../helpers/buildTrip';
 import { buildVehicle } from '../helpers/buildVehicle';
 import { closeTestCore, createTestCore } from '../helpers/createTestCore';
-import { buildRoute, readAllData, restoreFile, saveBackup } from './backupHelpers';
+import { readAllData } from '../helpers/storedData';
+import { buildRoute, restoreFile, saveBackup } from './backupHelpers';
 
 const text = fc
   .oneof(

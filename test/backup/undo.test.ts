@@ -6,13 +6,12 @@ import { buildTrip } from '../helpers/buildTrip';
 import { buildVehicle } from '../helpers/buildVehicle';
 import { closeTestCore, createTestCore } from '../helpers/createTestCore';
 import { failNextStatement } from '../helpers/sqlStatements';
+import { readAllData, readTrips } from '../helpers/storedData';
 import {
   buildRoute,
   createBackupOf,
   createCoreWith,
   LATER_DATE,
-  readAllData,
-  readTrips,
   restoreFile,
 } from './backupHelpers';
 

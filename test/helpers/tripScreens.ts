@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { fillField, pressButton } from './formControls';
 import { waitForRoute } from './nativeControls';
 import { renderApp } from './renderApp';
+import { readTrips } from './storedData';
 
 /** Renders the app with Trip Detail open on `trip`. `options` are those of `renderApp`. */
 export async function renderTripDetail(trip, options = {}) {
@@ -19,10 +20,6 @@ export async function renderTripDetail(trip, options = {}) {
 export function renderTour(trips, earlierTrips = []) {
   const params = { tripIds: trips.map((trip) => trip.id) };
   return renderApp({ trips: [...earlierTrips, ...trips], route: 'Tour', params });
-}
-
-export function readTrips(core) {
-  return core.database.trips.findTrips({ order: 'oldestFirst' });
 }
 
 /** Presses `buttonName`, waits for the return to the Inbox, and resolves to the stored trips. */

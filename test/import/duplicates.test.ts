@@ -1,6 +1,6 @@
 import { editTrips } from '../../src/operations/editTrips';
 import { mergeTrips } from '../../src/operations/mergeTrips';
-import { readTrips } from '../backup/backupHelpers';
+import { readTrips } from '../helpers/storedData';
 import { buildTrip } from '../helpers/buildTrip';
 import { createTestCore } from '../helpers/createTestCore';
 import { importCsv, previewCsv, readFixture } from './importHelpers';

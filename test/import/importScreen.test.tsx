@@ -2,7 +2,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { screen } from '@testing-library/react-native';
 import { MAX_IMPORT_BYTES } from '../../src/domain/limits';
-import { readTrips } from '../backup/backupHelpers';
+import { readTrips } from '../helpers/storedData';
 import { buildTrip } from '../helpers/buildTrip';
 import { pressButton } from '../helpers/formControls';
 import { getCurrentRoute, goBack, pressDialogButton } from '../helpers/nativeControls';

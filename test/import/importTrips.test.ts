@@ -4,7 +4,7 @@ import { createReportCriteria } from '../../src/domain/reportCriteria';
 import { exportPdf } from '../../src/operations/exportReport';
 import { importTrips } from '../../src/operations/importTrips';
 import { loadReport } from '../../src/operations/loadReport';
-import { readAllData, readTrips } from '../backup/backupHelpers';
+import { readAllData, readTrips } from '../helpers/storedData';
 import { buildTrip } from '../helpers/buildTrip';
 import { createTestCore } from '../helpers/createTestCore';
 import { importCsv, previewCsv, readFixture } from './importHelpers';

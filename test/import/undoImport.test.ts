@@ -2,7 +2,7 @@ import { editTrips } from '../../src/operations/editTrips';
 import { mergeTrips } from '../../src/operations/mergeTrips';
 import { splitTrip } from '../../src/operations/splitTrip';
 import { undoImport } from '../../src/operations/undoImport';
-import { readAllData, readTrips } from '../backup/backupHelpers';
+import { readAllData, readTrips } from '../helpers/storedData';
 import { buildTrip } from '../helpers/buildTrip';
 import { createTestCore } from '../helpers/createTestCore';
 import { importCsv, readFixture } from './importHelpers';

@@ -7,11 +7,11 @@ import { buildVehicle } from '../helpers/buildVehicle';
 import { fillField, pressButton } from '../helpers/formControls';
 import { pickDateTime, waitForRoute } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
+import { readTrips } from '../helpers/storedData';
 import {
   chooseRadio,
   chooseTripAction,
   fillManualTrip,
-  readTrips,
   renderTripDetail,
   submitForm,
 } from '../helpers/tripScreens';

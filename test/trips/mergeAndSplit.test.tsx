@@ -4,7 +4,8 @@ import { buildTour } from '../helpers/buildTour';
 import { fillField, pressButton } from '../helpers/formControls';
 import { pressDialogButton, waitForRoute } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
-import { chooseTripAction, readTrips, renderTripDetail, submitForm } from '../helpers/tripScreens';
+import { readTrips } from '../helpers/storedData';
+import { chooseTripAction, renderTripDetail, submitForm } from '../helpers/tripScreens';
 
 async function renderMerge(...options) {
   const trips = buildTour(options.length, (index) => options[index]);

@@ -5,7 +5,8 @@ import { buildTrip } from '../helpers/buildTrip';
 import { fillField, pressButton } from '../helpers/formControls';
 import { goBack, performSwipe, waitForRoute } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
-import { readTrips, renderTripDetail, submitForm } from '../helpers/tripScreens';
+import { readTrips } from '../helpers/storedData';
+import { renderTripDetail, submitForm } from '../helpers/tripScreens';
 
 const end = { position: SAMPLE_PLACES.alderCourt.position };
 const DETAILS = {

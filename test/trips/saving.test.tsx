@@ -8,13 +8,8 @@ import { deliverFixes } from '../helpers/deliverFixes';
 import { fillField, pressButton } from '../helpers/formControls';
 import { goBack, openRoute, pressDialogButton, waitForRoute } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
-import {
-  chooseRadio,
-  fillManualTrip,
-  readTrips,
-  renderTripDetail,
-  submitForm,
-} from '../helpers/tripScreens';
+import { readTrips } from '../helpers/storedData';
+import { chooseRadio, fillManualTrip, renderTripDetail, submitForm } from '../helpers/tripScreens';
 
 const TRIPS = buildTour(3, () => ({ status: 'business' }));
 

@@ -5,7 +5,8 @@ import { buildTrip } from '../helpers/buildTrip';
 import { fillField, pressButton } from '../helpers/formControls';
 import { getCurrentRoute, pressDialogButton, waitForRoute } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
-import { readTrips, renderTripDetail } from '../helpers/tripScreens';
+import { readTrips } from '../helpers/storedData';
+import { renderTripDetail } from '../helpers/tripScreens';
 
 const HOUSE = TOUR_PLACES[1];
 

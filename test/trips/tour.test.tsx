@@ -7,10 +7,10 @@ import { deliverFixes } from '../helpers/deliverFixes';
 import { fillField, pressButton } from '../helpers/formControls';
 import { getCurrentRoute, performSwipe, waitForRoute } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
+import { readTrips } from '../helpers/storedData';
 import {
   chooseRadio,
   chooseTripAction,
-  readTrips,
   renderTour,
   renderTripDetail,
   submitForm,

@@ -5,10 +5,10 @@ import { buildTrip } from '../helpers/buildTrip';
 import { buildVehicle } from '../helpers/buildVehicle';
 import { fillField, pressButton } from '../helpers/formControls';
 import { pickDateTime, pressDialogButton, waitForRoute } from '../helpers/nativeControls';
+import { readTrips } from '../helpers/storedData';
 import {
   chooseRadio,
   chooseTripAction,
-  readTrips,
   renderTripDetail,
   setSwitch,
   submitForm,

@@ -57,7 +57,7 @@ export function PreviewStep({ preview, onConfirm, onChooseFile }: PreviewStepPro
         <Banner
           icon={TriangleAlert}
           title={`${formatCount(removedTripCount, 'trip')} will be removed`}
-          message={`The backup doesn’t have these earlier trips (${formatDateRange(preview.removedRange)}). To keep them, export a CSV of all trips for those dates from Reports first, then import it after the restore.`}
+          message={`The backup is missing miles from ${formatDateRange(preview.removedRange)}. To keep them, export a CSV of all trips from Reports first, then import it after the restore.`}
         />
       )}
       <Section
