@@ -30,11 +30,11 @@ export function LastVisitSuggestion() {
 
   function applyMemory(visit: PropertyMemory): void {
     const options = { shouldDirty: true };
-    const values = getValues();
-    const clientName = values.clientName || (visit.clientName ?? '');
-    setValue('clientName', clientName, options);
-    setValue('propertyAddress', values.propertyAddress || (visit.propertyAddress ?? ''), options);
-    setValue('purposeId', values.purposeId ?? suggestPurposeId(visit, clientName), options);
+    for (const field of ['clientName', 'propertyAddress'] as const) {
+      if (getValues(field) === '') setValue(field, visit[field] ?? '', options);
+    }
+    const { purposeId, clientName } = getValues();
+    setValue('purposeId', purposeId ?? suggestPurposeId(visit, clientName), options);
   }
 
   return (
