@@ -2,7 +2,7 @@ import type { BulkWriteRow, MangoQuery, RxDocument } from 'rxdb';
 import { map, type Observable, startWith } from 'rxjs';
 import type { CollectionDefinition, RecordDocument } from './collections';
 import { createDocuments, MAX_INCREMENTAL_ROW_COUNT, type StoredDocument } from './createDocuments';
-import type { RecordCollection, RxClient } from './RxClient';
+import type { RxClient } from './RxClient';
 import { createTransientQuery } from './transientQueries';
 
 export type RecordQuery<Item> = MangoQuery<RecordDocument<Item>>;

@@ -1,6 +1,5 @@
 // The table that drives the importer. To read another app's export, add its column names here.
 import { CSV_HEADERS } from '../reports/csvColumns';
-import { normalizeKeyword } from './cellText';
 import {
   hasCategories,
   hasDates,

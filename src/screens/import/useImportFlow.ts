@@ -43,7 +43,7 @@ export function useImportFlow() {
   }
 
   async function loadPreviewStep(source: ImportSource): Promise<ImportStep> {
-    const { fileName, table, options } = source;
+    const { table, options } = source;
     if (describeMissingColumns(options.mapping.columnIndexes)) return { name: 'mapping', source };
     const preview = await previewImport(core, table, options, (fraction) => {
       setStep({ name: 'reading', fraction });
