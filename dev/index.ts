@@ -1,6 +1,7 @@
 import { startApp } from '../src/app/startApp';
 import { createDevServices } from './browser/createDevServices';
 import { emulateFontScale } from './browser/emulateFontScale';
+import { emulateReturnKey } from './browser/emulateReturnKey';
 import { emulateSystemBars } from './browser/emulateSystemBars';
 import { renderPanel } from './panel/renderPanel';
 import { Preview } from './Preview';
@@ -8,6 +9,7 @@ import { Preview } from './Preview';
 const parameters = new URLSearchParams(location.search);
 if (parameters.has('systemBars')) emulateSystemBars();
 if (parameters.has('fontScale')) emulateFontScale(Number(parameters.get('fontScale')));
+emulateReturnKey();
 
 const services = createDevServices(parameters.get('fixedTime'));
 globalThis.preview = new Preview(services, startApp(services));

@@ -27,6 +27,10 @@ input,
 textarea {
   outline: none;
 }
+/* A native multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
 
 .status-bar,
 .home-indicator {
@@ -116,7 +120,7 @@ dialog {
   }
 }
 
-/* The look of the native switch and back button, in place of their web versions. */
+/* The look of the native switch and header buttons, in place of their web versions. */
 div:has(> input[role='switch']) {
   width: 51px !important;
   height: 31px !important;
@@ -135,6 +139,9 @@ div:has(> input[role='switch']) {
   &:has(:checked) > div:nth-child(2) {
     margin-left: -29px !important;
   }
+}
+div:has(> div > h1[aria-level='1']) button:not(:has(img)) {
+  margin-inline: 4px;
 }
 div[style*='back-icon'] {
   background-image: url("data:image/svg+xml,<svg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24' fill='none' stroke='black' stroke-width='2.4' stroke-linecap='round' stroke-linejoin='round'><path d='m14 20-8-8 8-8'/></svg>") !important;

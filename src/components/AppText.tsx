@@ -3,6 +3,13 @@ import type { ColorName } from '../theme/colors';
 import { MAX_FONT_SCALES, type TextVariant, TYPOGRAPHY } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 
+const SPACE_BEFORE_UNIT = /(\d) (?=(?:mi|min|hr|m|AM|PM)\b)/g;
+
+/** Keeps each number on the same line as its unit. */
+function insertNoBreakSpaces(text: string): string {
+  return text.replace(SPACE_BEFORE_UNIT, '$1\u00a0');
+}
+
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -17,6 +24,7 @@ export function AppText({
   align,
   isTabular = false,
   style,
+  children,
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
@@ -30,7 +38,9 @@ export function AppText({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {typeof children === 'string' ? insertNoBreakSpaces(children) : children}
+    </Text>
   );
 }
 

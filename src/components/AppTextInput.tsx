@@ -13,6 +13,8 @@ import { useTheme } from '../theme/useTheme';
 
 interface AppTextInputProps extends TextInputProps {
   variant?: TextVariant;
+  /** Wraps a one-line value, such as an address. The return key submits, as on a single line. */
+  isWrapping?: boolean;
   ref?: Ref<TextInputInstance>;
 }
 
@@ -24,10 +26,16 @@ const NEXT_KEY_PROPS: TextInputProps = {
 };
 
 /** A themed, borderless `TextInput`. With `returnKeyType="next"`, that key focuses the next input. */
-export function AppTextInput({ variant = 'bodyMedium', style, ...inputProps }: AppTextInputProps) {
+export function AppTextInput({
+  variant = 'bodyMedium',
+  isWrapping = false,
+  multiline = isWrapping,
+  onChangeText,
+  style,
+  ...inputProps
+}: AppTextInputProps) {
   const { colors } = useTheme();
-  // `lineHeight` is omitted because it misaligns the text of a single-line input on iOS.
-  const { fontFamily, fontSize, letterSpacing } = TYPOGRAPHY[variant];
+  const { lineHeight, ...font } = TYPOGRAPHY[variant];
   return (
     <TextInput
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
@@ -36,7 +44,11 @@ export function AppTextInput({ variant = 'bodyMedium', style, ...inputProps }: A
       selectionHandleColor={colors.accent}
       // iOS takes its caret's color from this prop. Android would fill the selection with it.
       selectionColor={Platform.OS === 'ios' ? colors.accent : undefined}
-      style={[styles.input, { fontFamily, fontSize, letterSpacing, color: colors.text }, style]}
+      // `lineHeight` would misalign the text of a single-line input on iOS.
+      style={[styles.input, font, multiline && { lineHeight }, { color: colors.text }, style]}
+      multiline={multiline}
+      submitBehavior={isWrapping ? 'blurAndSubmit' : undefined}
+      onChangeText={(text) => onChangeText?.(isWrapping ? text.replace(/[\r\n]+/g, ' ') : text)}
       {...(inputProps.returnKeyType === 'next' && NEXT_KEY_PROPS)}
       {...inputProps}
     />

@@ -18,7 +18,11 @@ export function FieldRow({ label, errorMessage, children }: FieldRowProps) {
   return (
     <View style={[styles.container, errorMessage !== undefined && styles.containerWithError]}>
       <View style={!isLargeText && styles.row}>
-        <AppText color="textMuted" style={isLargeText ? styles.stackedLabel : styles.inlineLabel}>
+        <AppText
+          variant={isLargeText ? 'captionStrong' : 'body'}
+          color="textMuted"
+          style={isLargeText ? styles.stackedLabel : styles.inlineLabel}
+        >
           {label}
         </AppText>
         <View style={[styles.control, !isLargeText && styles.inlineControl]}>{children}</View>

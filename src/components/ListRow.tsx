@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../theme/colors';
 import { MIN_ROW_HEIGHT, SPACING } from '../theme/metrics';
-import { useIsLargeText } from '../theme/useIsLargeText';
+import { useIsAccessibilityText, useIsLargeText } from '../theme/useIsLargeText';
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
 import { IconTile } from './IconTile';
@@ -20,6 +20,8 @@ export interface ListRowProps {
   onPress?: () => void;
   /** Replaces the chevron. Null shows nothing. */
   trailing?: ReactNode;
+  /** Shown under the text. */
+  children?: ReactNode;
 }
 
 export function ListRow({
@@ -30,11 +32,13 @@ export function ListRow({
   tone,
   onPress,
   trailing = onPress && <Icon icon={ChevronRight} />,
+  children,
 }: ListRowProps) {
   const isLargeText = useIsLargeText();
+  const isAccessibilityText = useIsAccessibilityText();
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && !isAccessibilityText && <IconTile icon={icon} tone={tone} />}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'text'}>
           {title}
@@ -45,6 +49,7 @@ export function ListRow({
           </AppText>
         )}
         {value !== undefined && isLargeText && <AppText color="textMuted">{value}</AppText>}
+        {children}
       </View>
       {value !== undefined && !isLargeText && (
         <AppText

@@ -30,7 +30,7 @@ export function NameField<Values extends FieldValues, Output>({
   const text = String(field.value);
   return (
     <>
-      <TextField autoCapitalize="words" autoCorrect={false} {...fieldProps} />
+      <TextField isWrapping autoCapitalize="words" autoCorrect={false} {...fieldProps} />
       <SuggestionChips
         suggestions={filterSuggestions(text === '' ? initialSuggestions : suggestions, text)}
         onSelect={(suggestion) => {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme/metrics';
+import { useIsLargeText } from '../theme/useIsLargeText';
 import { AppText } from './AppText';
 import type { LabeledAction } from './LabeledAction';
 import { TextButton } from './TextButton';
@@ -15,10 +16,11 @@ interface SectionProps {
 }
 
 export function Section({ title, action, footnote, children }: SectionProps) {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.section}>
       {title !== undefined && (
-        <View style={[styles.titleRow, action && styles.titleRowWithAction]}>
+        <View style={[styles.titleRow, action && !isLargeText && styles.titleRowWithAction]}>
           <AppText role="heading" variant="captionStrong" color="textMuted" style={styles.title}>
             {title}
           </AppText>
@@ -37,9 +39,9 @@ export function Section({ title, action, footnote, children }: SectionProps) {
 
 const styles = StyleSheet.create({
   section: { gap: SPACING.sm },
-  titleRow: { flexDirection: 'row', alignItems: 'center', marginTop: SPACING.xs },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginTop: SPACING.xs },
   // Offsets the 44 pt height of the action, so that titles are spaced alike with and without one.
   titleRowWithAction: { marginTop: -SPACING.sm, marginBottom: -SPACING.md },
-  title: { flex: 1, paddingHorizontal: SPACING.xs },
+  title: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.xs },
   footnote: { paddingHorizontal: SPACING.xs },
 });

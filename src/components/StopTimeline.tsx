@@ -72,10 +72,7 @@ function StopContent({ stop, isLast }: { stop: TimelineStop; isLast: boolean }) 
   );
   if (!onPress) return <View style={style}>{content}</View>;
   return (
-    <Touchable
-      onPress={onPress}
-      style={[style, styles.target, isLast && detail === undefined && styles.lastTarget]}
-    >
+    <Touchable onPress={onPress} style={[style, styles.target, isLast && styles.lastTarget]}>
       {content}
     </Touchable>
   );
@@ -96,7 +93,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: { flex: 1 },
   spaced: { paddingBottom: SPACING.sm },
   target: { minHeight: MIN_TOUCH_SIZE },
-  // Takes back part of the blank space under a one-line touch target.
-  lastTarget: { marginBottom: -SPACING.lg },
+  // Extends the touch target into the card's padding, so that it adds no blank space.
+  lastTarget: { paddingBottom: SPACING.xl, marginBottom: -SPACING.xl },
   labelRow: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
 }));

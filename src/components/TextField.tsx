@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { StyleSheet, type TextInputProps } from 'react-native';
 import { SPACING } from '../theme/metrics';
+import { useIsLargeText } from '../theme/useIsLargeText';
 import { AppText } from './AppText';
 import { AppTextInput } from './AppTextInput';
 import type { FieldBinding } from './FieldBinding';
@@ -14,6 +15,8 @@ interface TextFieldProps<Values extends FieldValues, Output>
   /** Shown after the input, such as `mi`. */
   unit?: string;
   trailing?: ReactNode;
+  /** See `AppTextInput`. */
+  isWrapping?: boolean;
 }
 
 /** A text row of a form. `onChangeText` and `onBlur` run after the form has been updated. */
@@ -32,6 +35,8 @@ export function TextField<Values extends FieldValues, Output>({
     field: { ref, ...field },
     fieldState,
   } = useController({ control, name });
+  // Aligns the first line with a label beside it.
+  const paddingVertical = useIsLargeText() ? SPACING.sm : SPACING.lg;
   return (
     <FieldRow label={label} errorMessage={fieldState.error?.message}>
       {prefix !== undefined && (
@@ -53,7 +58,13 @@ export function TextField<Values extends FieldValues, Output>({
           field.onBlur();
           onBlur?.(event);
         }}
-        style={[styles.input, inputProps.multiline && styles.multiline]}
+        style={[
+          styles.input,
+          (inputProps.multiline ?? inputProps.isWrapping) && [
+            styles.multiline,
+            { paddingVertical },
+          ],
+        ]}
         {...inputProps}
       />
       {unit !== undefined && <AppText color="textMuted">{unit}</AppText>}
@@ -65,5 +76,5 @@ export function TextField<Values extends FieldValues, Output>({
 const styles = StyleSheet.create({
   prefix: { marginRight: -6 },
   input: { flex: 1, alignSelf: 'stretch' },
-  multiline: { minHeight: 88, paddingVertical: SPACING.lg, verticalAlign: 'top' },
+  multiline: { verticalAlign: 'top' },
 });

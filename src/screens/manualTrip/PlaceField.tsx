@@ -39,6 +39,7 @@ export function PlaceField({ name, label, places, trailing }: PlaceFieldProps) {
         name={`${name}.label`}
         label={label}
         placeholder={(knownStop && getNearestTownLabel(knownStop)) ?? 'Address or place'}
+        isWrapping
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="next"

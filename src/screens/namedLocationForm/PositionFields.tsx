@@ -48,6 +48,7 @@ export function PositionFields({ form }: { form: LocationForm }) {
           label="Address"
           placeholder={pinnedPosition ? 'Optional' : 'Street, city and state'}
           autoCapitalize="words"
+          isWrapping
           autoComplete="street-address"
           returnKeyType="next"
         />

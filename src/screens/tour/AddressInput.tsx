@@ -21,6 +21,7 @@ export function AddressInput({ tour, index }: { tour: Tour; index: number }) {
       variant="bodyStrong"
       placeholder={fallbackLabel ?? 'Add address'}
       placeholderTextColor={fallbackLabel === null ? colors.accent : colors.textMuted}
+      isWrapping
       autoCapitalize="words"
       autoCorrect={false}
       returnKeyType={tour.stops.slice(index + 1).some(hasAddressInput) ? 'next' : 'done'}
