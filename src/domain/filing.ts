@@ -20,13 +20,18 @@ export interface Filing {
   completeTripCount: number;
 }
 
+/** Returns true from January through April, when the previous year's return is due. */
+export function isFilingSeason(today: LocalDate): boolean {
+  return today <= `${getYear(today)}-04-30`;
+}
+
 /**
  * Returns the tax year to which Reports points: the previous year from January through April, and
  * the current year afterwards, unless `reportRange` ends in an earlier year.
  */
 export function selectFilingYear(today: LocalDate, reportRange: DateRange): number {
   const currentYear = getYear(today);
-  const dueYear = today <= `${currentYear}-04-30` ? currentYear - 1 : currentYear;
+  const dueYear = isFilingSeason(today) ? currentYear - 1 : currentYear;
   return Math.min(dueYear, getYear(reportRange.endDate));
 }
 

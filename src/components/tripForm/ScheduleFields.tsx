@@ -125,6 +125,7 @@ const styles = StyleSheet.create({
   },
   timeButton: {
     flexGrow: 1,
+    minWidth: '50%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

@@ -18,7 +18,7 @@ export function OutstandingCard({
   const outstanding = formatDollars(totals.outstanding);
   const trips = formatCount(totals.tripCount, 'trip');
   const detail = totals.reimbursed.gt(0)
-    ? `${trips} · ${formatDollars(totals.reimbursed)} of ${formatDollars(totals.deduction)} paid`
+    ? `${trips}, after ${formatDollars(totals.reimbursed)} already paid`
     : `${trips} not reimbursed yet`;
   return (
     <Card style={styles.card}>

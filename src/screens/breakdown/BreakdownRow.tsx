@@ -18,7 +18,7 @@ interface BreakdownRowProps {
 export function BreakdownRow({ group, maxDeduction, onPress }: BreakdownRowProps) {
   const styles = useStyles();
   const { totals } = group;
-  const details = `${formatCount(totals.tripCount, 'trip')} · ${formatMiles(totals.miles)}\u00a0mi`;
+  const details = `${formatCount(totals.tripCount, 'trip')} · ${formatMiles(totals.miles)} mi`;
   const deduction = formatDollars(totals.deduction);
   const percent = maxDeduction === 0 ? 0 : (100 * totals.deduction.toNumber()) / maxDeduction;
   return (

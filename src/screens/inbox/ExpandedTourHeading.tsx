@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { TextButton } from '../../components/TextButton';
 import { SPACING } from '../../theme/metrics';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 
 interface ExpandedTourHeadingProps {
   tripCount: number;
@@ -9,8 +10,9 @@ interface ExpandedTourHeadingProps {
 }
 
 export function ExpandedTourHeading({ tripCount, onCollapse }: ExpandedTourHeadingProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.row}>
+    <View style={isLargeText ? styles.column : styles.row}>
       <AppText role="heading" variant="captionStrong" color="textMuted" style={styles.title}>
         {tripCount} trips in a row, first to last
       </AppText>
@@ -21,5 +23,6 @@ export function ExpandedTourHeading({ tripCount, onCollapse }: ExpandedTourHeadi
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.lg },
-  title: { flex: 1, paddingHorizontal: SPACING.xs },
+  column: { alignItems: 'flex-start', paddingHorizontal: SPACING.lg },
+  title: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.xs },
 });

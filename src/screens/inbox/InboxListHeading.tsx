@@ -33,5 +33,5 @@ export function InboxListHeading({ unclassifiedCount, selection }: InboxListHead
 const styles = StyleSheet.create({
   spacer: { height: SPACING.lg },
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.lg, paddingTop: 6 },
-  title: { flex: 1, paddingHorizontal: SPACING.xs },
+  title: { flex: 1, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.sm },
 });

@@ -71,7 +71,7 @@ function LastDrivenChip({ recentTrips }: Pick<MilesCardProps, 'recentTrips'>) {
     <ChipGroup>
       <Chip
         icon={RotateCcwClock}
-        label={`Last time: ${miles}\u00a0mi`}
+        label={`Last time: ${miles} mi`}
         onPress={() => {
           setValue('miles', miles, { shouldDirty: true, shouldValidate: true });
         }}

@@ -65,6 +65,6 @@ export const NamedLocationsScreen = observer(function NamedLocationsScreen({
 });
 
 function formatLocationDetails({ address, radiusMeters, defaultStatus }: NamedLocation): string {
-  const areaText = [address, `${radiusMeters}\u00A0m radius`].filter(Boolean).join(' · ');
+  const areaText = [address, `${radiusMeters} m radius`].filter(Boolean).join(' · ');
   return defaultStatus ? `${areaText}\nAlways ${defaultStatus}` : areaText;
 }

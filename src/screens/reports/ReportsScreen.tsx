@@ -9,7 +9,7 @@ import { ReadFallback } from '../../components/ReadFallback';
 import { ReportExportBar } from '../../components/ReportExportBar';
 import { ReportSummaryCard } from '../../components/ReportSummaryCard';
 import { Screen } from '../../components/Screen';
-import { selectFilingYear } from '../../domain/filing';
+import { isFilingSeason, selectFilingYear } from '../../domain/filing';
 import { getYear, getYearRange } from '../../domain/localDate';
 import { createReportCriteria, type ReportCriteria } from '../../domain/reportCriteria';
 import { useReport } from '../../hooks/useReport';
@@ -44,8 +44,10 @@ export function ReportsScreen({ navigation }: ScreenProps<'Reports'>) {
     setCriteria((currentCriteria) => ({ ...currentCriteria, ...changes }));
   }
 
+  const readyToFileRow = <ReadyToFileRow year={selectFilingYear(today, criteria.range)} />;
   return (
     <Screen footer={<ReportExportBar read={read} />}>
+      {isFilingSeason(today) && readyToFileRow}
       <RangeChips
         today={today}
         range={criteria.range}
@@ -69,7 +71,7 @@ export function ReportsScreen({ navigation }: ScreenProps<'Reports'>) {
               />
             )}
           </ReportSummaryCard>
-          <ReadyToFileRow year={selectFilingYear(today, criteria.range)} />
+          {!isFilingSeason(today) && readyToFileRow}
           <ReportOptions criteria={criteria} onChange={updateCriteria} />
           {report.totals.businessTripCount > 0 && <BreakdownLinks criteria={criteria} />}
         </>

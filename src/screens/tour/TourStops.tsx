@@ -37,7 +37,7 @@ export function TourStops({ tour, properties }: TourStopsProps) {
     <Section
       title="Stops"
       action={{ label: 'Paste addresses', onPress: pasteAddresses }}
-      footnote="Each address becomes the property of the trip that ended there."
+      footnote="Each address is saved on the trip that ends there."
     >
       <Card>
         <StopTimeline stops={stops} />

@@ -12,8 +12,6 @@ import { getToday } from '../../operations/currentTime';
 import type { Clock } from '../../services/Clock';
 import { SPACING } from '../../theme/metrics';
 
-const NO_BREAK_SPACE = '\u00A0';
-
 interface TrackingSummaryProps {
   problemCount: number;
   status: AutoTrackingStatus;
@@ -48,5 +46,5 @@ function formatSignalTime(timestamp: number | null, clock: Clock): string {
   const utcOffsetMinutes = clock.getUtcOffsetMinutes(timestamp);
   const date = formatRelativeDate(getLocalDate(timestamp, utcOffsetMinutes), getToday(clock));
   const time = formatTime(convertToInstant(timestamp), utcOffsetMinutes);
-  return `${date}, ${time.replace(' ', NO_BREAK_SPACE)}`;
+  return `${date}, ${time}`;
 }

@@ -4,7 +4,6 @@ import { FormProvider, useWatch } from 'react-hook-form';
 import { useCore } from '../../app/AppContext';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/FormScreen';
-import { TextButton } from '../../components/TextButton';
 import { ScheduleFields } from '../../components/tripForm/ScheduleFields';
 import { TripDetailsFields } from '../../components/tripForm/TripDetailsFields';
 import { computeTripAmounts } from '../../domain/deduction';
@@ -71,7 +70,7 @@ export const TripDetailForm = observer(function TripDetailForm({
         <MilesField trip={trip} />
         {trip.source !== 'auto' && <ScheduleFields />}
         {!isRecording && (
-          <TextButton label="Delete trip" color="danger" onPress={editor.deleteTrip} />
+          <Button label="Delete trip" variant="danger" onPress={editor.deleteTrip} />
         )}
       </FormScreen>
       {!isRecording && (
