@@ -6,6 +6,7 @@ import { getToday } from '../src/operations/currentTime';
 import { GeocoderError } from '../src/services/Geocoder';
 import type { DevServices } from './browser/createDevServices';
 import { DriveSimulator } from './browser/DriveSimulator';
+import { buildSampleTour } from './sample/buildSampleTour';
 import { generateSampleLog } from './sample/generateSampleLog';
 import { type SampleData, storeSampleData } from './sample/storeSampleData';
 
@@ -42,16 +43,18 @@ export class Preview {
     const range = { startDate, endDate: shiftLocalDate(today, -1) };
     const storedTrips = await database.trips.findTrips({ range, order: 'oldestFirst' });
     const storedDates = new Set(storedTrips.map((trip) => trip.localDate));
+    const tour = buildSampleTour(range.endDate, clock);
     const log = generateSampleLog({
       seed: 1,
-      tripCount: SAMPLE_YEAR_TRIP_COUNT,
-      range,
+      tripCount: SAMPLE_YEAR_TRIP_COUNT - tour.trips.length,
+      range: { startDate, endDate: shiftLocalDate(range.endDate, -1) },
       timeZone: clock,
     });
-    const trips = log.trips.filter((trip) => !storedDates.has(trip.localDate));
+    const trips = [...log.trips, ...tour.trips].filter((trip) => !storedDates.has(trip.localDate));
     const legIds = new Set(trips.flatMap((trip) => trip.legs.map((leg) => leg.id)));
+    const routes = [...log.routes, ...tour.routes].filter(({ id }) => legIds.has(id));
     await permissions.grantAll();
-    await this.storeData({ ...log, trips, routes: log.routes.filter(({ id }) => legIds.has(id)) });
+    await this.storeData({ ...log, trips, routes });
     return trips.length;
   }
 

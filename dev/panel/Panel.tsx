@@ -12,7 +12,7 @@ interface PanelStatus {
 
 const INITIAL_STATUS: PanelStatus = {
   kind: 'idle',
-  message: 'Finish setup on the phone and simulate a drive, or load a sample year.',
+  message: 'Finish setup and simulate a drive, or load a sample year.',
 };
 
 const OPEN_FAILURE_STATUS: PanelStatus = {
@@ -55,10 +55,10 @@ export const Panel = observer(function Panel({ preview }: { preview: Preview }) 
       <output className={status.kind}>{status.message}</output>
       <h2>Driving</h2>
       {renderActions(DRIVE_ACTIONS)}
-      <h2>Phone</h2>
-      <DeviceControls preview={preview} />
       <h2>Data</h2>
       {renderActions(DATA_ACTIONS)}
+      <h2>Phone</h2>
+      <DeviceControls preview={preview} />
     </>
   );
 });

@@ -17,7 +17,10 @@ body {
   background: light-dark(#d9ddd6, #252b28);
   color: light-dark(#12211b, #ecf2ee);
   font:
-    14px/20px system-ui,
+    14px/20px -apple-system,
+    BlinkMacSystemFont,
+    'Segoe UI',
+    Arial,
     sans-serif;
 }
 

@@ -1,17 +1,13 @@
 import type { Page } from 'playwright-core';
 import { SAMPLE_PLACES } from '../../../dev/fakes/samplePlaces';
+import { SAMPLE_TOUR_TRIPS } from '../../../dev/sample/buildSampleTour';
 import { shiftLocalDate } from '../../../src/domain/localDate';
 import { pressButtons } from '../pageActions';
 import type { Scenario } from '../Scenario';
 
 type Trips = NonNullable<Scenario['trips']>;
 
-const TOUR_TRIPS: Trips = [
-  { date: '2026-11-09', startTime: '09:40', stops: ['office', 'birchLane'] },
-  { date: '2026-11-09', startTime: '10:20', stops: ['birchLane', 'canyonRoad'] },
-  { date: '2026-11-09', startTime: '11:00', stops: ['canyonRoad', 'doverStreet'] },
-  { date: '2026-11-09', startTime: '11:30', stops: ['doverStreet', 'office'] },
-];
+const TOUR_TRIPS: Trips = SAMPLE_TOUR_TRIPS.map((trip) => ({ ...trip, date: '2026-11-09' }));
 
 function buildBusinessTrips(count: number, miles: string): Trips {
   return Array.from({ length: count }, (_, index) => ({
