@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 import { type Tone, TONES } from '../theme/colors';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/metrics';
+import { useIsAccessibilityText } from '../theme/useIsLargeText';
 import { useTheme } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
@@ -21,12 +22,15 @@ interface BannerProps {
 
 export function Banner({ icon, title, message, tone = 'warning', action, onDismiss }: BannerProps) {
   const { colors } = useTheme();
+  const hasIcon = !useIsAccessibilityText();
   const { foreground, background } = TONES[tone];
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
-      <View style={styles.icon}>
-        <Icon icon={icon} color={foreground} size={title === undefined ? 18 : 22} />
-      </View>
+      {hasIcon && (
+        <View style={styles.icon}>
+          <Icon icon={icon} color={foreground} size={title === undefined ? 18 : 22} />
+        </View>
+      )}
       <View style={[styles.content, action && styles.contentWithAction]}>
         {title !== undefined && (
           <AppText
@@ -70,6 +74,7 @@ const styles = StyleSheet.create({
     gap: 2,
     minHeight: MIN_TOUCH_SIZE,
     marginTop: -SPACING.xs,
+    paddingVertical: SPACING.md,
   },
   actionLabel: { flexShrink: 1 },
   titleBesideDismiss: { paddingRight: SPACING.xl },

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../theme/colors';
 import { MIN_ROW_HEIGHT, SPACING } from '../theme/metrics';
-import { useIsAccessibilityText, useIsLargeText } from '../theme/useIsLargeText';
+import { useIsLargeText } from '../theme/useIsLargeText';
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
 import { IconTile } from './IconTile';
@@ -35,10 +35,9 @@ export function ListRow({
   children,
 }: ListRowProps) {
   const isLargeText = useIsLargeText();
-  const isAccessibilityText = useIsAccessibilityText();
   const content = (
     <>
-      {icon && !isAccessibilityText && <IconTile icon={icon} tone={tone} />}
+      {icon && <IconTile icon={icon} tone={tone} />}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'text'}>
           {title}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { Headline } from '../../components/Headline';
 import { formatCount, formatDollars } from '../../domain/formatNumber';
 import type { DateRange } from '../../domain/localDate';
 import type { TripTotals } from '../../domain/tripTotals';
@@ -23,13 +23,7 @@ export function OutstandingCard({
   return (
     <Card style={styles.card}>
       <View accessible aria-label={`${title}, ${outstanding}, ${detail}`}>
-        <AppText variant="captionStrong" color="textMuted">
-          {title}
-        </AppText>
-        <AppText variant="display" color="accent" numberOfLines={1} adjustsFontSizeToFit>
-          {outstanding}
-        </AppText>
-        <AppText color="textMuted">{detail}</AppText>
+        <Headline caption={title} figure={outstanding} detail={detail} />
       </View>
     </Card>
   );

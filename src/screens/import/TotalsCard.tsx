@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Card, Separator } from '../../components/Card';
 import { FigureRow } from '../../components/FigureRow';
+import { Headline } from '../../components/Headline';
 import { formatDateRange } from '../../domain/formatDate';
 import { formatCount, formatDollars, formatMiles } from '../../domain/formatNumber';
 import type { DateRange } from '../../domain/localDate';
@@ -25,15 +25,12 @@ export function TotalsCard({ caption, totals, range }: TotalsCardProps) {
   const { tripCount, miles } = sumCategoryTotals(Object.values(totals));
   return (
     <Card>
-      <View>
-        <AppText variant="captionStrong" color="textMuted">
-          {caption}
-        </AppText>
-        <AppText role="heading" variant="display" color="accent">
-          {formatCount(tripCount, 'trip')}
-        </AppText>
-        <AppText color="textMuted">{`${formatMiles(miles)} mi · ${formatDateRange(range)}`}</AppText>
-      </View>
+      <Headline
+        role="heading"
+        caption={caption}
+        figure={formatCount(tripCount, 'trip')}
+        detail={`${formatMiles(miles)} mi · ${formatDateRange(range)}`}
+      />
       <View style={styles.separator}>
         <Separator />
       </View>

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCore } from '../../app/AppContext';
 import { AppText } from '../../components/AppText';
+import { DisplayFigure } from '../../components/Headline';
 import { TextButton } from '../../components/TextButton';
 import { formatDollars, formatMiles } from '../../domain/formatNumber';
 import { getYear } from '../../domain/localDate';
@@ -22,9 +23,7 @@ export const YearDeduction = observer(function YearDeduction() {
       <AppText role="heading" variant="captionStrong" color="headerTextMuted">
         {year} deduction so far
       </AppText>
-      <AppText variant="display" color="headerText" numberOfLines={1} adjustsFontSizeToFit>
-        {totals ? formatDollars(totals.deduction) : '$—'}
-      </AppText>
+      <DisplayFigure color="headerText" figure={totals ? formatDollars(totals.deduction) : '$—'} />
       {read.hasError ? (
         <View style={styles.retry}>
           <TextButton label="Reload total" color="headerAccent" onPress={read.retry} />

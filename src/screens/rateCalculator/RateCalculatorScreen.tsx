@@ -3,9 +3,9 @@ import Big from 'big.js';
 import { observer } from 'mobx-react-lite';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { AppText } from '../../components/AppText';
 import { Card, ListCard } from '../../components/Card';
 import { FormScreen } from '../../components/FormScreen';
+import { Headline } from '../../components/Headline';
 import { Section } from '../../components/Section';
 import { TextField } from '../../components/TextField';
 import { computeDeduction } from '../../domain/deduction';
@@ -40,22 +40,16 @@ export const RateCalculatorScreen = observer(function RateCalculatorScreen() {
   return (
     <FormScreen>
       <Card accessible aria-live="polite">
-        <AppText variant="captionStrong" color="textMuted">
-          Deduction
-        </AppText>
-        <AppText
-          variant="display"
+        <Headline
+          caption="Deduction"
+          figure={formatDollars(inputs ? computeDeduction(inputs.miles, inputs.centsPerMile) : 0)}
           color={inputs ? 'accent' : 'textMuted'}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
-          {formatDollars(inputs ? computeDeduction(inputs.miles, inputs.centsPerMile) : 0)}
-        </AppText>
-        <AppText color="textMuted">
-          {inputs
-            ? `${formatDecimal(inputs.miles, 2)} miles at ${formatRate(inputs.centsPerMile)} a mile`
-            : 'Check the numbers below'}
-        </AppText>
+          detail={
+            inputs
+              ? `${formatDecimal(inputs.miles, 2)} miles at ${formatRate(inputs.centsPerMile)} a mile`
+              : 'Check the numbers below'
+          }
+        />
       </Card>
       <Section footnote={footnotes.filter(Boolean).join(' ')}>
         <ListCard>

@@ -1,11 +1,11 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useServices } from '../../app/AppContext';
 import type { RestorePreview } from '../../backup/previewRestore';
-import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card, Separator } from '../../components/Card';
 import { FigureRow } from '../../components/FigureRow';
+import { Headline } from '../../components/Headline';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { formatDate, formatDateRange, formatTime } from '../../domain/formatDate';
@@ -43,15 +43,12 @@ export function PreviewStep({ preview, onConfirm, onChooseFile }: PreviewStepPro
       }
     >
       <Card>
-        <AppText variant="captionStrong" color="textMuted">
-          In this backup
-        </AppText>
-        <AppText role="heading" variant="display" color="accent">
-          {formatCount(backup.trips.length, 'trip')}
-        </AppText>
-        <AppText color="textMuted">
-          {`Made ${formatDate(getLocalDate(createdAt, utcOffsetMinutes))} at ${formatTime(createdAt, utcOffsetMinutes)}`}
-        </AppText>
+        <Headline
+          role="heading"
+          caption="In this backup"
+          figure={formatCount(backup.trips.length, 'trip')}
+          detail={`Made ${formatDate(getLocalDate(createdAt, utcOffsetMinutes))} at ${formatTime(createdAt, utcOffsetMinutes)}`}
+        />
       </Card>
       {preview.removedRange && (
         <Banner
