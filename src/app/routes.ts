@@ -3,10 +3,11 @@ import type { TripProblemKind } from '../domain/filingProblem';
 import type { Position } from '../domain/geo';
 import type { DateRange, LocalDate } from '../domain/localDate';
 import type { ManualTripPrefill } from '../domain/manualTripPrefill';
+import type { OnboardingStepId } from '../domain/onboarding';
 import type { BreakdownKind, ReportCriteria } from '../domain/reportCriteria';
 
 export type RootStackParamList = {
-  Onboarding: undefined;
+  Onboarding: { stepId: OnboardingStepId } | undefined;
   Inbox: undefined;
   AllTrips: { range: DateRange } | undefined;
   /** `editedStopIndex` opens the label editor of that index in `getStops(trip)`. */

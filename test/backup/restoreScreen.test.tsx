@@ -59,14 +59,14 @@ test('Undo is still offered when the screen is opened again', async () => {
   expect(screen.queryByRole('button', { name: 'Undo restore' })).toBeNull();
 });
 
-test('a restore from onboarding goes on to the permissions', async () => {
+test('a restore from onboarding goes on to the step after the welcome', async () => {
   const { core, user } = await renderWithBackup({ settings: { onboarded: false } });
   await pressButton(user, 'Restore from a backup');
 
   await completeRestore(user);
   await pressButton(user, 'Continue');
 
-  expect(await screen.findByRole('button', { name: 'Get started' })).toBeVisible();
+  expect(await screen.findByRole('heading', { name: /Your log stays/ })).toBeVisible();
   expect(await readTrips(core)).toHaveLength(3);
 });
 

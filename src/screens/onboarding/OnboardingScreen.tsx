@@ -1,6 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ScreenProps } from '../../app/routes';
 import { IconButton } from '../../components/IconButton';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -13,10 +14,10 @@ import { StepDescription } from './StepDescription';
 import { StepIndicator } from './StepIndicator';
 import { useOnboardingFlow } from './useOnboardingFlow';
 
-export function OnboardingScreen() {
+export function OnboardingScreen(props: ScreenProps<'Onboarding'>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { stepId, completeStep, showPreviousStep } = useOnboardingFlow();
+  const { stepId, completeStep, showPreviousStep } = useOnboardingFlow(props);
   const step = ONBOARDING_STEPS[stepId];
   const isFirstStep = stepId === 'welcome';
   // At large text sizes a fixed footer would cover the explanation, so it scrolls instead.

@@ -1,5 +1,5 @@
-import { useState } from 'react';
 import { useCore } from '../../app/AppContext';
+import type { ScreenProps } from '../../app/routes';
 import { findAdjacentStep, type OnboardingStepId } from '../../domain/onboarding';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -7,16 +7,20 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { completeOnboardingStep } from '../../operations/completeOnboardingStep';
 import { ONBOARDING_STEPS } from './onboardingSteps';
 
-export function useOnboardingFlow() {
+export function useOnboardingFlow({ navigation, route }: ScreenProps<'Onboarding'>) {
   const core = useCore();
-  const [stepId, setStepId] = useState<OnboardingStepId>('welcome');
+  const stepId = route.params?.stepId ?? 'welcome';
+
+  function showStep(nextStepId: OnboardingStepId | null): void {
+    if (nextStepId !== null) navigation.setParams({ stepId: nextStepId });
+  }
 
   function showPreviousStep(): void {
-    setStepId(findAdjacentStep(stepId, -1, core.deviceStore.permissions) ?? stepId);
+    showStep(findAdjacentStep(stepId, -1, core.deviceStore.permissions));
   }
 
   const { run: completeStep } = useAsyncAction(async (isAccepted: boolean) => {
-    setStepId((await completeOnboardingStep(core, stepId, isAccepted)) ?? stepId);
+    showStep(await completeOnboardingStep(core, stepId, isAccepted));
   }, 'That didn’t work');
 
   useAnnouncement(ONBOARDING_STEPS[stepId].title);

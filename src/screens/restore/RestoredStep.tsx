@@ -21,7 +21,8 @@ export const RestoredStep = observer(function RestoredStep({ onUndo }: { onUndo:
         <Button
           label={onboarded ? 'Done' : 'Continue'}
           onPress={() => {
-            navigation.goBack();
+            if (onboarded) navigation.goBack();
+            else navigation.navigate('Onboarding', { stepId: 'privacy' }, { pop: true });
           }}
         />
       }
