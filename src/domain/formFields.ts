@@ -1,5 +1,5 @@
 // Schemas that convert typed text to stored values. Their messages are shown under the field.
-import type Big from 'big.js';
+import Big from 'big.js';
 import { z } from 'zod';
 import { formatInteger } from './formatNumber';
 import { MAX_LABEL_LENGTH, MAX_NOTES_LENGTH, MAX_TRIP_MILES } from './limits';
@@ -12,13 +12,15 @@ export function createDecimalField(
   formatError: string,
   getRangeError: (value: Big) => string | null,
 ) {
-  return z.string().transform((text, context) => {
-    const value = parseDecimal(text);
-    const message = value ? (getRangeError(value) ?? getPrecisionError(value)) : formatError;
-    if (value && message === null) return value.toFixed();
-    context.addIssue({ code: 'custom', message: message ?? formatError });
-    return z.NEVER;
+  const valueSchema = z.instanceof(Big, { error: formatError }).superRefine((value, context) => {
+    const message = getRangeError(value) ?? getPrecisionError(value);
+    if (message !== null) context.addIssue({ code: 'custom', message });
   });
+  return z
+    .string()
+    .transform(parseDecimal)
+    .pipe(valueSchema)
+    .transform((value) => value.toFixed());
 }
 
 function getPrecisionError(value: Big): string | null {

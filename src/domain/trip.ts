@@ -74,7 +74,7 @@ export const tripSchema = z
   .refine(
     ({ source, startedAt, endedAt }) =>
       source === 'import' ? endedAt >= startedAt : endedAt > startedAt,
-    { path: ['endedAt'], message: 'endedAt must be after startedAt' },
+    { path: ['endedAt'], error: 'endedAt must be after startedAt' },
   );
 
 export type Leg = z.infer<typeof legSchema>;

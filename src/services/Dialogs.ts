@@ -1,4 +1,4 @@
-export interface DialogAction<Value> {
+interface DialogAction<Value> {
   label: string;
   value: Value;
   isDestructive?: boolean;

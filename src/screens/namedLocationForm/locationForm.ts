@@ -1,5 +1,5 @@
 import type { UseFormReturn } from 'react-hook-form';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { positionSchema } from '../../domain/fieldSchemas';
 import { createDecimalField, createTextField, optionalLabelField } from '../../domain/formFields';
 import type { Position } from '../../domain/geo';

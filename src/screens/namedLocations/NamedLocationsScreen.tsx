@@ -48,7 +48,7 @@ export const NamedLocationsScreen = observer(function NamedLocationsScreen({
           {namedLocations.map((location) => (
             <ListRow
               key={location.id}
-              icon={location.role ? ROLE_ICONS[location.role] : MapPin}
+              icon={location.role === null ? MapPin : ROLE_ICONS[location.role]}
               tone={location.defaultStatus === 'personal' ? 'personal' : 'accent'}
               title={location.name}
               subtitle={formatLocationDetails(location)}
@@ -66,5 +66,5 @@ export const NamedLocationsScreen = observer(function NamedLocationsScreen({
 
 function formatLocationDetails({ address, radiusMeters, defaultStatus }: NamedLocation): string {
   const areaText = [address, `${radiusMeters} m radius`].filter(Boolean).join(' · ');
-  return defaultStatus ? `${areaText}\nAlways ${defaultStatus}` : areaText;
+  return defaultStatus === null ? areaText : `${areaText}\nAlways ${defaultStatus}`;
 }
