@@ -7,7 +7,7 @@ import { hasDecimalComma } from './parseNumberCell';
 import type { CsvTable } from './readCsvTable';
 
 /** What the miles of a row that is marked as a round trip cover. */
-export type MilesScope = 'oneWay' | 'wholeTrip';
+type MilesScope = 'oneWay' | 'wholeTrip';
 
 /** The user's choices, which override what the file shows. */
 export interface ReadOptions {

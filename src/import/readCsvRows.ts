@@ -26,15 +26,23 @@ export async function readCsvRows(bytes: Uint8Array): Promise<CsvRow[]> {
     // A chunk that completes no row is inside such a cell.
     const errorIndex = data.length === 0 ? 0 : errors.find(({ row = 0 }) => row < data.length)?.row;
     if (errorIndex !== undefined) throw createQuoteError(rowNumber + errorIndex + 1);
+    const internedCells = new Map<string, string>();
     for (const rawCells of data) {
       rowNumber += 1;
-      const cells = rawCells.map((cell) => cell.trim());
+      const cells = rawCells.map((cell) => internString(internedCells, cell.trim()));
       if (cells.some((cell) => cell !== '')) rows.push({ rowNumber, cells });
     }
     // Stops early on a file far past the limit. The exact count needs the header's index.
     assertRowCount(rows.length - MAX_TITLE_ROW_COUNT);
   });
   return rows;
+}
+
+/** Most cells of a log repeat, and equal cells that share one string take less of the heap. */
+function internString(pool: Map<string, string>, text: string): string {
+  const pooledText = pool.get(text);
+  if (pooledText === undefined) pool.set(text, text);
+  return pooledText ?? text;
 }
 
 function decodeText(bytes: Uint8Array): string {
