@@ -28,7 +28,7 @@ export const replayFileSchema = z.object({
 
 type ReplayFile = z.infer<typeof replayFileSchema>;
 
-/** Consecutive fixes with the same `deliveredAt` are one batch, as they would be on a phone. */
+/** The phone's task passes all fixes of one delivery to the handler in one call, and so does this. */
 function groupIntoBatches(fixes: ReplayFile['fixes']) {
   const batches: { deliveredAt: number; fixes: LocationFix[] }[] = [];
   for (const fix of fixes) {

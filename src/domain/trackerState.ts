@@ -40,9 +40,7 @@ const activeLegSchema = z.object({
   carSpeedSampleCount: z.int(),
   /** True if Start now, automotive activity or a gap at car speed shows that this is a drive. */
   isConfirmedDrive: z.boolean(),
-  /** The latest fix, if it was an outlier. */
-  rejectedPoint: trackPointSchema.nullable(),
-  /** A fix after a gap or a long jump backwards, until the next fix confirms or contradicts it. */
+  /** A doubtful jump, until the next fix confirms or contradicts it. */
   unconfirmedPoint: trackPointSchema.nullable(),
 });
 
@@ -87,7 +85,7 @@ export const trackerStateSchema = z.object({
   lastSample: trackPointSchema.nullable(),
   /** A few samples before `lastSample`, oldest first. */
   previousSamples: z.array(trackPointSchema),
-  /** The end of the last leg. */
+  /** The end of the last leg, or the first accurate fix since tracking began. */
   parkedPoint: trackPointSchema.nullable(),
   /** The last position to which the phone was followed at walking speed or less. */
   pedestrianPoint: trackPointSchema.nullable(),

@@ -1,5 +1,4 @@
 import type { TrackerStatus } from '../stores/TrackerStore';
-import { isSignificantChange } from './detector/isSignificantChange';
 import { reduceTrackerEvent } from './detector/reduceTrackerEvent';
 import { LATE_DELIVERY_GRACE_MS } from './detector/thresholds';
 import { getNextDeadline } from './detector/timeouts';
@@ -72,7 +71,9 @@ export class EventProcessor {
       isAutoTracking: autoTracking && deviceStore.permissions.backgroundLocation === 'granted',
       batterySaver,
     });
-    if (isSignificantChange(this.journal.state, nextState)) this.journal.state = nextState;
+    // The journal stores each new object, so an equal state keeps its identity.
+    const hasChanged = JSON.stringify(nextState) !== JSON.stringify(this.journal.state);
+    if (hasChanged) this.journal.state = nextState;
   }
 
   private async updateNotifications(previousFixAt: number): Promise<void> {

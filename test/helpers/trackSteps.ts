@@ -35,3 +35,8 @@ export function buildRoadFix(seconds, meters, speed = 0, accuracy = 5) {
 export function replaceCoords(fixes, coords) {
   return fixes.map((fix) => ({ ...fix, coords: { ...fix.coords, ...coords } }));
 }
+
+/** Keeps one of `fixes` in 30 s, as battery saver does on Android. */
+export function downsampleFixes(fixes) {
+  return fixes.filter((_, index) => index % 6 === 0);
+}

@@ -86,5 +86,5 @@ test('a new runtime at the end of a gap continues the leg that its launch closed
 
   await deliverFixes(core, laterFixes);
 
-  expect(getLegMiles(await openAppAfterMinutes(core))).toEqual([['6.99']]);
+  expect(getLegMiles(await openAppAfterMinutes(core))).toEqual([['6.84']]);
 });

@@ -1,7 +1,9 @@
 import { DAY_MS, MINUTE_MS } from '../../src/domain/localDate';
 import { deliverFixes } from '../helpers/deliverFixes';
 import {
+  buildRoadFix,
   buildRoadTrack,
+  downsampleFixes,
   driveTo,
   replaceCoords,
   stopForMinutes,
@@ -79,12 +81,23 @@ test.each([
   ]);
 });
 
-test('ignores an old position between battery saver fixes', async () => {
-  const fixes = replaceRun(36, 1, FIXES[18].coords).filter(
-    (_, index) => index === 1 || index % 6 === 0,
-  );
+test.each([
+  ['once', 1],
+  ['twice', 7],
+])('ignores an old position that comes %s between battery saver fixes', async (_, fixCount) => {
+  const fixes = downsampleFixes(replaceRun(36, fixCount, FIXES[18].coords));
 
   expect(getLegMiles(await recordTrips(fixes, { batterySaver: true }))).toEqual(EXPECTED_LEG_MILES);
+});
+
+test('ignores an old position that comes after parking', async () => {
+  const parkedFixes = [
+    buildRoadFix(725, 10_800),
+    buildRoadFix(760, 9_000, 15),
+    buildRoadFix(765, 10_800),
+  ];
+
+  expect(getLegMiles(await recordTrips([...FIXES, ...parkedFixes]))).toEqual(EXPECTED_LEG_MILES);
 });
 
 test('records one leg when every fix arrives 30 minutes late', async () => {
@@ -102,15 +115,18 @@ test('records one leg from 12 minutes of fixes in one late, reversed batch', asy
   expect(getLegMiles(await openAppAfterMinutes(core))).toEqual(EXPECTED_LEG_MILES);
 });
 
-test('continues the leg with a late batch after both timeouts have been applied', async () => {
-  const { core } = await createTrackingCore();
-  await deliverFixes(core, FIXES.slice(0, 13));
-  await openAppAfterMinutes(core, 11);
+test.each([11, 59])(
+  'continues the leg with a batch that follows a launch %d minutes later',
+  async (minutes) => {
+    const { core } = await createTrackingCore();
+    await deliverFixes(core, FIXES.slice(0, 13));
+    await openAppAfterMinutes(core, minutes);
 
-  await core.tracker.handleFixes(FIXES.slice(13));
+    await core.tracker.handleFixes(FIXES.slice(13));
 
-  expect(getLegMiles(await openAppAfterMinutes(core))).toEqual(EXPECTED_LEG_MILES);
-});
+    expect(getLegMiles(await openAppAfterMinutes(core))).toEqual(EXPECTED_LEG_MILES);
+  },
+);
 
 test('records one trip from a batch delivered twice at once and again after a restart', async () => {
   const { core, services } = await createTrackingCore();

@@ -48,7 +48,7 @@ test('includes a gap of 4 minutes and 5 km in one leg', async () => {
 
   const trips = await recordTrips(fixes);
 
-  expect(trips).toMatchObject([{ legs: [{ miles: '6.99', estimatedMiles: '0.16' }] }]);
+  expect(trips).toMatchObject([{ legs: [{ miles: '6.84', estimatedMiles: '3.11' }] }]);
 });
 
 test('starts at the parked position, that morning, when the first fix is 1.5 km from it', async () => {
@@ -64,8 +64,8 @@ test('starts at the parked position, that morning, when the first fix is 1.5 km 
     {
       start: { position: getRoadPosition(3_000) },
       startedAt: '2026-03-11T13:58:20.000Z',
-      miles: '2.96',
-      estimatedMiles: '1.1',
+      miles: '2.8',
+      estimatedMiles: '0.93',
     },
   ]);
 });
@@ -114,7 +114,7 @@ test('records nothing for one fix 5 km away that follows a single fast fix', asy
 test('records a drive from one fix every 2 minutes', async () => {
   const fixes = [0, 1, 2, 3, 4].map((index) => buildRoadFix(120 * index, 1_800 * index, null));
 
-  expect(getLegMiles(await recordTrips(fixes))).toEqual([['4.84']]);
+  expect(getLegMiles(await recordTrips(fixes))).toEqual([['4.47']]);
 });
 
 test('records nothing for four coarse fixes 500 to 1,000 m apart', async () => {

@@ -78,6 +78,6 @@ test('puts the rest of a leg in a new trip if the user classifies it during a ga
 
   await deliverSteps(core, [driveTo(11_000)], 8_000);
 
-  expect(core.trackerStore.recording.miles).toBe(5.13);
-  expect(getLegMiles(await openAppAfterMinutes(core))).toEqual([['1.86'], ['5.13']]);
+  expect(core.trackerStore.recording.miles).toBe(4.97);
+  expect(getLegMiles(await openAppAfterMinutes(core))).toEqual([['1.86'], ['4.97']]);
 });

@@ -26,7 +26,7 @@ function buildCoarseFix(timestamp, position) {
  * Moves a phone in the background along `trueFixes`, and delivers only what the current location
  * configuration would. No timer fires. Calls `onStep(fix, mode)` after each fix.
  */
-export async function simulatePhone({ services, tracker }, trueFixes, onStep) {
+export async function simulatePhone({ services, tracker }, trueFixes, onStep = () => {}) {
   services.lifecycle.enterBackground();
   let deliveredAt = 0;
   let wasInsideGeofence = true;

@@ -26,7 +26,6 @@ export function createActiveLeg(startPoint: TrackPoint, isConfirmedDrive: boolea
     odometer: advanceOdometer(EMPTY_ODOMETER, startPoint),
     carSpeedSampleCount: 0,
     isConfirmedDrive,
-    rejectedPoint: null,
     unconfirmedPoint: null,
   };
 }
@@ -34,7 +33,7 @@ export function createActiveLeg(startPoint: TrackPoint, isConfirmedDrive: boolea
 /** Makes `point` the end of `leg`, and stores it if it is far enough from the last stored point. */
 export function appendPoint(leg: ActiveLeg, point: TrackPoint, batterySaver: boolean): ActiveLeg {
   const { recentPoints } = leg.odometer;
-  // The first fix is always kept, because it tells a late start from a covered one.
+  // The first fix is kept in battery saver too, because it tells a late start from a covered one.
   const spacing =
     batterySaver && recentPoints.length > 1 ? BATTERY_SAVER_SPACING : STANDARD_SPACING;
   const lastStoredPoint = getItemAt(recentPoints, -1);

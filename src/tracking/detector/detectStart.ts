@@ -1,11 +1,9 @@
 import { getItemAt } from '../../domain/arrays';
-import { computeDistanceMeters } from '../../domain/geo';
 import type { TrackerState, TrackPoint } from '../../domain/trackerState';
-import { isGap } from '../distance/measureSegment';
 import { createActiveLeg } from './activeLeg';
 import { extendLeg, recordMovement } from './extendLeg';
-import { traceLegStart } from './legOrigin';
-import { followPedestrian, startsAwayFromParkedPoint } from './pedestrian';
+import { followPedestrian, traceLegStart } from './legOrigin';
+import { isSpike, needsConfirmation } from './outliers';
 import {
   createSample,
   exceedsStartSpeed,
@@ -14,19 +12,21 @@ import {
   isReachable,
   recordSample,
 } from './samples';
-import { RESUME_TIMEOUT_MS, STOP_TIMEOUT_MS, TRAFFIC_JAM_TIMEOUT_MS } from './thresholds';
+import { RESUME_TIMEOUT_MS, STOP_TIMEOUT_MS } from './thresholds';
 import type { EventContext } from './TrackerEvent';
-import { finalizeTrip, holdPoint, queueWrites } from './transitions';
+import { finalizeTrip, queueWrites, setUnconfirmedPoint } from './transitions';
 
-function isDriveStart(before: TrackPoint | null, first: TrackPoint, second: TrackPoint): boolean {
+function isDriveStart(
+  before: TrackPoint | undefined,
+  first: TrackPoint,
+  second: TrackPoint,
+): boolean {
   const areConsecutive =
     second.timestamp - first.timestamp < STOP_TIMEOUT_MS
       ? isReachable(first, second)
       : isDrivenSegment(first, second);
   // An outlier and the return from it are two fast samples that end where they began.
-  const isReturn =
-    before !== null &&
-    computeDistanceMeters(before, second) < computeDistanceMeters(first, second) / 2;
+  const isReturn = before !== undefined && isSpike(before, first, second);
   return exceedsStartSpeed(first) && exceedsStartSpeed(second) && areConsecutive && !isReturn;
 }
 
@@ -36,11 +36,8 @@ function openLeg(
   firstSample: TrackPoint,
   context: EventContext,
 ): TrackerState {
-  const timeoutMs = startsAwayFromParkedPoint(state, firstSample)
-    ? TRAFFIC_JAM_TIMEOUT_MS
-    : RESUME_TIMEOUT_MS;
   const resumesTrip =
-    state.trip !== null && firstSample.timestamp - state.trip.lastMovingAt <= timeoutMs;
+    state.trip !== null && firstSample.timestamp - state.trip.lastMovingAt <= RESUME_TIMEOUT_MS;
   const nextState = resumesTrip ? queueWrites(state, { type: 'reopenTrip' }) : finalizeTrip(state);
   const path = traceLegStart(nextState, firstSample);
   const leg = createActiveLeg(getItemAt(path, 0), state.startRequest !== null);
@@ -62,9 +59,10 @@ export function detectStart(
   const { previousSamples, lastSample } = state;
   const sample = createSample(lastSample, point);
   if (!sample) return state;
-  if (lastSample && isDriveStart(previousSamples.at(-1) ?? null, lastSample, sample)) {
+  const before = previousSamples.at(-1);
+  if (lastSample && isDriveStart(before, lastSample, sample)) {
     const openState = openLeg(state, lastSample, context);
-    if (isGap(lastSample, sample)) return holdPoint(openState, point);
+    if (needsConfirmation(before, lastSample, point)) return setUnconfirmedPoint(openState, point);
     return recordMovement(recordSample(openState, sample), sample, context);
   }
   const nextState = recordSample(followPedestrian(state, sample), sample);

@@ -21,7 +21,7 @@ test.each([
   'after a pause, %s slow moving fixes (%j m/s) put the last movement at %d s',
   (_, speeds, expectedSeconds) => {
     const fixes = [0.1, ...speeds].map((speed, index) =>
-      buildRoadFix(5 * (index + 1), 10 * index + 1, speed),
+      buildRoadFix(5 * (index + 1), 15 * index + 1, speed),
     );
 
     expect(getLastMovingSeconds(reduceFixes(createDrivingState(), fixes))).toBe(expectedSeconds);
@@ -49,18 +49,15 @@ test.each([
 );
 
 test.each([
-  [5.4, 5],
-  [5.6, 0],
-])(
-  'after a fix that implies %d m/s², the last movement is at %d s',
-  (acceleration, expectedSeconds) => {
-    const state = reduceFixes(createDrivingState(), [
-      buildRoadFix(5, (15 + 5 * acceleration) * 5, 15),
-    ]);
+  { speedMps: 29, isHeld: false },
+  { speedMps: 31, isHeld: true },
+  { speedMps: -12, isHeld: false },
+  { speedMps: -14, isHeld: true },
+])('after 15 m/s, a step at $speedMps m/s awaits the next fix: $isHeld', ({ speedMps, isHeld }) => {
+  const state = reduceFixes(createDrivingState(), [buildRoadFix(5, 5 * speedMps, 15)]);
 
-    expect(getLastMovingSeconds(state)).toBe(expectedSeconds);
-  },
-);
+  expect(state.leg.unconfirmedPoint !== null).toBe(isHeld);
+});
 
 test('a repeated position with a reported speed is not movement', () => {
   expect(getLastMovingSeconds(reduceFixes(createDrivingState(), [buildRoadFix(5, 0, 15)]))).toBe(0);

@@ -1,37 +1,63 @@
-import { computeDistanceMeters } from '../../domain/geo';
+// A leg starts at the parked position, unless the phone was carried to another vehicle.
+import { computeDistanceMeters, METERS_PER_MILE } from '../../domain/geo';
 import type { TrackerState, TrackPoint } from '../../domain/trackerState';
 import { computeImpliedSpeedMps } from '../distance/kinematics';
-import { startsAwayFromParkedPoint } from './pedestrian';
-import { isReachable } from './samples';
-import { DEPARTURE_RADIUS_METERS, MAX_ORIGIN_DISTANCE_METERS } from './thresholds';
+import { isMoving, isReachable } from './samples';
+import { DEPARTURE_RADIUS_METERS, MOVING_SPEED_MPS } from './thresholds';
 
+/** A sleeping phone reports the first fix of a drive late, but not farther on than this. */
+const MAX_ORIGIN_DISTANCE_METERS = 2 * METERS_PER_MILE;
+/** `pedestrianPoint` can lag by one departure radius, and the first sample can lead by another. */
+const MAX_OBSERVED_START_METERS = 2 * DEPARTURE_RADIUS_METERS;
 /** The mean speed in town, which dates the departure when the first sample is slower. */
 const MIN_DEPARTURE_SPEED_MPS = 8;
 /** Samples this long before a drive is detected can be the way out of a driveway or parking lot. */
 const MAX_SLOW_START_MS = 60_000;
 
-function findOrigin(state: TrackerState, firstSample: TrackPoint): TrackPoint | undefined {
-  const { parkedPoint, pedestrianPoint, previousSamples, trip } = state;
-  const hasChangedVehicle = !trip && startsAwayFromParkedPoint(state, firstSample);
-  const previousSample = previousSamples.findLast((item) => item.timestamp < firstSample.timestamp);
-  const phonePoints = [pedestrianPoint, previousSample ?? null].filter(
-    (point) => point !== null && isReachable(point, firstSample),
+/** A longer or faster step can be the start of a drive that is now at a red light. */
+function isWalkingStep(from: TrackPoint, to: TrackPoint): boolean {
+  return (
+    to.timestamp > from.timestamp &&
+    computeDistanceMeters(from, to) <= DEPARTURE_RADIUS_METERS &&
+    computeImpliedSpeedMps(from, to) < MOVING_SPEED_MPS
   );
-  return [hasChangedVehicle ? null : parkedPoint, ...phonePoints]
-    .filter((point) => point !== null)
-    .find((point) => computeDistanceMeters(point, firstSample) <= MAX_ORIGIN_DISTANCE_METERS);
 }
 
-/**
- * Returns where and when the drive began whose first moving sample is `firstSample`: the parked
- * position if it is near, otherwise the phone's last known position, otherwise `firstSample`.
- */
-function estimateStartPoint(state: TrackerState, firstSample: TrackPoint): TrackPoint {
-  const { trip, parkedPoint } = state;
-  if (trip && parkedPoint && startsAwayFromParkedPoint(state, firstSample)) {
-    // The car never parked: it has crawled here since the last leg ended.
-    return { ...parkedPoint, speedMps: computeImpliedSpeedMps(parkedPoint, firstSample) };
+function isInOriginRange(origin: TrackPoint, point: TrackPoint): boolean {
+  return computeDistanceMeters(origin, point) <= MAX_ORIGIN_DISTANCE_METERS;
+}
+
+/** Moves `pedestrianPoint` along with a phone that is stationary or moves at walking speed. */
+export function followPedestrian(state: TrackerState, sample: TrackPoint): TrackerState {
+  const { pedestrianPoint, lastSample } = state;
+  if (!pedestrianPoint || !lastSample) {
+    // Until a leg has ended, the first accurate fix stands for the parked position.
+    return { ...state, parkedPoint: sample, pedestrianPoint: sample };
   }
+  if (isMoving(sample)) return state;
+  if (!isInOriginRange(pedestrianPoint, sample)) return { ...state, pedestrianPoint: sample };
+  // A speed from displacement is a mean, so the first fix of a drive can appear slow. A slow
+  // `sample` proves only that the phone was slow at `lastSample`.
+  return isWalkingStep(pedestrianPoint, lastSample)
+    ? { ...state, pedestrianPoint: lastSample }
+    : state;
+}
+
+function findOrigin(state: TrackerState, firstSample: TrackPoint): TrackPoint | undefined {
+  const { parkedPoint, pedestrianPoint } = state;
+  if (!parkedPoint || !pedestrianPoint) return undefined;
+  const hasChangedVehicle =
+    computeDistanceMeters(parkedPoint, pedestrianPoint) > DEPARTURE_RADIUS_METERS &&
+    computeDistanceMeters(pedestrianPoint, firstSample) <
+      Math.min(computeDistanceMeters(parkedPoint, firstSample), MAX_OBSERVED_START_METERS);
+  const candidates = hasChangedVehicle ? [pedestrianPoint] : [parkedPoint, pedestrianPoint];
+  return candidates.find(
+    (point) => isInOriginRange(point, firstSample) && isReachable(point, firstSample),
+  );
+}
+
+/** Returns where and when the drive began whose first moving sample is `firstSample`. */
+function estimateStartPoint(state: TrackerState, firstSample: TrackPoint): TrackPoint {
   const origin = findOrigin(state, firstSample);
   if (!origin) return firstSample;
   const speedMps = Math.max(firstSample.speedMps, MIN_DEPARTURE_SPEED_MPS);
@@ -45,7 +71,7 @@ function estimateStartPoint(state: TrackerState, firstSample: TrackPoint): Track
   return { ...origin, timestamp, speedMps: 0 };
 }
 
-/** Returns the path of a new leg, from its start point to `firstSample`. */
+/** Returns the path of a new leg: its start, the way out of the parking space, and `firstSample`. */
 export function traceLegStart(state: TrackerState, firstSample: TrackPoint): TrackPoint[] {
   const slowStartSamples = state.previousSamples.filter(
     (sample) =>

@@ -1,17 +1,10 @@
 import { MINUTE_MS } from '../../domain/localDate';
 import type { TrackerState } from '../../domain/trackerState';
 import type { LocationFix } from '../../services/LocationProvider';
-import { followLeg } from './followLeg';
+import { applyPoint } from './applyPoint';
 import { checkForDeparture, GPS_CHECK_DURATION_MS, isInCooldown, startGpsCheck } from './gpsCheck';
 import { CLOCK_TOLERANCE_MS, normalizeFixes } from './normalizeFixes';
-import { MAX_ACCURACY_METERS } from './thresholds';
-import {
-  applyResumeTimeout,
-  applyTripTimeouts,
-  endTrip,
-  resetDetection,
-  updatePhase,
-} from './timeouts';
+import { applyTripTimeouts, endTrip, resetDetection, updatePhase } from './timeouts';
 import type { EventContext, TrackerEvent } from './TrackerEvent';
 
 /** How long Start now waits for the car to move. */
@@ -57,16 +50,16 @@ function applyFixes(
   context: EventContext,
 ): TrackerState {
   const points = normalizeFixes(fixes, context.timestamp);
-  let state = previousState;
-  for (const point of points) {
-    if (point.timestamp <= state.lastFixAt) continue;
-    state = { ...state, lastFixAt: point.timestamp, lastSignalAt: context.timestamp };
-    if (point.accuracyMeters <= MAX_ACCURACY_METERS) state = followLeg(state, point, context);
-  }
-  state = applyResumeTimeout(state);
+  const appliedState = points.reduce(
+    (state, point) => applyPoint(state, point, context),
+    previousState,
+  );
   // A late batch that ends in motion says nothing about the time since. The next event decides.
-  const hasMoved = state.trip?.lastMovingAt !== previousState.trip?.lastMovingAt;
-  state = updatePhase(hasMoved ? state : applyTripTimeouts(state, context), context);
+  const hasMoved = appliedState.trip?.lastMovingAt !== previousState.trip?.lastMovingAt;
+  const state = updatePhase(
+    hasMoved ? appliedState : applyTripTimeouts(appliedState, context),
+    context,
+  );
   const newestPoint = points.at(-1);
   if (!newestPoint || newestPoint.timestamp <= previousState.lastFixAt) return state;
   return checkForDeparture(state, newestPoint, context.timestamp);

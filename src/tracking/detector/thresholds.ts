@@ -1,5 +1,4 @@
 // The thresholds that more than one part of the tracker uses.
-import { METERS_PER_MILE } from '../../domain/geo';
 import { MINUTE_MS } from '../../domain/localDate';
 
 /** A fix with a larger accuracy radius can turn GPS on, but adds no distance. */
@@ -16,16 +15,14 @@ export const MAX_SPEED_MPS = 70;
 export const STOP_TIMEOUT_MS = 3 * MINUTE_MS;
 /** Time after the last movement until which a new leg joins the same trip. */
 export const RESUME_TIMEOUT_MS = 10 * MINUTE_MS;
-/** Replaces the resume timeout for a drive that resumes away from where the leg ended. */
-export const TRAFFIC_JAM_TIMEOUT_MS = 30 * MINUTE_MS;
 /** The longest time without fixes that a leg can span. */
 export const MAX_GAP_MS = 15 * MINUTE_MS;
 /** Time allowed for the next batch, after a late batch whose timeouts have already passed. */
 export const LATE_DELIVERY_GRACE_MS = MINUTE_MS;
+/** A parked phone stores its state this often, to keep `lastSignalAt` current. */
+export const PARKED_WRITE_INTERVAL_MS = 5 * MINUTE_MS;
 
 /** A shorter leg is position noise or a change of parking space, and is not saved. */
 export const MIN_LEG_METERS = 80;
 /** A phone within this distance of a position has not left it. Equal to the geofence radius. */
 export const DEPARTURE_RADIUS_METERS = 150;
-/** A sleeping phone reports the first fix of a drive late, but not farther on than this. */
-export const MAX_ORIGIN_DISTANCE_METERS = 2 * METERS_PER_MILE;

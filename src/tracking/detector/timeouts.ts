@@ -1,23 +1,17 @@
+import { MINUTE_MS } from '../../domain/localDate';
 import type { TrackerState } from '../../domain/trackerState';
 import { getPosition } from '../distance/kinematics';
 import { resolveUnconfirmedPoint } from './followLeg';
 import { expireGpsCheck, GPS_CHECK_DURATION_MS } from './gpsCheck';
-import { hasLeftParkedPoint } from './pedestrian';
 import { exceedsStartSpeed } from './samples';
-import {
-  MAX_GAP_MS,
-  RESUME_TIMEOUT_MS,
-  STOP_TIMEOUT_MS,
-  TRAFFIC_JAM_TIMEOUT_MS,
-} from './thresholds';
+import { RESUME_TIMEOUT_MS, STOP_TIMEOUT_MS } from './thresholds';
 import type { EventContext } from './TrackerEvent';
 import { closeLeg, finalizeTrip } from './transitions';
 
-/** Returns the time after the last movement from which no fix can continue the trip. */
-function getRetentionMs(state: TrackerState): number {
-  // A gap can begin until the stop timeout.
-  return hasLeftParkedPoint(state) ? TRAFFIC_JAM_TIMEOUT_MS : STOP_TIMEOUT_MS + MAX_GAP_MS;
-}
+/** The clock cannot tell a stop from a late batch, so it ends a trip only after this long. */
+const TRIP_RETENTION_MS = 60 * MINUTE_MS;
+/** Battery saver notices the arrival and the timeout up to 30 s late each, so GPS turns off sooner. */
+const BATTERY_SAVER_LATENCY_MS = MINUTE_MS;
 
 /** Ends the trip with everything that has been received of it. */
 export function endTrip(state: TrackerState, context: EventContext): TrackerState {
@@ -29,14 +23,14 @@ export function applyTripTimeouts(state: TrackerState, context: EventContext): T
   const { trip } = state;
   if (!trip) return state;
   const { timestamp } = context;
-  if (timestamp - trip.movementDeliveredAt >= getRetentionMs(state)) return endTrip(state, context);
+  if (timestamp - trip.movementDeliveredAt >= TRIP_RETENTION_MS) return endTrip(state, context);
   return timestamp - trip.lastMovingAt >= STOP_TIMEOUT_MS ? closeLeg(state) : state;
 }
 
 /** Ends the trip once the fixes themselves show that driving did not resume in time. */
 export function applyResumeTimeout(state: TrackerState): TrackerState {
   const { trip, leg, lastFixAt, lastSample } = state;
-  if (!trip || leg || exceedsStartSpeed(lastSample) || hasLeftParkedPoint(state)) return state;
+  if (!trip || leg || exceedsStartSpeed(lastSample)) return state;
   return lastFixAt - trip.lastMovingAt >= RESUME_TIMEOUT_MS ? finalizeTrip(state) : state;
 }
 
@@ -70,7 +64,8 @@ export function updatePhase(previousState: TrackerState, context: EventContext):
     startRequest: isRequested ? startRequest : null,
   };
   if (isRequested || leg?.isClosed === false) return { ...state, phase: 'driving' };
-  if (trip && timestamp - trip.lastMovingAt < RESUME_TIMEOUT_MS) {
+  const latencyMs = context.batterySaver ? BATTERY_SAVER_LATENCY_MS : 0;
+  if (trip && timestamp - trip.lastMovingAt < RESUME_TIMEOUT_MS - latencyMs) {
     return { ...state, phase: 'stopped' };
   }
   if (context.isAutoTracking) return enterArmedPhase(state);
@@ -85,6 +80,6 @@ export function getNextDeadline(state: TrackerState): number | null {
   if (gpsCheck?.isActive) deadlines.push(gpsCheck.startedAt + GPS_CHECK_DURATION_MS);
   if (trip && leg?.isClosed === false) deadlines.push(trip.lastMovingAt + STOP_TIMEOUT_MS);
   if (trip && phase === 'stopped') deadlines.push(trip.lastMovingAt + RESUME_TIMEOUT_MS);
-  if (trip) deadlines.push(trip.movementDeliveredAt + getRetentionMs(state));
+  if (trip) deadlines.push(trip.movementDeliveredAt + TRIP_RETENTION_MS);
   return deadlines.length > 0 ? Math.min(...deadlines) : null;
 }

@@ -19,8 +19,7 @@ export function updateLeg(state: TrackerState, leg: ActiveLeg): TrackerState {
   return queueWrites({ ...state, leg: { ...leg, openChunk } }, { type: 'saveChunk', chunk });
 }
 
-/** Keeps `point` out of the leg until the next fix confirms it. */
-export function holdPoint(state: TrackerState, point: TrackPoint): TrackerState {
+export function setUnconfirmedPoint(state: TrackerState, point: TrackPoint | null): TrackerState {
   return { ...state, leg: state.leg && { ...state.leg, unconfirmedPoint: point } };
 }
 

@@ -37,19 +37,3 @@ export function computeTurnRadians(from: Position, vertex: Position, to: Positio
   if (crossProduct === 0 && dotProduct === 0) return 0;
   return Math.abs(Math.atan2(crossProduct, dotProduct));
 }
-
-/** Returns the magnitude of the change of velocity at `vertex`, per second. */
-export function computeAccelerationMps2(
-  from: TrackPoint,
-  vertex: TrackPoint,
-  to: TrackPoint,
-): number {
-  const inboundMps = computeImpliedSpeedMps(from, vertex);
-  const outboundMps = computeImpliedSpeedMps(vertex, to);
-  const turnRadians = computeTurnRadians(from, vertex, to);
-  const velocityChangeMps = Math.hypot(
-    outboundMps * Math.cos(turnRadians) - inboundMps,
-    outboundMps * Math.sin(turnRadians),
-  );
-  return velocityChangeMps / (computeElapsedSeconds(from, to) / 2);
-}

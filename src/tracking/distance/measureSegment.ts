@@ -1,26 +1,26 @@
+// A chord between sparse fixes is shorter than the road. The turns at its ends show by how much.
 import { computeDistanceMeters } from '../../domain/geo';
 import type { Distance, TrackPoint } from '../../domain/trackerState';
-import { computeElapsedSeconds, computeTurnRadians } from './kinematics';
+import { MOVING_SPEED_MPS } from '../detector/thresholds';
+import { computeElapsedSeconds, computeImpliedSpeedMps, computeTurnRadians } from './kinematics';
 
 /** A segment within either limit follows the road, and counts as its haversine length. */
 const DENSE_SEGMENT_SECONDS = 15;
 const DENSE_SEGMENT_METERS = 90;
-
-/** A segment beyond both limits is a gap: twice the battery saver interval, and a few blocks. */
-const GAP_SECONDS = 60;
+/** A segment beyond both limits is a gap: longer than a red light, and a few blocks. */
+const GAP_SECONDS = 120;
 const GAP_METERS = 250;
+/** A longer gap or late start is an estimate in full. An ordinary wake-up takes 300 to 700 m. */
+const LONG_GAP_METERS = 1_000;
 
-/** Road length per straight-line length, from the parked position to a late first fix. */
-const LATE_START_FACTOR = 1.18;
-/** A circular arc is longer than its chord by turn² / 24. */
-const ARC_TURN_WEIGHT = 1 / 24;
-/** A street corner adds a length that depends on the size of a block, and not on the speed. */
-const CORNER_METERS_PER_SQUARED_RADIAN = 30;
-/** A road bends inside a gap even when the headings at both ends agree. */
-const GAP_BASE_FACTOR = 1.05;
-const GAP_TURN_WEIGHT = 0.4;
-/** Limits the correction of a U-turn, whose length the headings do not determine. */
-const MAX_CORRECTION_FACTOR = 1.6;
+/** Adds about 55 m for a street corner between fixes that are 300 m apart. */
+const SPARSE_TURN_WEIGHT = 2;
+/** A gap holds many corners, of which the turns at its ends show only the net effect. */
+const GAP_TURN_WEIGHT = 19;
+/** The way out of a parking lot and its neighborhood does not grow with the wake-up distance. */
+const LATE_START_METERS_PER_RADIAN = 160;
+/** Only a gap can hold a loop. Elsewhere, a U-turn adds no more length than a street corner. */
+const CORNER_RADIANS = Math.PI / 2;
 
 interface Segment {
   before: TrackPoint | undefined;
@@ -35,30 +35,48 @@ export function isGap(from: TrackPoint, to: TrackPoint): boolean {
   );
 }
 
-function computeCorrectionFactor({ before, from, to, after }: Segment): number {
-  const startTurnRadians = before ? computeTurnRadians(before, from, to) : 0;
-  const endTurnRadians = after ? computeTurnRadians(from, to, after) : 0;
-  const knownTurnCount = before && after ? 2 : 1;
-  const squaredTurn = ((startTurnRadians + endTurnRadians) / knownTurnCount) ** 2;
-  const cornerWeight = CORNER_METERS_PER_SQUARED_RADIAN / computeDistanceMeters(from, to);
-  const factor = isGap(from, to)
-    ? GAP_BASE_FACTOR + GAP_TURN_WEIGHT * squaredTurn
-    : 1 + (ARC_TURN_WEIGHT + cornerWeight) * squaredTurn;
-  return Math.min(factor, MAX_CORRECTION_FACTOR);
+function isLateStart({ before, from, to }: Segment): boolean {
+  return !before && from.speedMps === 0 && computeDistanceMeters(from, to) > GAP_METERS;
+}
+
+/** A short and slow segment is position noise or a walk, so its direction is not the road's. */
+function hasRoadHeading(from: TrackPoint, to: TrackPoint): boolean {
+  return (
+    computeDistanceMeters(from, to) > DENSE_SEGMENT_METERS ||
+    computeImpliedSpeedMps(from, to) >= MOVING_SPEED_MPS
+  );
+}
+
+/** Returns the mean of the known turns at the ends of the segment, each limited to `maxRadians`. */
+function computeMeanTurnRadians({ before, from, to, after }: Segment, maxRadians: number): number {
+  const turns: number[] = [];
+  if (before && hasRoadHeading(before, from)) turns.push(computeTurnRadians(before, from, to));
+  if (after && hasRoadHeading(to, after)) turns.push(computeTurnRadians(from, to, after));
+  return turns.reduce((mean, turn) => mean + Math.min(turn, maxRadians) / turns.length, 0);
+}
+
+function computeCorrectionMeters(segment: Segment, chordMeters: number): number {
+  const { from, to } = segment;
+  if (isLateStart(segment)) {
+    return LATE_START_METERS_PER_RADIAN * computeMeanTurnRadians(segment, CORNER_RADIANS);
+  }
+  if (isGap(from, to)) {
+    return GAP_TURN_WEIGHT * Math.sqrt(chordMeters) * computeMeanTurnRadians(segment, Math.PI);
+  }
+  const isDense =
+    computeElapsedSeconds(from, to) <= DENSE_SEGMENT_SECONDS || chordMeters <= DENSE_SEGMENT_METERS;
+  if (isDense) return 0;
+  return (
+    SPARSE_TURN_WEIGHT * Math.sqrt(chordMeters) * computeMeanTurnRadians(segment, CORNER_RADIANS)
+  );
 }
 
 /** Returns the road distance between `from` and `to`. Their neighbors give the headings. */
 export function measureSegment(segment: Segment): Distance {
-  const { before, from, to } = segment;
+  const { from, to } = segment;
   const chordMeters = computeDistanceMeters(from, to);
-  const startsParked = !before && from.speedMps === 0;
-  if (startsParked && chordMeters > GAP_METERS) {
-    // No fix covers this part of the drive, so all of it is an estimate.
-    const meters = chordMeters * LATE_START_FACTOR;
-    return { meters, estimatedMeters: meters };
-  }
-  const isDense =
-    computeElapsedSeconds(from, to) <= DENSE_SEGMENT_SECONDS || chordMeters <= DENSE_SEGMENT_METERS;
-  const meters = isDense ? chordMeters : chordMeters * computeCorrectionFactor(segment);
-  return { meters, estimatedMeters: meters - chordMeters };
+  const correctionMeters = computeCorrectionMeters(segment, chordMeters);
+  const meters = chordMeters + correctionMeters;
+  const isLongGap = chordMeters > LONG_GAP_METERS && (isLateStart(segment) || isGap(from, to));
+  return { meters, estimatedMeters: isLongGap ? meters : correctionMeters };
 }

@@ -17,9 +17,9 @@ function measureRoundedPath(points) {
 
 test.each([
   { seconds: 15, sideMeters: 200, expected: { meters: 400, estimatedMeters: 0 } },
-  { seconds: 16, sideMeters: 200, expected: { meters: 589, estimatedMeters: 189 } },
+  { seconds: 16, sideMeters: 200, expected: { meters: 489, estimatedMeters: 89 } },
   { seconds: 30, sideMeters: 89, expected: { meters: 178, estimatedMeters: 0 } },
-  { seconds: 30, sideMeters: 91, expected: { meters: 291, estimatedMeters: 109 } },
+  { seconds: 30, sideMeters: 91, expected: { meters: 242, estimatedMeters: 60 } },
 ])(
   'measures a corner of two segments of $seconds s and $sideMeters m',
   ({ seconds, sideMeters, expected }) => {
@@ -34,20 +34,43 @@ test.each([
 );
 
 test.each([
-  [60, 0],
-  [61, 50],
-])('a straight kilometer in %d s gains %d m', (seconds, estimatedMeters) => {
-  expect(measureRoundedPath([buildPoint(0, 0), buildPoint(seconds, 1_000)])).toEqual({
-    meters: 1_000 + estimatedMeters,
-    estimatedMeters,
-  });
+  { seconds: 120, meters: 900, expected: { meters: 1_069, estimatedMeters: 94 } },
+  { seconds: 121, meters: 900, expected: { meters: 1_870, estimatedMeters: 895 } },
+  { seconds: 121, meters: 1_024, expected: { meters: 2_054, estimatedMeters: 1_979 } },
+])('measures $meters m in $seconds s before a corner', ({ seconds, meters, expected }) => {
+  const points = [
+    buildPoint(0, 0),
+    buildPoint(seconds, meters),
+    buildPoint(seconds + 5, meters, 75),
+  ];
+
+  expect(measureRoundedPath(points)).toEqual(expected);
 });
 
 test.each([
-  [249, { meters: 249, estimatedMeters: 0 }],
-  [251, { meters: 296, estimatedMeters: 296 }],
-])('measures a first fix %d m from the parked position', (meters, expected) => {
-  expect(measureRoundedPath([buildPoint(0, 0, 0, 0), buildPoint(15, meters)])).toEqual(expected);
+  [249, { meters: 324, estimatedMeters: 0 }],
+  [251, { meters: 577, estimatedMeters: 251 }],
+  [999, { meters: 1_325, estimatedMeters: 251 }],
+  [1_001, { meters: 1_327, estimatedMeters: 1_252 }],
+])('measures a first fix at a corner %d m from the parked position', (meters, expected) => {
+  const points = [buildPoint(0, 0, 0, 0), buildPoint(15, meters), buildPoint(20, meters, 75)];
+
+  expect(measureRoundedPath(points)).toEqual(expected);
+});
+
+test('takes no heading from position noise after a gap', () => {
+  const points = [buildPoint(0, 0), buildPoint(240, 5_000), buildPoint(245, 4_997)];
+
+  expect(measureRoundedPath(points).meters).toBe(5_003);
+});
+
+test.each([
+  [30, 63],
+  [121, 1_194],
+])('corrects 400 m in %d s before a U-turn by %d m', (seconds, expectedMeters) => {
+  const points = [buildPoint(0, 0), buildPoint(seconds, 400), buildPoint(seconds + 5, 325)];
+
+  expect(measureRoundedPath(points).estimatedMeters).toBe(expectedMeters);
 });
 
 test.each([

@@ -1,7 +1,7 @@
 import { DAY_MS } from '../../domain/localDate';
 import type { TrackerState } from '../../domain/trackerState';
 import { SILENCE_TIMEOUT_DAYS } from '../../domain/trackingHealth';
-import { PARKED_WRITE_INTERVAL_MS } from '../detector/isSignificantChange';
+import { PARKED_WRITE_INTERVAL_MS } from '../detector/thresholds';
 import type { TrackerDependencies } from '../TrackerDependencies';
 
 const SILENCE_WARNING_ID = 'tracking-silence';

@@ -30,7 +30,10 @@ export class StateJournal {
 
   /** Stores `state` and applies its writes. After a failure, the next call continues from there. */
   async flushState(): Promise<void> {
-    await this.storeState();
+    // Ending a saved trip changes only the state, so one write serves for both.
+    const endsSavedTrip =
+      this.state.pendingWrites[0]?.type === 'endTrip' && this.state.draft.isSaved;
+    if (!endsSavedTrip) await this.storeState();
     for (const write of this.state.pendingWrites) {
       const { draft } = this.state;
       const nextState = await applyPendingWrite(this.dependencies, this.state, write);
