@@ -22,8 +22,10 @@ export interface LogColumn {
   widestTexts?: string[];
 }
 
-export const SOURCE_LEGEND =
-  'Source: recorded by the phone, entered by hand, or imported from a file. * Miles changed by hand. † Miles partly estimated across a gap in the recording.';
+/** Nearly every drive has a smaller correction, for the way from the parking space to its first fix. */
+const MIN_MARKED_ESTIMATED_MILES = '0.2';
+
+export const SOURCE_LEGEND = `Source: recorded by the phone, entered by hand, or imported from a file. * Miles changed by hand. † ${MIN_MARKED_ESTIMATED_MILES} mile or more estimated across gaps in the recording.`;
 
 function createDateColumn({ startDate, endDate }: DateRange): LogColumn {
   const pattern = getYear(startDate) === getYear(endDate) ? 'MMM d' : 'MMM d, yyyy';
@@ -58,7 +60,7 @@ function createDollarColumn(
 
 function formatSource({ trip, text }: ExportRow): string {
   if (trip.milesOverride !== null) return `${text.source}*`;
-  return getEstimatedMiles(trip).gt(0) ? `${text.source}†` : text.source;
+  return getEstimatedMiles(trip).gte(MIN_MARKED_ESTIMATED_MILES) ? `${text.source}†` : text.source;
 }
 
 function sumParkingAndTolls({ trip }: ExportRow): Big | null {

@@ -31,6 +31,20 @@ test('marks the source of each trip, and overridden or estimated miles', async (
   ]);
 });
 
+test.each([
+  ['0.19', 'Recorded'],
+  ['0.2', 'Recorded†'],
+])(
+  'prints the source of a trip with %s estimated miles as %s',
+  async (estimatedMiles, expected) => {
+    const legs = buildShowing().legs.map((leg) => ({ ...leg, estimatedMiles }));
+
+    expect(parsePdfTrips(await renderPdf([buildShowing({ legs })]))).toMatchObject([
+      { Source: expected },
+    ]);
+  },
+);
+
 test('prints the total before and after reimbursements', async () => {
   const html = await renderPdf([
     buildShowing({ miles: '10', tollsAmount: '2', reimbursedAmount: '6' }),
