@@ -3,7 +3,7 @@ import type { ColorName } from '../theme/colors';
 import { MAX_FONT_SCALES, type TextVariant, TYPOGRAPHY } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 
-const SPACE_BEFORE_UNIT = /(\d) (?=(?:mi|min|hr|m|AM|PM)\b)/g;
+const SPACE_BEFORE_UNIT = /(\d) (?=(?:mi|min|hr|m|trips?|AM|PM)\b)/g;
 
 /** Keeps each number on the same line as its unit. */
 function insertNoBreakSpaces(text: string): string {

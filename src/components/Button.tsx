@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet, type ViewProps } from 'react-native';
 import { type ColorPair, TONES } from '../theme/colors';
 import { MIN_ROW_HEIGHT, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/metrics';
+import { useIsAccessibilityText } from '../theme/useIsLargeText';
 import { useTheme } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
@@ -37,6 +38,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
+  const isAccessibilityText = useIsAccessibilityText();
   const { foreground, background } = isDisabled ? TONES.neutral : VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -53,7 +55,7 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator color={colors[foreground]} />}
-      {!isLoading && icon && (
+      {!isLoading && !isAccessibilityText && icon && (
         <Icon icon={icon} color={foreground} size={size === 'large' ? 20 : 18} />
       )}
       <AppText

@@ -17,7 +17,7 @@ export function FieldRow({ label, errorMessage, children }: FieldRowProps) {
   const isLargeText = useIsLargeText();
   return (
     <View style={[styles.container, errorMessage !== undefined && styles.containerWithError]}>
-      <View style={!isLargeText && styles.row}>
+      <View style={isLargeText ? styles.column : styles.row}>
         <AppText
           variant={isLargeText ? 'captionStrong' : 'body'}
           color="textMuted"
@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
   container: { paddingHorizontal: SPACING.lg },
   containerWithError: { paddingBottom: SPACING.md },
   row: { flexDirection: 'row', gap: SPACING.md },
+  column: { paddingBottom: SPACING.xs },
   inlineLabel: { minWidth: 80, maxWidth: '50%', paddingVertical: SPACING.lg },
   stackedLabel: { paddingTop: SPACING.md },
   control: {

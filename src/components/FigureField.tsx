@@ -3,6 +3,7 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { StyleSheet, type TextInputProps, View } from 'react-native';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { SPACING } from '../theme/metrics';
+import { MAX_FONT_SCALES } from '../theme/typography';
 import { AppText } from './AppText';
 import { AppTextInput } from './AppTextInput';
 import { Card } from './Card';
@@ -48,7 +49,11 @@ export function FigureField<Values extends FieldValues, Output>({
           <AppText aria-hidden variant="display" numberOfLines={1} style={styles.invisibleText}>
             {field.value === '' ? placeholder : field.value}
           </AppText>
-          {unit !== undefined && <AppText color="textMuted">{unit}</AppText>}
+          {unit !== undefined && (
+            <AppText color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALES.display}>
+              {unit}
+            </AppText>
+          )}
           <AppTextInput
             ref={ref}
             aria-label={label}
@@ -77,7 +82,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   figure: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 128,
+    minWidth: 128,
     flexDirection: 'row',
     alignItems: 'baseline',
     gap: SPACING.sm,

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme/metrics';
+import { useIsAccessibilityText } from '../theme/useIsLargeText';
 import { AppText } from './AppText';
 
 interface FigureRowProps {
@@ -10,16 +11,17 @@ interface FigureRowProps {
 
 /** A label and its right-aligned figure, inside a `Card`. */
 export function FigureRow({ label, value, isTotal = false }: FigureRowProps) {
+  const isStacked = useIsAccessibilityText();
   return (
-    <View accessible aria-label={`${label}, ${value}`} style={styles.row}>
+    <View accessible aria-label={`${label}, ${value}`} style={!isStacked && styles.row}>
       <AppText
         variant={isTotal ? 'bodyStrong' : 'body'}
         color={isTotal ? 'text' : 'textMuted'}
-        style={styles.label}
+        style={!isStacked && styles.label}
       >
         {label}
       </AppText>
-      <AppText variant="bodyStrong" align="right" isTabular style={styles.value}>
+      <AppText variant="bodyStrong" isTabular style={!isStacked && styles.value}>
         {value}
       </AppText>
     </View>
@@ -29,5 +31,5 @@ export function FigureRow({ label, value, isTotal = false }: FigureRowProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
   label: { flexGrow: 1, flexBasis: '45%' },
-  value: { marginLeft: 'auto', maxWidth: '100%' },
+  value: { marginLeft: 'auto', maxWidth: '100%', textAlign: 'right' },
 });

@@ -9,10 +9,14 @@ import { Icon, type IconComponent } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
 
+const AMOUNT_PROPS = { variant: 'bodyStrong', color: 'accent', isTabular: true } as const;
+
 export interface ListRowProps {
   title: string;
   subtitle?: string;
   value?: string;
+  /** Styles `value` as money. */
+  isValueAmount?: boolean;
   icon?: IconComponent;
   /** Colors the icon tile. `danger` also colors the title. */
   tone?: Tone;
@@ -28,6 +32,7 @@ export function ListRow({
   title,
   subtitle,
   value,
+  isValueAmount = false,
   icon,
   tone,
   onPress,
@@ -35,6 +40,7 @@ export function ListRow({
   children,
 }: ListRowProps) {
   const isLargeText = useIsLargeText();
+  const valueProps = isValueAmount ? AMOUNT_PROPS : ({ color: 'textMuted' } as const);
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
@@ -47,12 +53,12 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
-        {value !== undefined && isLargeText && <AppText color="textMuted">{value}</AppText>}
+        {value !== undefined && isLargeText && <AppText {...valueProps}>{value}</AppText>}
         {children}
       </View>
       {value !== undefined && !isLargeText && (
         <AppText
-          color="textMuted"
+          {...valueProps}
           align="right"
           style={[styles.value, onPress && styles.valueBeforeChevron]}
         >

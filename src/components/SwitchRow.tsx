@@ -18,5 +18,5 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
 }
 
 const styles = StyleSheet.create({
-  stackedControl: { flexDirection: 'row', paddingTop: SPACING.xs },
+  stackedControl: { flexDirection: 'row', paddingTop: SPACING.sm },
 });

@@ -34,5 +34,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.sm,
   },
 });

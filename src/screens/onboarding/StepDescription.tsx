@@ -3,13 +3,18 @@ import { AppText } from '../../components/AppText';
 import { IconTile } from '../../components/IconTile';
 import { SlideInView } from '../../components/SlideInView';
 import { SPACING } from '../../theme/metrics';
+import { useIsLargeText } from '../../theme/useIsLargeText';
+import { useIsNarrowScreen } from '../../theme/useIsNarrowScreen';
 import type { OnboardingStep } from './onboardingSteps';
 
 export function StepDescription({ step }: { step: OnboardingStep }) {
+  // The title's own line break fits only a regular phone at a regular text size.
+  const isLargeText = useIsLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <SlideInView distance={SPACING.md} style={styles.description}>
       <AppText role="heading" variant="title">
-        {step.title}
+        {isLargeText || isNarrowScreen ? step.title.replace('\n', ' ') : step.title}
       </AppText>
       {step.points.map(({ icon, title, detail }) => (
         <View key={title} accessible style={styles.point}>

@@ -1,6 +1,5 @@
 import Big from 'big.js';
 import { type Control, useWatch } from 'react-hook-form';
-import { AppText } from '../../components/AppText';
 import { Card, ListCard } from '../../components/Card';
 import { FigureRow } from '../../components/FigureRow';
 import { ListRow } from '../../components/ListRow';
@@ -79,11 +78,8 @@ function AllocationRow({ allocations }: { allocations: readonly Allocation[] }) 
           : formatCount(allocations.length, 'more trip')
       }
       subtitle={`${formatDateRange(range)} · ${outcome}`}
-      trailing={
-        <AppText variant="bodyStrong" color="accent" isTabular>
-          {formatDollars(sumDecimals(allocations.map((allocation) => allocation.amount)))}
-        </AppText>
-      }
+      value={formatDollars(sumDecimals(allocations.map((allocation) => allocation.amount)))}
+      isValueAmount
     />
   );
 }

@@ -27,7 +27,7 @@ export const TrackingSection = observer(function TrackingSection() {
           icon={hasProblems ? ShieldAlert : ShieldCheck}
           tone={hasProblems ? 'warning' : 'accent'}
           title="Tracking check"
-          subtitle={hasProblems ? `${formatCount(problemCount, 'thing')} to fix` : statusText}
+          subtitle={hasProblems ? `${formatCount(problemCount, 'thing')} to check` : statusText}
         />
         <SettingSwitchRow
           settingName="batterySaver"

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { FieldError } from '../../components/FieldError';
 import { formatWeekday } from '../../domain/workweek';
 import { MIN_ROW_HEIGHT, SPACING } from '../../theme/metrics';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { TimeButton } from './TimeButton';
 import type { WorkHoursFormValues } from './workHoursForm';
 
@@ -19,10 +20,11 @@ export function WorkdayField({ control, weekday }: WorkdayFieldProps) {
     fieldState: { error },
   } = useController({ control, name: `workHours.${weekday}` });
   const dayName = formatWeekday(weekday);
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, error && styles.containerWithError]}>
       <View style={styles.row}>
-        <View style={styles.content}>
+        <View style={isLargeText ? styles.stackedContent : styles.content}>
           <AppText aria-hidden variant="bodyStrong" style={styles.dayName}>
             {dayName.slice(0, 3)}
           </AppText>
@@ -70,8 +72,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: MIN_ROW_HEIGHT,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.xs,
   },
+  containerWithError: { paddingBottom: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center' },
   content: {
     flex: 1,
@@ -80,6 +83,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.xs,
   },
+  stackedContent: { flex: 1, alignItems: 'flex-start', paddingVertical: SPACING.sm },
   dayName: { minWidth: '18%' },
-  note: { paddingBottom: SPACING.xs },
+  note: { paddingBottom: SPACING.sm },
 });
