@@ -4,13 +4,25 @@ import type { Report } from '../domain/report';
 import { Headline } from './Headline';
 
 export function ReportHeadline({ report: { criteria, totals } }: { report: Report }) {
+  const rangeText = formatDateRange(criteria.range);
+  const tripCountText = formatCount(totals.tripCount, 'trip');
+  if (criteria.classification === 'personal' || criteria.classification === 'unclassified') {
+    return (
+      <Headline
+        caption={`Not deducted · ${rangeText}`}
+        figure={`${formatMiles(totals.miles)} mi`}
+        color="personal"
+        detail={tripCountText}
+      />
+    );
+  }
   const deduction = formatDollars(totals.deduction);
   return (
     <Headline
-      caption={`Deduction · ${formatDateRange(criteria.range)}`}
+      caption={`Deduction · ${rangeText}`}
       figure={deduction}
       aria-label={`Deduction, ${deduction}`}
-      detail={`${formatMiles(totals.businessMiles)} business miles · ${formatCount(totals.tripCount, 'trip')}`}
+      detail={`${formatMiles(totals.businessMiles)} business miles · ${tripCountText}`}
     />
   );
 }

@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: MIN_TOUCH_SIZE,
     marginVertical: -SPACING.sm,
+    paddingVertical: SPACING.sm,
   },
   noticeText: { flex: 1 },
 });

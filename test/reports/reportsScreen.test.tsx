@@ -50,6 +50,16 @@ test('filters by classification', async () => {
   expect(await screen.findByLabelText('Personal miles, 8.0 mi')).toBeOnTheScreen();
 });
 
+test('a personal report leads with its miles instead of a deduction', async () => {
+  const { user } = await renderReports([buildTrip({ status: 'personal', miles: '8' })]);
+
+  await user.press(await findButton('Trips to include, Business'));
+  await user.press(await screen.findByRole('radio', { name: 'Personal' }));
+
+  expect((await screen.findByText(/^Not deducted/)).parent).toHaveTextContent(/8\.0 mi/);
+  expect(screen.queryByText('$0.00')).toBeNull();
+});
+
 test('filters by vehicle', async () => {
   const vehicles = [buildReportVehicle('Sedan'), buildReportVehicle('Pickup', {}, 1)];
   const { user } = await renderReports(

@@ -33,7 +33,7 @@ export function ReportChart({ report }: { report: Report }) {
       >
         <View style={styles.columns}>
           {bars.map((bar) => (
-            <BarColumn key={bar.label} bar={bar} />
+            <BarColumn key={bar.label} bar={bar} isBusiness={report.totals.businessTripCount > 0} />
           ))}
         </View>
         <View style={styles.titleRow}>
@@ -51,7 +51,7 @@ export function ReportChart({ report }: { report: Report }) {
   );
 }
 
-function BarColumn({ bar }: { bar: ChartBar }) {
+function BarColumn({ bar, isBusiness }: { bar: ChartBar; isBusiness: boolean }) {
   const styles = useStyles();
   return (
     <View style={styles.column}>
@@ -60,6 +60,7 @@ function BarColumn({ bar }: { bar: ChartBar }) {
           style={[
             styles.bar,
             { height: bar.fraction * PLOT_HEIGHT },
+            !isBusiness && styles.nonBusinessBar,
             bar.fraction === 0 && styles.emptyBar,
           ]}
         />
@@ -83,6 +84,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   column: { flex: 1, alignItems: 'center', gap: SPACING.xs },
   plot: { height: PLOT_HEIGHT, width: '74%', maxWidth: 48, justifyContent: 'flex-end' },
   bar: { minHeight: 3, borderRadius: 7, backgroundColor: colors.accent },
+  nonBusinessBar: { backgroundColor: colors.personal },
   emptyBar: { backgroundColor: colors.border },
   // Wider than a column, because a dense axis labels only some of them.
   axisLabel: { width: 42 },
