@@ -92,6 +92,15 @@ describe('named location', () => {
     expect(classifyTrip({ namedLocations }).purposeId).toBe(expectedPurposeId);
   });
 
+  test('a personal default sets no purpose', () => {
+    const namedLocations = buildLocations(
+      {},
+      { defaultStatus: 'personal', defaultPurposeId: 'supply-run' },
+    );
+
+    expect(classifyTrip({ namedLocations }).purposeId).toBeNull();
+  });
+
   test.each([
     [149, 'namedLocation'],
     [151, 'workHours'],

@@ -104,6 +104,17 @@ test('turning auto-tracking off saves the drive so far and ignores the rest', as
   expect(getLegMiles(await findVisibleTrips(core))).toEqual([['1.86']]);
 });
 
+test('turning auto-tracking off does not stop a drive from Start now', async () => {
+  const { core } = await createTrackingCore();
+  await core.tracker.startRecording();
+  await deliverSteps(core, [driveTo(3_000)]);
+
+  await updateSettings(core, { autoTracking: false });
+  await deliverSteps(core, [driveTo(6_000)], 3_000);
+
+  expect(getLegMiles(await openAppAfterMinutes(core))).toEqual([['3.73']]);
+});
+
 test('does not start at the parked position after auto-tracking was off', async () => {
   const { core } = await createTrackingCore();
   await deliverSteps(core, [driveTo(3_000)]);

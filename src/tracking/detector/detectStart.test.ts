@@ -4,7 +4,7 @@ import {
   reduceEvent,
   reduceFixes,
 } from '../../../test/helpers/runDetector';
-import { buildRoadFix, getRoadPosition } from '../../../test/helpers/trackSteps';
+import { buildRoadFix, getRoadPosition, TRACK_START } from '../../../test/helpers/trackSteps';
 
 function buildStartFixes(seconds, meters, accuracy = 5) {
   return [
@@ -70,4 +70,26 @@ test.each([
   const state = reduceFixes(createDrivingState(), buildStartFixes(seconds, 75));
 
   expect(state.pendingWrites.at(-1).type).toBe(expectedType);
+});
+
+test.each([
+  ['an unreachable one', buildRoadFix(10, 5_000, 20)],
+  ['another one 3 minutes later', buildRoadFix(185, 60, 6)],
+])('a fast fix and %s start no leg', (_, secondFix) => {
+  expect(reduceFixes(createArmedState(), [buildRoadFix(5, 30, 6), secondFix]).leg).toBeNull();
+});
+
+test('a drive after 9 hours without fixes is not dated by the last parked fix', () => {
+  const state = reduceFixes(createArmedState(), [
+    buildRoadFix(300, 0),
+    ...buildStartFixes(32_405, 75),
+  ]);
+
+  expect(state.leg.startPoint.timestamp).toBe(TRACK_START + 32_400_000);
+});
+
+test('battery saver stores the first fix of a drive', () => {
+  const state = reduceFixes(createArmedState(), buildStartFixes(5, 75), { batterySaver: true });
+
+  expect(state.leg.openChunk.points).toMatchObject([getRoadPosition(0), getRoadPosition(75)]);
 });

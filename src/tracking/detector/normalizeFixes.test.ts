@@ -1,12 +1,15 @@
 import { buildRoadFix, replaceCoords, TRACK_START } from '../../../test/helpers/trackSteps';
 import { normalizeFixes } from './normalizeFixes';
 
-test.each([{ latitude: NaN }, { latitude: 91 }, { longitude: -181 }, { accuracy: -1 }])(
-  'drops a fix with %p',
-  (coords) => {
-    expect(normalizeFixes(replaceCoords([buildRoadFix(0, 0)], coords), TRACK_START)).toEqual([]);
-  },
-);
+test.each([
+  { latitude: 0, longitude: 0 },
+  { latitude: NaN },
+  { latitude: 91 },
+  { longitude: -181 },
+  { accuracy: -1 },
+])('drops a fix with %p', (coords) => {
+  expect(normalizeFixes(replaceCoords([buildRoadFix(0, 0)], coords), TRACK_START)).toEqual([]);
+});
 
 test.each([0, null])('keeps a fix with the unknown accuracy %s', (accuracy) => {
   expect(normalizeFixes([buildRoadFix(0, 0, 0, accuracy)], TRACK_START)).toMatchObject([
