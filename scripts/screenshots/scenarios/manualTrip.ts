@@ -29,6 +29,18 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'long-address',
+    route: { name: 'ManualTrip' },
+    async preparePage(page) {
+      await page
+        .getByRole('textbox', { name: 'To', exact: true })
+        .fill('12840 Northwest Meadowbrook Crossing Boulevard, Unit 2204');
+      await page.getByRole('textbox', { name: 'Miles' }).fill('112.45');
+      await pressButtons('Round trip')(page);
+    },
+  },
+  { name: 'date-picker', route: { name: 'ManualTrip' }, preparePage: pressButtons('Pick a date') },
+  {
     name: 'errors',
     route: { name: 'ManualTrip' },
     async preparePage(page) {

@@ -1,4 +1,5 @@
 import { TAX_YEAR_VEHICLES } from '../../../dev/sample/buildTaxYear';
+import { pressButtons } from '../pageActions';
 import type { Scenario } from '../Scenario';
 
 const year = 2026;
@@ -28,6 +29,7 @@ export const scenarios: Scenario[] = [
   { ...withProblems, name: 'problems', route, isFullHeight: true },
   { name: 'no-vehicle', trips: [SHOWING], route },
   { name: 'empty', route },
+  { ...withProblems, name: 'year-picker', route, preparePage: pressButtons('2026') },
   {
     ...withProblems,
     name: 'missing-purpose-selected',

@@ -66,6 +66,15 @@ export const scenarios: Scenario[] = [
     preparePage: (page) => clickButton(page, 'Minimum trip'),
   },
   { name: 'work-hours', route: { name: 'WorkHours' } },
+  {
+    name: 'work-hours-overnight',
+    route: { name: 'WorkHours' },
+    async preparePage(page) {
+      await page.getByRole('button', { name: /^Monday end/ }).click();
+      await page.getByRole('alertdialog').locator('input').fill('00:30');
+      await page.getByRole('button', { name: 'Done' }).click();
+    },
+  },
   { name: 'locations-empty', route: { name: 'NamedLocations' }, namedLocations: [] },
   {
     name: 'locations',

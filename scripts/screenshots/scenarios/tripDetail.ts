@@ -22,6 +22,28 @@ const LONG_ADDRESS = '12840 Northwest Meadowbrook Crossing Boulevard, Building C
 
 const TRIP_SCENARIOS: Scenario[] = [
   { name: 'return-visit', trips: [TRIP, { ...DETAILS, date: '2026-11-03' }] },
+  { name: 'all-purposes', trips: [TRIP], preparePage: pressButtons('More…') },
+  {
+    name: 'discard-question',
+    trips: [TRIP],
+    async preparePage(page) {
+      await pressButtons('Inspection')(page);
+      await page.getByRole('link', { name: 'back' }).click();
+    },
+  },
+  {
+    name: 'save-failure',
+    trips: [TRIP],
+    expectedErrorPattern: /disk is full/,
+    async preparePage(page) {
+      await pressButtons('Inspection')(page);
+      await page.evaluate(() => {
+        preview.services.sqlite.onStatement = () => Promise.reject(new Error('disk is full'));
+      });
+      await pressButtons('Save')(page);
+      await page.getByRole('alertdialog').waitFor();
+    },
+  },
   {
     name: 'all-fields',
     isFullHeight: true,

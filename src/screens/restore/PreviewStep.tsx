@@ -8,6 +8,7 @@ import { FigureRow } from '../../components/FigureRow';
 import { Headline } from '../../components/Headline';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { TextButton } from '../../components/TextButton';
 import { formatDate, formatDateRange, formatTime } from '../../domain/formatDate';
 import { formatCount, formatInteger } from '../../domain/formatNumber';
 import { getLocalDate } from '../../domain/localDate';
@@ -31,15 +32,12 @@ export function PreviewStep({ preview, onConfirm, onChooseFile }: PreviewStepPro
   return (
     <Screen
       footer={
-        <>
-          <Button
-            label="Restore this backup"
-            onPress={() => {
-              onConfirm(preview);
-            }}
-          />
-          <Button label="Choose another file" variant="neutral" onPress={onChooseFile} />
-        </>
+        <Button
+          label="Restore this backup"
+          onPress={() => {
+            onConfirm(preview);
+          }}
+        />
       }
     >
       <Card>
@@ -76,6 +74,7 @@ export function PreviewStep({ preview, onConfirm, onChooseFile }: PreviewStepPro
           />
         </Card>
       </Section>
+      <TextButton label="Choose another file" onPress={onChooseFile} />
     </Screen>
   );
 }

@@ -50,7 +50,7 @@ export function RestoreScreen() {
       {isRejected ? (
         <EmptyState
           icon={FileX}
-          tone="danger"
+          tone="warning"
           title="Can’t restore this file"
           message={`${step.message} Your log hasn’t changed.`}
         />
