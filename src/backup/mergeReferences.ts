@@ -1,4 +1,6 @@
+import { getNextSort } from '../domain/arrays';
 import type { Purpose } from '../domain/purpose';
+import { getTextKey } from '../domain/textKey';
 import type { Trip } from '../domain/trip';
 import { resolveVehicle, type Vehicle } from '../domain/vehicle';
 
@@ -23,9 +25,9 @@ function findOrAppend<Item extends { id: string; sort: number }>(
 ): Item {
   const match =
     items.find(({ id }) => id === item.id) ??
-    items.find((other) => getName(other).toLowerCase() === getName(item).toLowerCase());
+    items.find((other) => getTextKey(getName(other)) === getTextKey(getName(item)));
   if (match) return match;
-  const appendedItem = { ...item, sort: (items.at(-1)?.sort ?? -1) + 1 };
+  const appendedItem = { ...item, sort: getNextSort(items) };
   items.push(appendedItem);
   return appendedItem;
 }

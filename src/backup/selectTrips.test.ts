@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { buildTrip } from '../../test/helpers/buildTrip';
-import { selectTripsForRestore } from './selectTrips';
+import { selectTripsForRestore, selectTripsForUndo } from './selectTrips';
 import { summarizeTrip } from './tripSummary';
 
 /** Eight hourly legs. The backup has the first five. */
@@ -110,3 +110,23 @@ test.each([
     await fc.assert(property, { seed: 5, numRuns: 500 });
   },
 );
+
+/** Before the restore, trip `a` had legs 0 and 1. The backup's version has leg 0 alone. */
+function selectAfterShortenedRestore(phoneTrips) {
+  return selectTripsForUndo(phoneTrips, [buildSummary('a', [0, 1])], new Set([LEGS[0].id]));
+}
+
+test('refuses an undo that would drop a leg of the replaced trip', () => {
+  expect(() => selectAfterShortenedRestore([buildSummary('a', [0, 2])])).toThrow(
+    'Split that drive off',
+  );
+});
+
+test('selects every leg for an undo once the added leg is split off', () => {
+  const selection = selectAfterShortenedRestore([buildSummary('a', [0]), buildSummary('b', [2])]);
+
+  expect(selection).toEqual({
+    retainedTrips: [buildSummary('b', [2])],
+    copiedTrips: [buildSummary('a', [0, 1])],
+  });
+});

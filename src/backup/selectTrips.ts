@@ -1,5 +1,7 @@
 // Decides which trips make up the log after a restore or its undo. No leg is selected twice.
+import { formatDate } from '../domain/formatDate';
 import type { Instant } from '../domain/localDate';
+import { UserError } from '../domain/UserError';
 import type { TripSummary } from './tripSummary';
 import { TripVersionIndex } from './TripVersionIndex';
 
@@ -68,5 +70,29 @@ export function selectTripsForUndo(
       (trip.legs.some((leg) => !restoredLegIds.has(leg.id)) &&
         !previousVersionKeys.has(getVersionKey(trip))),
   );
-  return combineTrips(phoneTrips, previousTrips, newTrips);
+  const selection = combineTrips(phoneTrips, previousTrips, newTrips);
+  assertReplacedLegsSelected(selection, previousTrips, restoredLegIds);
+  return selection;
+}
+
+/**
+ * A restore can replace a merged trip with a version that has fewer legs. If that version has gained
+ * a leg since, neither trip has every leg, so the undo is refused until the user splits it.
+ */
+function assertReplacedLegsSelected(
+  { retainedTrips, copiedTrips }: TripSelection,
+  previousTrips: Trips,
+  restoredLegIds: ReadonlySet<string>,
+): void {
+  const selectedLegIds = new Set(collectLegIds([...retainedTrips, ...copiedTrips]));
+  const incompleteTrip = previousTrips.find(
+    ({ legs }) =>
+      legs.some(({ id }) => restoredLegIds.has(id)) &&
+      legs.some(({ id }) => !restoredLegIds.has(id) && !selectedLegIds.has(id)),
+  );
+  if (incompleteTrip) {
+    throw new UserError(
+      `A restored trip on ${formatDate(incompleteTrip.localDate)} now has another drive in it. Split that drive off, then try again.`,
+    );
+  }
 }
