@@ -1,11 +1,9 @@
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { RouteCard } from '../../components/RouteCard';
 import { StopTimeline } from '../../components/StopTimeline';
 import { describeMiles } from '../../domain/describeTrip';
 import { getTripStopRows } from '../../domain/stopRows';
 import { getStops, type Trip } from '../../domain/trip';
-import { SPACING } from '../../theme/metrics';
 
 interface TripSummaryProps {
   trip: Trip;
@@ -23,9 +21,7 @@ export function TripSummary({ trip, onStopPress }: TripSummaryProps) {
   const notes = [...describeMiles(trip), ...(hasUnnamedStop ? ['Tap a stop to name it.'] : [])];
   return (
     <RouteCard trips={[trip]}>
-      <View style={notes.length === 0 && styles.lastTimeline}>
-        <StopTimeline stops={stops} />
-      </View>
+      <StopTimeline stops={stops} />
       {notes.length > 0 && (
         <AppText variant="caption" color="textMuted">
           {notes.join(' ')}
@@ -34,6 +30,3 @@ export function TripSummary({ trip, onStopPress }: TripSummaryProps) {
     </RouteCard>
   );
 }
-
-// Offsets the empty lower half of the last stop's touch target.
-const styles = StyleSheet.create({ lastTimeline: { marginBottom: -SPACING.sm } });
