@@ -1,4 +1,5 @@
 import { createTestServices } from '../../test/helpers/createTestCore';
+import { failNextOpen } from '../../test/helpers/expectedErrors';
 import { startRuntime } from './startRuntime';
 
 let services;
@@ -9,11 +10,6 @@ beforeEach(() => {
 });
 
 afterEach(() => runtime.coreState.core?.close());
-
-function failNextOpen() {
-  jest.spyOn(services.logger, 'logError').mockImplementation();
-  jest.spyOn(services.sqlite, 'openConnection').mockRejectedValueOnce(new Error('disk I/O error'));
-}
 
 test('defines the task and notification handlers before the core opens', async () => {
   runtime = startRuntime(services);
@@ -35,14 +31,14 @@ test('opens the database once for concurrent events', async () => {
 });
 
 test('rejects an event when the database fails to open', async () => {
-  failNextOpen();
+  failNextOpen(services);
   runtime = startRuntime(services);
 
   await expect(services.location.getTaskHandlers().handleFixes([])).rejects.toThrow('disk I/O');
 });
 
 test('opens the database at the next event after a failure', async () => {
-  failNextOpen();
+  failNextOpen(services);
   runtime = startRuntime(services);
   await runtime.openCore();
   expect(runtime.coreState.status).toBe('failed');
@@ -53,7 +49,7 @@ test('opens the database at the next event after a failure', async () => {
 });
 
 test('opens the database at the next foreground after a failure', async () => {
-  failNextOpen();
+  failNextOpen(services);
   runtime = startRuntime(services);
   await runtime.openCore();
 

@@ -2,6 +2,7 @@ import { buildMultiLegTrip } from '../../test/helpers/buildMultiLegTrip';
 import { buildTour, TOUR_PLACES } from '../../test/helpers/buildTour';
 import { buildTrip } from '../../test/helpers/buildTrip';
 import { createTestCore } from '../../test/helpers/createTestCore';
+import { readTrips } from '../../test/helpers/storedData';
 import { getTourValues, tourSchema } from '../domain/tourForm';
 import { createTour } from '../domain/tourStops';
 import { createTripEditSchema, getTripEditValues } from '../domain/tripEditForm';
@@ -14,7 +15,7 @@ describe('saveTour', () => {
     await core.database.trips.insertTrips(trips);
     const tour = createTour(trips, []);
     await saveTour(core, tour, tourSchema.parse({ ...getTourValues(tour), ...changes }));
-    return { core, savedTrips: await core.database.trips.findTrips({ order: 'oldestFirst' }) };
+    return { core, savedTrips: await readTrips(core) };
   }
 
   test('an address becomes the property of the arriving trip and names both sides of the stop', async () => {

@@ -44,7 +44,7 @@ test('check 4: swipe left marks personal and excludes the trip from the business
 
   await performSwipe(`swipe-${trip.id}`, 'left');
   await screen.findByText('No trips to classify');
-  await user.press(screen.getByRole('button', { name: 'Reports' }));
+  await pressButton(user, 'Reports');
 
   expect(await core.database.trips.findByIds([trip.id])).toMatchObject([{ status: 'personal' }]);
   expect(await screen.findByText('12.4 business miles · 1 trip')).toBeOnTheScreen();

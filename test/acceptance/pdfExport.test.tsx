@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
 import { buildShowing } from '../helpers/buildReport';
+import { pressButton } from '../helpers/formControls';
 import { pressExportButton } from '../helpers/pressExportButton';
 import { parsePdfRows } from '../helpers/readExports';
 import { renderApp } from '../helpers/renderApp';
@@ -22,7 +22,7 @@ test('check 11: Export PDF shares a log of three business trips with totals', as
       }),
     ],
   });
-  await app.user.press(await screen.findByRole('button', { name: 'Reports' }));
+  await pressButton(app.user, 'Reports');
 
   const file = await pressExportButton(app, 'Export PDF');
 

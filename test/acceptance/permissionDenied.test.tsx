@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { expectSwitch, setSwitch } from '../helpers/formControls';
+import { expectSwitch, pressButton, setSwitch } from '../helpers/formControls';
 import { pressDialogButton } from '../helpers/nativeControls';
 import { createServicesWithPermissions, LOCATION_DENIED } from '../helpers/permissions';
 import { renderApp } from '../helpers/renderApp';
@@ -13,7 +13,7 @@ test('check 12: with location denied, the toggle stays off and a banner links to
 
   await expectSwitch('Auto-tracking', false);
   expect(core.settingsStore.settings.autoTracking).toBe(false);
-  expect(screen.getByText('Drives aren’t being recorded')).toBeOnTheScreen();
-  await user.press(screen.getByRole('button', { name: 'Open Settings' }));
+  expect(await screen.findByText('Drives aren’t being recorded')).toBeOnTheScreen();
+  await pressButton(user, 'Open Settings');
   await waitFor(() => expect(services.permissions.openedPages).toEqual(['app']));
 });

@@ -1,20 +1,26 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { METERS_PER_MILE } from '../../src/domain/geo';
-import { deliverFixes } from '../helpers/deliverFixes';
-import { fillField, pressButton, setSwitch } from '../helpers/formControls';
+import { DEFAULT_SETTINGS } from '../../src/domain/settings';
+import {
+  chooseRadio,
+  fillField,
+  findButton,
+  pressButton,
+  setSwitch,
+} from '../helpers/formControls';
 import { goBack, waitForRoute } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
+import { replayFixes } from '../helpers/replayFixes';
+import { readTrips } from '../helpers/storedData';
 import { buildRoadTrack, driveTo, stopForMinutes } from '../helpers/trackSteps';
-import { chooseRadio, setSwitch } from '../helpers/tripScreens';
-import { findVisibleTrips, getLegMiles } from '../tracking/trackerHelpers';
-import { DEFAULT_SETTINGS } from '../../src/domain/settings';
+import { getLegMiles } from '../tracking/trackerHelpers';
 
 const MONDAY_10_00 = Date.parse('2026-03-16T10:00:00-06:00');
 const MONDAY_19_00 = Date.parse('2026-03-16T19:00:00-06:00');
 
 async function renderTrackingApp() {
   const workHours = DEFAULT_SETTINGS.workHours.map((hours) => ({ ...hours, enabled: false }));
-  const app = await renderApp({ settings: { workHours } });
+  const app = await renderApp({ settings: { workHours, minTripMiles: '0.3' } });
   await setSwitch('Auto-tracking', true);
   await screen.findByText('Auto-tracking is on');
   return app;
@@ -27,19 +33,19 @@ async function enableMondayWorkHours({ core, user }) {
   await waitFor(() => expect(core.settingsStore.settings.autoClassify).toBe(true));
   await pressButton(user, /^Work hours/);
   await setSwitch('Monday', true);
-  await screen.findByRole('button', { name: 'Monday start, 9:00 AM' });
-  await screen.findByRole('button', { name: 'Monday end, 5:00 PM' });
+  await findButton('Monday start, 9:00 AM');
+  await findButton('Monday end, 5:00 PM');
   await pressButton(user, 'Save');
   await waitForRoute('Settings');
 }
 
 test('check 5: a simulated drive of 2 km and a 4-minute stop give one unclassified trip', async () => {
-  const { core } = await renderTrackingApp();
+  const { core, services } = await renderTrackingApp();
 
-  await act(() => deliverFixes(core, buildRoadTrack([driveTo(2_000, 15), stopForMinutes(4)])));
+  await replayFixes(services, buildRoadTrack([driveTo(2_000, 15), stopForMinutes(4)]));
 
   expect(await screen.findByText('1.2 mi')).toBeOnTheScreen();
-  expect(await findVisibleTrips(core)).toMatchObject([
+  expect(await readTrips(core)).toMatchObject([
     { status: 'unclassified', legs: [{ miles: '1.24' }] },
   ]);
 });
@@ -52,28 +58,29 @@ test('check 6: a 6-minute stop and duplicate events at the start give one trip w
     driveTo(5_000),
     stopForMinutes(11),
   ]);
+  const locationTask = services.location.getTaskHandlers();
 
   await act(async () => {
     for (const fix of fixes.slice(0, 4)) {
       services.clock.setTimestamp(fix.timestamp);
-      await Promise.all([core.tracker.handleFixes([fix]), core.tracker.handleFixes([fix, fix])]);
+      await Promise.all([locationTask.handleFixes([fix]), locationTask.handleFixes([fix, fix])]);
     }
-    await deliverFixes(core, fixes.slice(4));
   });
+  await replayFixes(services, fixes.slice(4));
 
   expect(await screen.findByText('3.1 mi')).toBeOnTheScreen();
-  expect(getLegMiles(await findVisibleTrips(core))).toEqual([['1.24', '1.86']]);
+  expect(getLegMiles(await readTrips(core))).toEqual([['1.24', '1.86']]);
 });
 
 test('check 7: a drive of 0.2 mi with a minimum of 0.3 saves no trip', async () => {
-  const { core } = await renderTrackingApp();
+  const { core, services } = await renderTrackingApp();
   const fixes = buildRoadTrack([driveTo(0.2 * METERS_PER_MILE), stopForMinutes(11)]);
 
-  await act(() => deliverFixes(core, fixes.slice(0, 5)));
-  await screen.findByRole('button', { name: 'Stop' });
-  await act(() => deliverFixes(core, fixes.slice(5)));
+  await replayFixes(services, fixes.slice(0, 5));
+  await findButton('Stop');
+  await replayFixes(services, fixes.slice(5));
 
-  await screen.findByRole('button', { name: 'Start now' });
+  await findButton('Start now');
   expect(screen.getByText('No trips to classify')).toBeOnTheScreen();
   expect(await core.database.trips.countTrips({ statuses: ['recording', 'unclassified'] })).toBe(0);
 });
@@ -83,16 +90,14 @@ test('check 8: a trip in work hours is business, and one at 19:00 stays unclassi
   await enableMondayWorkHours(app);
   await goBack();
 
-  await act(() =>
-    deliverFixes(app.core, [
-      ...buildRoadTrack([driveTo(2_000), stopForMinutes(4)], MONDAY_10_00),
-      ...buildRoadTrack([driveTo(5_000), stopForMinutes(4)], MONDAY_19_00, 2_000),
-    ]),
-  );
+  await replayFixes(app.services, [
+    ...buildRoadTrack([driveTo(2_000), stopForMinutes(4)], MONDAY_10_00),
+    ...buildRoadTrack([driveTo(5_000), stopForMinutes(4)], MONDAY_19_00, 2_000),
+  ]);
 
   expect(await screen.findByText('1.9 mi')).toBeOnTheScreen();
   expect(screen.queryByText('1.2 mi')).not.toBeOnTheScreen();
-  expect(await findVisibleTrips(app.core)).toMatchObject([
+  expect(await readTrips(app.core)).toMatchObject([
     { status: 'business', classifiedBy: 'workHours' },
     { status: 'unclassified', classifiedBy: null },
   ]);
@@ -112,11 +117,12 @@ test('check 9: a trip in work hours that ends at Home, whose default is personal
   await pressButton(user, 'Save');
   await waitForRoute('NamedLocations');
 
-  await act(() =>
-    deliverFixes(core, buildRoadTrack([driveTo(100), stopForMinutes(4)], MONDAY_10_00, 3_000)),
+  await replayFixes(
+    app.services,
+    buildRoadTrack([driveTo(100), stopForMinutes(4)], MONDAY_10_00, 3_000),
   );
 
-  expect(await findVisibleTrips(core)).toMatchObject([
+  expect(await readTrips(core)).toMatchObject([
     { status: 'personal', classifiedBy: 'namedLocation', legs: [{ end: { label: 'Home' } }] },
   ]);
 });

@@ -1,14 +1,16 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { classifyTrips } from '../../src/operations/classifyTrips';
 import { buildTrip } from '../helpers/buildTrip';
-import { fillField, pressButton } from '../helpers/formControls';
+import { mockErrorLog } from '../helpers/expectedErrors';
+import { fillField, findButton, pressButton } from '../helpers/formControls';
 import { getCurrentRoute, openRoute, waitForRoute } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
+import { simulateDiskError } from '../helpers/sqlStatements';
 
 const SEARCH_LABEL = 'Search by client, property, place or note';
 const TRIPS = [
   buildTrip({
-    id: 'owed',
+    id: 'part-paid',
     date: '2026-03-09',
     miles: '12.4',
     status: 'business',
@@ -114,9 +116,9 @@ test('scrolling to the end loads the next page', async () => {
     ...Array.from({ length: 45 }, () => buildTrip({ status: 'personal' })),
     TRIPS[3],
   ]);
-  const list = await screen.findByTestId('trip-list');
+  await screen.findAllByText('418 Alder Court');
 
-  await fireEvent.scroll(list, {
+  await fireEvent.scroll(screen.getByTestId('trip-list'), {
     nativeEvent: {
       contentOffset: { x: 0, y: 4_000 },
       contentSize: { width: 400, height: 4_900 },
@@ -133,14 +135,14 @@ test('a row opens its trip', async () => {
   await pressButton(user, /^Alder/);
 
   await waitForRoute('TripDetail');
-  expect(getCurrentRoute().params).toEqual({ tripId: 'owed' });
+  expect(getCurrentRoute().params).toEqual({ tripId: 'part-paid' });
 });
 
 test('a month’s totals follow a change to a trip', async () => {
   const { core } = await renderAllTrips();
   await screen.findByText('Alder');
 
-  await act(() => classifyTrips(core, ['owed'], 'personal'));
+  await act(() => classifyTrips(core, ['part-paid'], 'personal'));
 
   expect(await screen.findByRole('heading', { name: 'March, 22.4 mi, $0.00' })).toBeVisible();
 });
@@ -176,12 +178,10 @@ test('changing the search clears the selection', async () => {
 
 test('a failed read can be retried', async () => {
   const { services, user } = await renderApp({ trips: TRIPS });
-  jest.spyOn(services.logger, 'logError').mockImplementation();
-  services.sqlite.onStatement = () => {
-    throw new Error('disk I/O error');
-  };
+  mockErrorLog(services);
+  simulateDiskError(services);
   await openRoute('AllTrips');
-  const retryButton = await screen.findByRole('button', { name: /Retry|Try again/ });
+  const retryButton = await findButton('Retry');
   services.sqlite.onStatement = null;
 
   await user.press(retryButton);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildTrip } from '../helpers/buildTrip';
-import { createAppServices } from '../helpers/createAppServices';
-import { pressButton } from '../helpers/formControls';
+import { createServicesOnDate } from '../helpers/createAppServices';
+import { findButton, pressButton } from '../helpers/formControls';
 import { renderApp } from '../helpers/renderApp';
 
 const TRIPS = [
@@ -10,9 +10,7 @@ const TRIPS = [
 ];
 
 function renderOnDate(date, route) {
-  const services = createAppServices();
-  services.clock.setTimestamp(Date.parse(`${date}T15:00:00-06:00`));
-  return renderApp({ services, trips: TRIPS, route });
+  return renderApp({ services: createServicesOnDate(date), trips: TRIPS, route });
 }
 
 test('in January, All Trips opens with last year’s trips too', async () => {
@@ -38,5 +36,5 @@ test.each([
 test('a form in January suggests December’s client', async () => {
   await renderOnDate('2027-01-09', 'ManualTrip');
 
-  expect(await screen.findByRole('button', { name: 'Sample Buyer' })).toBeOnTheScreen();
+  expect(await findButton('Sample Buyer')).toBeOnTheScreen();
 });

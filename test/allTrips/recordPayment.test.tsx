@@ -1,8 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildTrip } from '../helpers/buildTrip';
+import { mockErrorLog } from '../helpers/expectedErrors';
 import { fillField, pressButton } from '../helpers/formControls';
 import { pickDateTime, pressDialogButton, waitForRoute } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
+import { simulateFullDisk } from '../helpers/sqlStatements';
 
 // Each is worth $7.25.
 const TRIPS = ['2026-01-05', '2026-02-05', '2026-03-05'].map((date) =>
@@ -22,7 +24,7 @@ async function findReimbursedAmounts(core) {
   return (await core.database.trips.findByIds(TRIP_IDS)).map((trip) => trip.reimbursedAmount);
 }
 
-test('previews the spread as the amount is typed', async () => {
+test('previews the allocation to trips as the amount is typed', async () => {
   await enterPayment('$10');
 
   expect(await screen.findByText('Jan 5, 2026 · Paid in full')).toBeVisible();
@@ -84,10 +86,8 @@ test('refuses an amount above the outstanding total, with both figures', async (
 
 test('a failed write changes no trip and keeps the form', async () => {
   const { core, services, user } = await enterPayment('10');
-  jest.spyOn(services.logger, 'logError').mockImplementation();
-  services.sqlite.onStatement = (sql) => {
-    if (sql.startsWith('INSERT')) throw new Error('database or disk is full');
-  };
+  mockErrorLog(services);
+  simulateFullDisk(services);
 
   await pressButton(user, 'Record payment');
 
@@ -96,7 +96,7 @@ test('a failed write changes no trip and keeps the form', async () => {
   expect(await findReimbursedAmounts(core)).toEqual([null, null, null]);
 });
 
-test('says so when the selected trips have nothing outstanding', async () => {
+test('shows the empty state when the selected trips have nothing outstanding', async () => {
   const trip = buildTrip({ status: 'personal' });
 
   await renderApp({ trips: [trip], route: 'RecordPayment', params: { tripIds: [trip.id] } });

@@ -7,14 +7,18 @@ import { undoImport } from '../../src/operations/undoImport';
 import { buildNamedLocation } from '../helpers/buildNamedLocation';
 import { buildTrip } from '../helpers/buildTrip';
 import { buildVehicle } from '../helpers/buildVehicle';
-import { closeTestCore, createTestCore, createTestServices } from '../helpers/createTestCore';
+import {
+  closeTestCore,
+  createCoreWithData,
+  createTestCore,
+  createTestServices,
+} from '../helpers/createTestCore';
 import { failNextStatement, isWriteStatement } from '../helpers/sqlStatements';
-import { importCsv, previewCsv, readFixture } from '../import/importHelpers';
 import { readAllData } from '../helpers/storedData';
+import { importCsv, previewCsv, readFixture } from '../import/importHelpers';
 import {
   buildRoute,
-  createBackupOf,
-  createCoreWith,
+  createBackupFile,
   LATER_DATE,
   previewFile,
   restoreFile,
@@ -43,13 +47,13 @@ const OPERATIONS = Object.entries({
 
 async function prepareScenario(prepareOperation) {
   const backupTrip = buildTrip();
-  const path = await createBackupOf({
+  const path = await createBackupFile({
     trips: [backupTrip],
     routes: [buildRoute(backupTrip)],
     vehicles: [buildVehicle()],
   });
   const trips = [buildTrip(), buildTrip({ date: LATER_DATE })];
-  const { core, services } = await createCoreWith({
+  const { core, services } = await createCoreWithData({
     trips,
     routes: trips.map(buildRoute),
     namedLocations: [buildNamedLocation()],
@@ -118,8 +122,8 @@ test.each(OPERATIONS)(
 );
 
 test('a read during a restore that fails sees only the old data', async () => {
-  const path = await createBackupOf({ trips: [buildTrip(), buildTrip()] });
-  const { core, services } = await createCoreWith({ trips: [buildTrip()] });
+  const path = await createBackupFile({ trips: [buildTrip(), buildTrip()] });
+  const { core, services } = await createCoreWithData({ trips: [buildTrip()] });
   const preview = await previewFile(core, path);
   failNextStatement(services, /^COMMIT/);
   let tripCount;

@@ -1,10 +1,13 @@
 import { copyFileSync, statSync } from 'node:fs';
 import { basename, join } from 'node:path';
-import { storeSampleData } from '../../dev/sample/storeSampleData';
 import { createBackup } from '../../src/backup/createBackup';
 import { previewRestore } from '../../src/backup/previewRestore';
 import { restoreBackup } from '../../src/backup/restoreBackup';
-import { closeTestCore, createTemporaryDirectory, createTestCore } from '../helpers/createTestCore';
+import {
+  closeTestCore,
+  createCoreWithData,
+  createTemporaryDirectory,
+} from '../helpers/createTestCore';
 
 /** A date after the test clock, and so after each backup. */
 export const LATER_DATE = '2026-03-11';
@@ -19,12 +22,6 @@ export function buildRoute(trip) {
   };
 }
 
-export async function createCoreWith(data) {
-  const phone = await createTestCore();
-  await storeSampleData(phone.core, data);
-  return phone;
-}
-
 /** Backs up `core`, and returns the path of a copy outside the app's directories. */
 export async function saveBackup(core) {
   const { uri } = await createBackup(core);
@@ -34,8 +31,8 @@ export async function saveBackup(core) {
 }
 
 /** Returns the path of a backup of `data` from another phone. No core may be open. */
-export async function createBackupOf(data) {
-  const { core } = await createCoreWith(data);
+export async function createBackupFile(data) {
+  const { core } = await createCoreWithData(data);
   const path = await saveBackup(core);
   await closeTestCore(core);
   return path;

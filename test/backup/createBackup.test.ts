@@ -3,11 +3,12 @@ import { basename, dirname } from 'node:path';
 import { createBackup } from '../../src/backup/createBackup';
 import { INITIAL_TRACKER_STATE } from '../../src/domain/trackerState';
 import { buildTrip } from '../helpers/buildTrip';
+import { createCoreWithData, createTestCore } from '../helpers/createTestCore';
 import { failNextStatement, hasStoredText } from '../helpers/sqlStatements';
-import { createCoreWith, saveBackup } from './backupHelpers';
+import { saveBackup } from './backupHelpers';
 
 test('names the file after the local date', async () => {
-  const { core } = await createCoreWith({});
+  const { core } = await createTestCore();
 
   expect(basename(await saveBackup(core))).toBe('Mileage Backup 2026-03-10.mileagebackup');
 });
@@ -17,7 +18,7 @@ test('omits a deleted trip', async () => {
     buildTrip({ id: 'a', clientName: 'Deleted Buyer' }),
     buildTrip({ clientName: 'Sample Buyer' }),
   ];
-  const { core } = await createCoreWith({ trips });
+  const { core } = await createCoreWithData({ trips });
   await core.database.trips.replaceTrips(['a'], () => []);
 
   const path = await saveBackup(core);
@@ -27,7 +28,7 @@ test('omits a deleted trip', async () => {
 });
 
 test('omits the tracker state and its raw points', async () => {
-  const { core } = await createCoreWith({});
+  const { core } = await createTestCore();
   const point = { lat: 33.987654, lng: -96.8, timestamp: 1, accuracyMeters: 5, speedMps: 0 };
   await core.database.pointChunks.saveChunk({ legId: 'leg', chunkIndex: 0, points: [point] });
   await core.database.trackerState.saveState({ ...INITIAL_TRACKER_STATE, parkedPoint: point });
@@ -39,7 +40,9 @@ test('omits the tracker state and its raw points', async () => {
 });
 
 test('reports increasing progress up to 1', async () => {
-  const { core } = await createCoreWith({ trips: Array.from({ length: 600 }, () => buildTrip()) });
+  const { core } = await createCoreWithData({
+    trips: Array.from({ length: 600 }, () => buildTrip()),
+  });
   const fractions = [];
 
   await createBackup(core, (fraction) => fractions.push(fraction));
@@ -48,7 +51,7 @@ test('reports increasing progress up to 1', async () => {
 });
 
 test('leaves no partial file on a full disk', async () => {
-  const { core, services } = await createCoreWith({});
+  const { core, services } = await createTestCore();
   failNextStatement(services, /manifest/);
 
   await expect(createBackup(core)).rejects.toThrow('disk is full');

@@ -8,14 +8,15 @@ import { DEFAULT_SETTINGS } from '../../src/domain/settings';
 import { buildNamedLocation } from '../helpers/buildNamedLocation';
 import { buildTrip } from '../helpers/buildTrip';
 import { buildVehicle } from '../helpers/buildVehicle';
+import { createCoreWithData } from '../helpers/createTestCore';
 import { hasStoredText } from '../helpers/sqlStatements';
 import { readTrips } from '../helpers/storedData';
-import { createCoreWith, restoreFile, saveBackup } from './backupHelpers';
+import { restoreFile, saveBackup } from './backupHelpers';
 
 const position = { lat: 33.987654, lng: -96.123456 };
 
-async function createUsedCore() {
-  const phone = await createCoreWith({
+async function createPopulatedCore() {
+  const phone = await createCoreWithData({
     trips: Array.from({ length: 100 }, () =>
       buildTrip({ clientName: 'Sample Buyer', end: { position } }),
     ),
@@ -31,7 +32,7 @@ async function createUsedCore() {
 }
 
 test('leaves only the built-in purposes and the bundled rates', async () => {
-  const { core } = await createUsedCore();
+  const { core } = await createPopulatedCore();
 
   await deleteAllData(core);
 
@@ -46,7 +47,7 @@ test('leaves only the built-in purposes and the bundled rates', async () => {
 });
 
 test('leaves no name or coordinate in the database file or its WAL', async () => {
-  const { core, services } = await createUsedCore();
+  const { core, services } = await createPopulatedCore();
   const privateTexts = ['Sample Buyer', 'Sample Agent', 'Sign shop', '987654', '33987:-96124'];
   const findStoredTexts = () =>
     privateTexts.filter((text) => hasStoredText(services.sqlite.databasePath, text));
@@ -58,7 +59,7 @@ test('leaves no name or coordinate in the database file or its WAL', async () =>
 });
 
 test('removes exported files and the Undo copy', async () => {
-  const { core, services } = await createUsedCore();
+  const { core, services } = await createPopulatedCore();
   await restoreFile(core, await saveBackup(core));
 
   await deleteAllData(core);
@@ -72,7 +73,7 @@ test('removes exported files and the Undo copy', async () => {
 });
 
 test('cancels reminders', async () => {
-  const { core, services } = await createUsedCore();
+  const { core, services } = await createPopulatedCore();
   await services.notifier.scheduleNotification({
     id: 'trip-a',
     title: '',

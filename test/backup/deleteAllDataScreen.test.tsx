@@ -1,17 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import { buildTrip } from '../helpers/buildTrip';
-import { fillField, pressButton } from '../helpers/formControls';
+import { mockErrorLog } from '../helpers/expectedErrors';
+import { fillField, findButton, pressButton } from '../helpers/formControls';
 import { pressDialogButton } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
 import { failNextStatement } from '../helpers/sqlStatements';
 import { readTrips } from '../helpers/storedData';
 
-function renderScreen() {
+function renderDeleteAllData() {
   return renderApp({ route: 'DeleteAllData', trips: [buildTrip()] });
 }
 
-test.each(['DELET', 'delete'])('stays disabled after typing %s', async (text) => {
-  const { user } = await renderScreen();
+test.each(['DELET', 'delete'])('the Delete button stays disabled after typing %s', async (text) => {
+  const { user } = await renderDeleteAllData();
 
   await fillField(user, 'Type DELETE', text);
 
@@ -20,27 +21,27 @@ test.each(['DELET', 'delete'])('stays disabled after typing %s', async (text) =>
 });
 
 test('deletes the log after DELETE is typed, and returns to onboarding', async () => {
-  const { core, user } = await renderScreen();
+  const { core, user } = await renderDeleteAllData();
 
   await fillField(user, 'Type DELETE', 'DELETE ');
   await pressButton(user, 'Delete all data');
 
   await screen.findByText('All data deleted');
-  expect(screen.getByRole('button', { name: 'Get started' })).toBeVisible();
+  expect(await findButton('Get started')).toBeVisible();
   expect(await readTrips(core)).toEqual([]);
 });
 
 test('offers a backup first', async () => {
-  const { user } = await renderScreen();
+  const { user } = await renderDeleteAllData();
 
   await pressButton(user, 'Back up first');
 
-  expect(await screen.findByRole('button', { name: 'Back up now' })).toBeVisible();
+  expect(await findButton('Back up now')).toBeVisible();
 });
 
 test('reports a failure and keeps the log', async () => {
-  const { core, services, user } = await renderScreen();
-  jest.spyOn(services.logger, 'logError').mockImplementation();
+  const { core, services, user } = await renderDeleteAllData();
+  mockErrorLog(services);
   failNextStatement(services, /^COMMIT/);
 
   await fillField(user, 'Type DELETE', 'DELETE');

@@ -7,7 +7,8 @@ import { closeTestCore, TEST_TIMESTAMP } from '../helpers/createTestCore';
 import { deliverFixes } from '../helpers/deliverFixes';
 import { failNextStatement, hasStoredText } from '../helpers/sqlStatements';
 import { readAllData } from '../helpers/storedData';
-import { createBackupOf, createCoreWith, restoreFile, saveBackup } from './backupHelpers';
+import { createTrackingCore } from '../tracking/trackerHelpers';
+import { createBackupFile, restoreFile, saveBackup } from './backupHelpers';
 
 const { home, gym, signShop } = SAMPLE_PLACES;
 const FIXES = buildTrack(home.position, TEST_TIMESTAMP + MINUTE_MS, [
@@ -24,10 +25,6 @@ const INTERRUPTIONS = [
   ['the second leg', STOP_INDEX + 8 * FIXES_PER_MINUTE],
 ];
 
-function createTrackingCore() {
-  return createCoreWith({ settings: { autoTracking: true } });
-}
-
 async function readLog(core) {
   const { trips, routes } = await readAllData(core);
   return { trips, routes };
@@ -43,22 +40,25 @@ async function recordReferenceLog() {
   return log;
 }
 
-test.each(INTERRUPTIONS)('a drive survives a restore during %s', async (_name, fixIndex) => {
-  const expectedLog = await recordReferenceLog();
-  const path = await createBackupOf({});
-  const { core } = await createTrackingCore();
-  await deliverFixes(core, FIXES.slice(0, fixIndex));
+test.each(INTERRUPTIONS)(
+  'a drive is recorded in full despite a restore during %s',
+  async (_name, fixIndex) => {
+    const expectedLog = await recordReferenceLog();
+    const path = await createBackupFile({});
+    const { core } = await createTrackingCore();
+    await deliverFixes(core, FIXES.slice(0, fixIndex));
 
-  await restoreFile(core, path);
-  await deliverFixes(core, FIXES.slice(fixIndex));
+    await restoreFile(core, path);
+    await deliverFixes(core, FIXES.slice(fixIndex));
 
-  expect(await readLog(core)).toEqual(expectedLog);
-});
+    expect(await readLog(core)).toEqual(expectedLog);
+  },
+);
 
 test.each(INTERRUPTIONS)(
   'a drive survives the undo of a restore during %s',
   async (_name, fixIndex) => {
-    const path = await createBackupOf({});
+    const path = await createBackupFile({});
     const { core } = await createTrackingCore();
     await deliverFixes(core, FIXES.slice(0, fixIndex));
     await restoreFile(core, path);

@@ -7,11 +7,11 @@ import { splitTrip } from '../../src/operations/splitTrip';
 import { buildMultiLegTrip } from '../helpers/buildMultiLegTrip';
 import { buildTrip } from '../helpers/buildTrip';
 import { buildVehicle } from '../helpers/buildVehicle';
+import { createCoreWithData, createTestCore } from '../helpers/createTestCore';
 import { readAllData, readTrips } from '../helpers/storedData';
 import {
   buildRoute,
-  createBackupOf,
-  createCoreWith,
+  createBackupFile,
   LATER_DATE,
   previewFile,
   restoreFile,
@@ -23,9 +23,9 @@ const earlierTrip = buildTrip({ id: 'earlier', date: '2026-03-02' });
 const laterTrip = buildTrip({ id: 'later', date: LATER_DATE });
 
 test('replaces earlier trips and keeps later ones, each with its route', async () => {
-  const path = await createBackupOf({ trips: [backupTrip], routes: [buildRoute(backupTrip)] });
+  const path = await createBackupFile({ trips: [backupTrip], routes: [buildRoute(backupTrip)] });
   const trips = [earlierTrip, laterTrip];
-  const { core } = await createCoreWith({ trips, routes: trips.map(buildRoute) });
+  const { core } = await createCoreWithData({ trips, routes: trips.map(buildRoute) });
 
   await restoreFile(core, path);
 
@@ -36,9 +36,9 @@ test('replaces earlier trips and keeps later ones, each with its route', async (
 });
 
 test('keeps the purpose and the vehicle of a later trip', async () => {
-  const path = await createBackupOf({ trips: [backupTrip], vehicles: [buildVehicle()] });
+  const path = await createBackupFile({ trips: [backupTrip], vehicles: [buildVehicle()] });
   const purpose = { id: 'closing', label: 'Closing', builtIn: false, isArchived: false, sort: 10 };
-  const { core } = await createCoreWith({
+  const { core } = await createCoreWithData({
     trips: [{ ...laterTrip, purposeId: 'closing' }],
     purposes: [purpose],
     vehicles: [buildVehicle({ id: 'pickup', name: 'Pickup' })],
@@ -53,8 +53,8 @@ test('keeps the purpose and the vehicle of a later trip', async () => {
 });
 
 test('keeps a trip that was stored between the preview and the confirmation', async () => {
-  const path = await createBackupOf({ trips: [backupTrip] });
-  const { core } = await createCoreWith({});
+  const path = await createBackupFile({ trips: [backupTrip] });
+  const { core } = await createTestCore();
   const preview = await previewFile(core, path);
   await core.database.trips.insertTrips([laterTrip]);
 
@@ -64,8 +64,8 @@ test('keeps a trip that was stored between the preview and the confirmation', as
 });
 
 test('keeps a trip that is stored during the restore', async () => {
-  const path = await createBackupOf({ trips: [backupTrip] });
-  const { core } = await createCoreWith({});
+  const path = await createBackupFile({ trips: [backupTrip] });
+  const { core } = await createTestCore();
   let write;
 
   await restoreBackup(core, await previewFile(core, path), () => {
@@ -77,7 +77,9 @@ test('keeps a trip that is stored during the restore', async () => {
 });
 
 test('counts a trip once after it was merged with a later one', async () => {
-  const { core } = await createCoreWith({ trips: [buildTrip({ id: 'a', startTime: '14:00' })] });
+  const { core } = await createCoreWithData({
+    trips: [buildTrip({ id: 'a', startTime: '14:00' })],
+  });
   const path = await saveBackup(core);
   await core.database.trips.insertTrips([buildTrip({ id: 'b', startTime: '15:30', miles: '7' })]);
   await mergeTrips(core, ['a', 'b'], {});
@@ -89,7 +91,7 @@ test('counts a trip once after it was merged with a later one', async () => {
 
 test('counts a trip once after it was split', async () => {
   const trip = buildMultiLegTrip();
-  const { core } = await createCoreWith({ trips: [trip] });
+  const { core } = await createCoreWithData({ trips: [trip] });
   const path = await saveBackup(core);
   await splitTrip(core, trip.id, 1);
 
@@ -99,8 +101,8 @@ test('counts a trip once after it was split', async () => {
 });
 
 test('restores a trip that was recording on another phone as unclassified', async () => {
-  const path = await createBackupOf({ trips: [{ ...backupTrip, status: 'recording' }] });
-  const { core } = await createCoreWith({});
+  const path = await createBackupFile({ trips: [{ ...backupTrip, status: 'recording' }] });
+  const { core } = await createTestCore();
 
   await restoreFile(core, path);
 
@@ -114,8 +116,8 @@ test('restores the settings, except those that need permission or consent on thi
     autoTracking: true,
     autoNameStops: true,
   };
-  const path = await createBackupOf({ settings });
-  const { core } = await createCoreWith({});
+  const path = await createBackupFile({ settings });
+  const { core } = await createTestCore();
 
   await restoreFile(core, path);
 
@@ -129,7 +131,7 @@ test('restores the settings, except those that need permission or consent on thi
 });
 
 test('restores spot labels', async () => {
-  const { core } = await createCoreWith({});
+  const { core } = await createTestCore();
   const position = { lat: 33.15, lng: -96.82 };
   await core.database.spotLabels.saveLabel(position, 'Sign shop');
   const path = await saveBackup(core);
@@ -141,10 +143,10 @@ test('restores spot labels', async () => {
 });
 
 test('replaces an outdated rate of the backup with the bundled one', async () => {
-  const path = await createBackupOf({
+  const path = await createBackupFile({
     ratePeriods: [{ ...BUNDLED_RATE_PERIODS[0], centsPerMile: '40' }],
   });
-  const { core } = await createCoreWith({});
+  const { core } = await createTestCore();
 
   await restoreFile(core, path);
 
@@ -152,8 +154,8 @@ test('replaces an outdated rate of the backup with the bundled one', async () =>
 });
 
 test('a subscription from before the restore follows later edits', async () => {
-  const path = await createBackupOf({ trips: [backupTrip] });
-  const { core } = await createCoreWith({});
+  const path = await createBackupFile({ trips: [backupTrip] });
+  const { core } = await createTestCore();
   const businessTrips = core.database.trips.observeTrips({
     statuses: ['business'],
     order: 'newestFirst',
@@ -167,9 +169,9 @@ test('a subscription from before the restore follows later edits', async () => {
 });
 
 test('refuses a preview whose file has been replaced', async () => {
-  const firstPath = await createBackupOf({ trips: [backupTrip] });
-  const secondPath = await createBackupOf({ trips: [earlierTrip] });
-  const { core } = await createCoreWith({});
+  const firstPath = await createBackupFile({ trips: [backupTrip] });
+  const secondPath = await createBackupFile({ trips: [earlierTrip] });
+  const { core } = await createTestCore();
   const firstPreview = await previewFile(core, firstPath);
   await previewFile(core, secondPath);
 

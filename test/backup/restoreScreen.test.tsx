@@ -1,18 +1,19 @@
 import { truncateSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
 import { buildTrip } from '../helpers/buildTrip';
+import { mockErrorLog } from '../helpers/expectedErrors';
 import { pressButton } from '../helpers/formControls';
 import { openRoute, pressDialogButton } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
 import { failNextStatement } from '../helpers/sqlStatements';
 import { readTrips } from '../helpers/storedData';
-import { createBackupOf, LATER_DATE } from './backupHelpers';
+import { createBackupFile, LATER_DATE } from './backupHelpers';
 
 const backupTrips = [buildTrip(), buildTrip(), buildTrip({ status: 'business', miles: '12.4' })];
 const phoneTrips = [buildTrip({ date: '2026-03-02' }), buildTrip({ date: LATER_DATE })];
 
 async function renderWithBackup(options = { route: 'Restore', trips: phoneTrips }) {
-  const path = await createBackupOf({ trips: backupTrips, settings: { onboarded: true } });
+  const path = await createBackupFile({ trips: backupTrips, settings: { onboarded: true } });
   const app = await renderApp(options);
   app.services.files.pickedPath = path;
   return app;
@@ -82,7 +83,7 @@ test('names the cause of a refusal and offers another file', async () => {
 
 test('keeps the preview after a full disk, so that the restore can be retried', async () => {
   const { services, user } = await renderWithBackup();
-  jest.spyOn(services.logger, 'logError').mockImplementation();
+  mockErrorLog(services);
   failNextStatement(services, /^COMMIT/);
   await completeRestore(user);
   expect((await pressDialogButton(services, 'OK')).message).toContain('out of storage');

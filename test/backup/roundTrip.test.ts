@@ -70,7 +70,7 @@ async function computeYearlyTotals(core, years) {
   return yearlyTotals;
 }
 
-test('any data survives a backup and a restore, onto an empty or an unchanged phone', async () => {
+test('a backup restores any data unchanged, onto an empty or an unchanged phone', async () => {
   const { core } = await createTestCore();
 
   const property = fc.asyncProperty(dataArbitrary, fc.boolean(), async (data, isPhoneEmpty) => {

@@ -4,27 +4,21 @@ import { classifyTrips } from '../../src/operations/classifyTrips';
 import { buildNamedLocation } from '../helpers/buildNamedLocation';
 import { buildTrip } from '../helpers/buildTrip';
 import { buildVehicle } from '../helpers/buildVehicle';
-import { closeTestCore, createTestCore } from '../helpers/createTestCore';
+import { closeTestCore, createCoreWithData, createTestCore } from '../helpers/createTestCore';
 import { failNextStatement } from '../helpers/sqlStatements';
 import { readAllData, readTrips } from '../helpers/storedData';
-import {
-  buildRoute,
-  createBackupOf,
-  createCoreWith,
-  LATER_DATE,
-  restoreFile,
-} from './backupHelpers';
+import { buildRoute, createBackupFile, LATER_DATE, restoreFile } from './backupHelpers';
 
 const earlierTrip = buildTrip({ id: 'earlier', date: '2026-03-02' });
 const laterTrip = buildTrip({ id: 'later', date: LATER_DATE });
 
 async function createRestoredCore() {
-  const path = await createBackupOf({
+  const path = await createBackupFile({
     trips: [buildTrip({ id: 'backup' })],
     vehicles: [buildVehicle(), buildVehicle({ id: 'pickup', name: 'Pickup', sort: 1 })],
     settings: { defaultVehicleId: 'pickup' },
   });
-  const phone = await createCoreWith({
+  const phone = await createCoreWithData({
     trips: [earlierTrip, laterTrip],
     routes: [buildRoute(earlierTrip)],
     namedLocations: [buildNamedLocation()],
@@ -70,14 +64,14 @@ test('keeps an edit to a trip of this phone, and drops an edited trip of the bac
   ]);
 });
 
-test('can be used once', async () => {
+test('rejects a second undo', async () => {
   const { core } = await createRestoredCore();
   await undoRestore(core);
 
   await expect(undoRestore(core)).rejects.toThrow('no restore to undo');
 });
 
-test('ends at the next launch, which deletes the copy', async () => {
+test('is unavailable after a relaunch, which deletes its snapshot', async () => {
   const { core, services } = await createRestoredCore();
   expect(existsSync(services.sqlite.getSnapshotPath('undo-a'))).toBe(true);
   await closeTestCore(core);
@@ -88,7 +82,7 @@ test('ends at the next launch, which deletes the copy', async () => {
   expect(existsSync(services.sqlite.getSnapshotPath('undo-a'))).toBe(false);
 });
 
-test('survives a second restore that fails', async () => {
+test('stays available after a second restore fails', async () => {
   const { core, services, path, previousData } = await createRestoredCore();
   failNextStatement(services, /^COMMIT/);
   await expect(restoreFile(core, path)).rejects.toThrow('disk is full');

@@ -5,8 +5,12 @@ import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { describeStoredSchemas, readStoredRecords } from '../../dev/node/storedFormat';
 import { FORMAT_VERSION } from '../../src/database/formatVersion';
-import { createCoreWith, restoreFile } from '../backup/backupHelpers';
-import { createTemporaryDirectory, createTestServices } from '../helpers/createTestCore';
+import { restoreFile } from '../backup/backupHelpers';
+import {
+  createCoreWithData,
+  createTemporaryDirectory,
+  createTestServices,
+} from '../helpers/createTestCore';
 import { openTestDatabase } from '../helpers/openTestDatabase';
 
 const VERSIONS = Array.from({ length: FORMAT_VERSION }, (_, index) => index + 1);
@@ -38,7 +42,9 @@ test.each(VERSIONS)('a backup of format %i restores with every record', async (v
   writeFileSync(path, readFixture(version, 'backup'));
   const expected = readExpectedRecords(version);
   const { onboarded, autoTracking, autoNameStops } = expected.settings[0];
-  const { core } = await createCoreWith({ settings: { onboarded, autoTracking, autoNameStops } });
+  const { core } = await createCoreWithData({
+    settings: { onboarded, autoTracking, autoNameStops },
+  });
 
   await restoreFile(core, path);
 

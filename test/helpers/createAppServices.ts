@@ -13,3 +13,10 @@ export function createAppServices() {
     links: { openUrl: jest.fn().mockResolvedValue(undefined) },
   };
 }
+
+/** Returns `createAppServices()` with the clock at 3:00 PM on `date`. */
+export function createServicesOnDate(date) {
+  const services = createAppServices();
+  services.clock.setTimestamp(Date.parse(`${date}T15:00:00-06:00`));
+  return services;
+}

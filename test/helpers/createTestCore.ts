@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createNodeServices } from '../../dev/node/createNodeServices';
+import { storeSampleData } from '../../dev/sample/storeSampleData';
 import { createCore } from '../../src/app/createCore';
 
 /** Tuesday, March 10, 2026, 3:00 PM at UTC-6. The rate is 72.5 cents. */
@@ -36,6 +37,13 @@ export function createTestServices() {
 export async function createTestCore(services = createTestServices()) {
   const core = await createCore(services);
   openCores.add(core);
+  return { core, services };
+}
+
+/** Returns `createTestCore()` with `data` stored. `data` is the argument of `storeSampleData`. */
+export async function createCoreWithData(data) {
+  const { core, services } = await createTestCore();
+  await storeSampleData(core, data);
   return { core, services };
 }
 

@@ -1,7 +1,20 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+export function findButton(name) {
+  return screen.findByRole('button', { name });
+}
+
+/** Waits until the button is enabled, because a press on a disabled button is ignored silently. */
 export async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
+  await user.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+export async function pressButtons(user, ...names) {
+  for (const name of names) await pressButton(user, name);
+}
+
+export async function chooseRadio(user, name) {
+  await user.press(await screen.findByRole('radio', { name }));
 }
 
 /** Replaces the text of the field that has `label`. */
@@ -9,6 +22,7 @@ export async function fillField(user, label, text) {
   await user.paste(await screen.findByLabelText(label), text);
 }
 
+/** Finds the switch by `label`, because Testing Library's role query matches only the iOS switch. */
 export async function setSwitch(label, isOn) {
   await fireEvent(await screen.findByLabelText(label), 'valueChange', isOn);
 }

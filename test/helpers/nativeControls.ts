@@ -1,5 +1,6 @@
 // Operates the controls that the platform draws, which are absent from the rendered tree.
 import { act, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { navigationRef } from '../../src/app/navigationRef';
@@ -34,7 +35,12 @@ export async function pickDateTime({ DateTimePicker }, value) {
   await act(() => DateTimePicker.getOpenPicker().onConfirm(value));
 }
 
-/** Dispatches the action of the header's back button and of Android's back button. */
+/** Emits the event of Android's back button. iOS has no listener for it. */
+export async function pressHardwareBack() {
+  await act(() => DeviceEventEmitter.emit('hardwareBackPress', {}));
+}
+
+/** Dispatches the action of the header's back button. */
 export async function goBack() {
   await act(() => navigationRef.goBack());
 }

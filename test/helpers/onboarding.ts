@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton } from './formControls';
 import { createServicesWithPermissions } from './permissions';
 
 /** Waits for the onboarding step whose title matches `titlePattern`, and presses `buttonName`. */
 export async function answerOnboardingStep(user, titlePattern, buttonName) {
   await screen.findByRole('heading', { name: titlePattern });
-  await user.press(screen.getByRole('button', { name: buttonName }));
+  await pressButton(user, buttonName);
 }
 
 /** Declines every request. Location must not be granted, or there is one more step. */

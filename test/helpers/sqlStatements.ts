@@ -22,6 +22,20 @@ export function failNextStatement(services, pattern = WRITE_PATTERN) {
   };
 }
 
+/** Makes every write fail until `sqlite.onStatement` is reset. */
+export function simulateFullDisk(services) {
+  services.sqlite.onStatement = (sql) => {
+    if (isWriteStatement(sql)) throw new Error('database or disk is full');
+  };
+}
+
+/** Makes every read and write fail until `sqlite.onStatement` is reset. */
+export function simulateDiskError(services) {
+  services.sqlite.onStatement = () => {
+    throw new Error('disk I/O error');
+  };
+}
+
 /** Returns true if `text` occurs in the bytes of the database file or of its WAL. */
 export function hasStoredText(databasePath, text) {
   return [databasePath, `${databasePath}-wal`]

@@ -1,5 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { fillField, pressButton } from './formControls';
+import { fillField, findButton, pressButton, pressButtons } from './formControls';
 import { waitForRoute } from './nativeControls';
 import { renderApp } from './renderApp';
 import { readTrips } from './storedData';
@@ -12,7 +11,7 @@ export async function renderTripDetail(trip, options = {}) {
     params: { tripId: trip.id },
     ...options,
   });
-  await screen.findByRole('button', { name: 'Save' });
+  await findButton('Save');
   return app;
 }
 
@@ -30,17 +29,7 @@ export async function submitForm({ core, user }, buttonName = 'Save') {
 }
 
 export async function chooseTripAction(user, name) {
-  await pressButton(user, 'Trip actions');
-  await pressButton(user, name);
-}
-
-export async function chooseRadio(user, name) {
-  await user.press(await screen.findByRole('radio', { name }));
-}
-
-/** Finds the switch by label, because Testing Library's role query knows only the iOS switch. */
-export async function setSwitch(name, value) {
-  await fireEvent(await screen.findByLabelText(name), 'valueChange', value);
+  await pressButtons(user, 'Trip actions', name);
 }
 
 export async function fillManualTrip(user, miles = '12.4') {

@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { getFixturePath } from './importHelpers';
 
 function runImportPreview(fileName) {
-  return spawnSync('npm', ['run', '--silent', 'import:preview', '--', getFixturePath(fileName)], {
+  return spawnSync(process.execPath, ['--run', 'import:preview', '--', getFixturePath(fileName)], {
     encoding: 'utf8',
   });
 }

@@ -2,11 +2,13 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { screen } from '@testing-library/react-native';
 import { MAX_IMPORT_BYTES } from '../../src/domain/limits';
-import { readTrips } from '../helpers/storedData';
 import { buildTrip } from '../helpers/buildTrip';
-import { pressButton } from '../helpers/formControls';
+import { mockErrorLog } from '../helpers/expectedErrors';
+import { chooseRadio, findButton, pressButton } from '../helpers/formControls';
 import { getCurrentRoute, goBack, pressDialogButton } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
+import { simulateFullDisk } from '../helpers/sqlStatements';
+import { readTrips } from '../helpers/storedData';
 import { getFixturePath, importCsv, readFixture } from './importHelpers';
 
 async function chooseFixture(fileName, options = {}) {
@@ -14,10 +16,6 @@ async function chooseFixture(fileName, options = {}) {
   app.services.files.pickedPath = getFixturePath(fileName);
   await pressButton(app.user, 'Choose a CSV file');
   return app;
-}
-
-async function pressRadio(user, name) {
-  await user.press(await screen.findByRole('radio', { name }));
 }
 
 test('the preview shows the trips, miles, dates and deduction', async () => {
@@ -64,9 +62,9 @@ test('the screen shows progress and stays open during the write', async () => {
 
 test('a file without classifications is imported only after the user answers', async () => {
   const { core, user } = await chooseFixture('spreadsheet.csv');
-  expect(await screen.findByRole('button', { name: 'Import 3 trips' })).toBeDisabled();
+  expect(await findButton('Import 3 trips')).toBeDisabled();
 
-  await pressRadio(user, 'Business');
+  await chooseRadio(user, 'Business');
   await pressButton(user, 'Import 3 trips');
 
   await screen.findByText('Import complete');
@@ -77,10 +75,10 @@ test('the user maps columns that have unknown names', async () => {
   const { user } = await chooseFixture('unknownColumns.csv');
 
   await pressButton(user, 'Date, None');
-  await pressRadio(user, 'When');
+  await chooseRadio(user, 'When');
   await screen.findByText('Show us where to find the miles.');
   await pressButton(user, 'Miles, None');
-  await pressRadio(user, 'How far');
+  await chooseRadio(user, 'How far');
   await screen.findByText(/A date and miles are enough/);
   await pressButton(user, 'Preview trips');
 
@@ -91,7 +89,7 @@ test('the user switches ambiguous dates to day first', async () => {
   const { user } = await chooseFixture('quickbooks.csv');
 
   await pressButton(user, /^Dates.*Month first/);
-  await pressRadio(user, 'Day first');
+  await chooseRadio(user, 'Day first');
 
   expect(await screen.findByText('14.0 mi · May 8 – Sep 8, 2025')).toBeVisible();
 });
@@ -115,7 +113,7 @@ test('a file that was imported before has nothing to import', async () => {
   expect(screen.getByText('5 duplicates')).toBeVisible();
 });
 
-test('the user can keep a first vehicle from taking the existing trips', async () => {
+test('Leave vehicles out imports the trips and creates no vehicle', async () => {
   const { core, user } = await chooseFixture('quickbooks.csv', { trips: [buildTrip()] });
   await screen.findByText('Hatchback becomes your first vehicle');
 
@@ -128,15 +126,13 @@ test('the user can keep a first vehicle from taking the existing trips', async (
 
 test('a failed import says why and keeps the preview', async () => {
   const { services, user } = await chooseFixture('quickbooks.csv');
-  jest.spyOn(services.logger, 'logError').mockImplementation();
-  services.sqlite.onStatement = (sql) => {
-    if (sql.startsWith('INSERT')) throw new Error('database or disk is full');
-  };
+  mockErrorLog(services);
+  simulateFullDisk(services);
 
   await pressButton(user, 'Import 2 trips');
 
   expect((await pressDialogButton(services, 'OK')).message).toMatch('out of storage');
-  expect(await screen.findByRole('button', { name: 'Import 2 trips' })).toBeEnabled();
+  expect(await findButton('Import 2 trips')).toBeEnabled();
 });
 
 test.each([

@@ -4,9 +4,10 @@ import { createReportCriteria } from '../../src/domain/reportCriteria';
 import { exportPdf } from '../../src/operations/exportReport';
 import { importTrips } from '../../src/operations/importTrips';
 import { loadReport } from '../../src/operations/loadReport';
-import { readAllData, readTrips } from '../helpers/storedData';
 import { buildTrip } from '../helpers/buildTrip';
 import { createTestCore } from '../helpers/createTestCore';
+import { failNextStatement } from '../helpers/sqlStatements';
+import { readAllData, readTrips } from '../helpers/storedData';
 import { importCsv, previewCsv, readFixture } from './importHelpers';
 
 const EMPTY_LOG = { trips: [], purposes: BUILT_IN_PURPOSES, vehicles: [] };
@@ -141,9 +142,7 @@ test('a long import reports rising progress up to 1', async () => {
 
 test('a failed import leaves no trip, purpose or vehicle', async () => {
   const preview = await previewCsv(core, readFixture('mileiq.csv'));
-  services.sqlite.onStatement = (sql) => {
-    if (/^INSERT.*"trips/.test(sql)) throw new Error('database or disk is full');
-  };
+  failNextStatement(services, /^INSERT.*"trips/);
 
   await expect(importTrips(core, preview, null)).rejects.toThrow('disk is full');
 

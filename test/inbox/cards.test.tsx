@@ -3,8 +3,11 @@ import { SAMPLE_PLACES } from '../../dev/fakes/samplePlaces';
 import { buildTour } from '../helpers/buildTour';
 import { buildTrip } from '../helpers/buildTrip';
 import { createAppServices } from '../helpers/createAppServices';
+import { mockErrorLog } from '../helpers/expectedErrors';
+import { pressButton } from '../helpers/formControls';
 import { getCurrentRoute, performSwipe, waitForRoute } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
+import { simulateDiskError } from '../helpers/sqlStatements';
 
 test('a card shows miles, value, date, stops and times', async () => {
   const trip = buildTrip({ miles: '12.4', startTime: '14:05', durationMinutes: 26 });
@@ -82,7 +85,7 @@ test('one swipe right classifies a whole tour and opens its form', async () => {
 test('an expanded tour lets one trip be classified alone', async () => {
   const trips = buildTour(4);
   const { core, user } = await renderApp({ trips });
-  await user.press(await screen.findByRole('button', { name: '4 trips in a row' }));
+  await pressButton(user, '4 trips in a row');
 
   const card = within(await screen.findByTestId(`card-${trips[2].id}`));
   await user.press(card.getByRole('button', { name: 'Personal' }));
@@ -95,20 +98,16 @@ test('an expanded tour lets one trip be classified alone', async () => {
 
 test('a failed read shows an error, and Retry loads the trips', async () => {
   const services = createAppServices();
-  jest.spyOn(services.logger, 'logError').mockImplementation();
+  mockErrorLog(services);
   const { user } = await renderApp({
     services,
     trips: [buildTrip()],
-    prepareCore: () => {
-      services.sqlite.onStatement = () => {
-        throw new Error('disk I/O error');
-      };
-    },
+    prepareCore: () => simulateDiskError(services),
   });
   await screen.findByText('Couldn’t load your trips');
 
   services.sqlite.onStatement = null;
-  await user.press(screen.getByRole('button', { name: 'Retry' }));
+  await pressButton(user, 'Retry');
 
   expect(await screen.findByText('1 trip to classify')).toBeOnTheScreen();
 });

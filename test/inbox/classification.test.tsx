@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildTrip } from '../helpers/buildTrip';
+import { mockErrorLog } from '../helpers/expectedErrors';
+import { findButton, pressButton } from '../helpers/formControls';
 import {
   getCurrentRoute,
   goBack,
@@ -8,6 +10,7 @@ import {
   waitForRoute,
 } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
+import { simulateFullDisk } from '../helpers/sqlStatements';
 
 const TRIP = buildTrip({ miles: '12.4' });
 const GESTURE_ID = `swipe-${TRIP.id}`;
@@ -26,7 +29,7 @@ async function getStoredStatus(core) {
 test('the Business button adds the trip to the year’s deduction', async () => {
   const { user } = await renderInbox();
 
-  await user.press(screen.getByRole('button', { name: 'Business' }));
+  await pressButton(user, 'Business');
   await waitForRoute('TripDetail');
   await goBack();
 
@@ -37,7 +40,7 @@ test('the Business button adds the trip to the year’s deduction', async () => 
 test('the Personal button classifies without leaving the Inbox', async () => {
   const { core, user } = await renderInbox();
 
-  await user.press(screen.getByRole('button', { name: 'Personal' }));
+  await pressButton(user, 'Personal');
 
   await screen.findByText('Marked personal');
   expect(await getStoredStatus(core)).toBe('personal');
@@ -49,7 +52,7 @@ test('Undo returns a swiped trip to the Inbox', async () => {
   await performSwipe(GESTURE_ID, 'left');
   await screen.findByText('No trips to classify');
 
-  await user.press(await screen.findByRole('button', { name: 'Undo' }));
+  await pressButton(user, 'Undo');
 
   expect(await screen.findByText('418 Alder Court')).toBeVisible();
   expect(await getStoredStatus(core)).toBe('unclassified');
@@ -58,9 +61,9 @@ test('Undo returns a swiped trip to the Inbox', async () => {
 test('Undo after a swipe right also closes Trip Detail', async () => {
   const { user } = await renderInbox();
   await performSwipe(GESTURE_ID, 'right');
-  await screen.findByRole('button', { name: 'Save' });
+  await findButton('Save');
 
-  await user.press(screen.getByRole('button', { name: 'Undo' }));
+  await pressButton(user, 'Undo');
 
   await waitForRoute('Inbox');
   expect(await screen.findByText('1 trip to classify')).toBeOnTheScreen();
@@ -86,12 +89,10 @@ test('a swipe plays one haptic at the threshold', async () => {
   expect(services.haptics.playSelection).toHaveBeenCalledTimes(1);
 });
 
-test('a failed write names the full disk and brings the card back', async () => {
+test('a failed write reports the full disk and restores the card', async () => {
   const { core, services } = await renderInbox();
-  jest.spyOn(services.logger, 'logError').mockImplementation();
-  services.sqlite.onStatement = (sql) => {
-    if (/INSERT|UPDATE/.test(sql)) throw new Error('database or disk is full');
-  };
+  mockErrorLog(services);
+  simulateFullDisk(services);
 
   await performSwipe(GESTURE_ID, 'left');
 
@@ -107,7 +108,7 @@ test('the swipe hint shows until the first classification', async () => {
   expect(screen.getByText(/^Swipe left/)).toBeOnTheScreen();
 
   await performSwipe(GESTURE_ID, 'left');
-  await user.press(await screen.findByRole('button', { name: 'Undo' }));
+  await pressButton(user, 'Undo');
 
   await screen.findByText('1 trip to classify');
   expect(screen.queryByText(/^Swipe left/)).not.toBeOnTheScreen();

@@ -1,8 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildTrack } from '../../dev/fakes/buildTrack';
 import { SAMPLE_PLACES } from '../../dev/fakes/samplePlaces';
 import { buildTrip } from '../helpers/buildTrip';
+import { changeSystemSettings } from '../helpers/permissions';
 import { renderApp } from '../helpers/renderApp';
+import { replayFixes } from '../helpers/replayFixes';
 
 /** `AppText` creates a new `style` array at each render, so its identity reveals a render. */
 function getTextStyles() {
@@ -10,23 +12,19 @@ function getTextStyles() {
 }
 
 test('a new fix renders only the recording status', async () => {
-  const { core, services } = await renderApp({
+  const { services } = await renderApp({
     trips: [buildTrip()],
     settings: { autoTracking: true },
   });
   const fixes = buildTrack(SAMPLE_PLACES.home.position, services.clock.getTimestamp(), [
     { type: 'drive', to: SAMPLE_PLACES.office.position },
   ]);
-  async function deliverFixes(batch) {
-    services.clock.setTimestamp(batch.at(-1).timestamp);
-    await act(() => core.tracker.handleFixes(batch));
-  }
   await screen.findByText('418 Alder Court');
   await screen.findByText('0.0 business miles');
-  await deliverFixes(fixes.slice(0, 20));
+  await replayFixes(services, fixes.slice(0, 20));
   const previousStyles = getTextStyles();
 
-  await deliverFixes(fixes.slice(20, 25));
+  await replayFixes(services, fixes.slice(20, 25));
 
   const renderedTexts = [...getTextStyles()]
     .filter(([text, style]) => previousStyles.get(text) !== style)
@@ -41,8 +39,7 @@ test('a tracking problem replaces the backup reminder', async () => {
   });
   await screen.findByText('Time to back up');
 
-  services.permissions.updateSnapshot({ backgroundLocation: 'denied' });
-  await act(() => services.lifecycle.enterForeground());
+  await changeSystemSettings(services, { backgroundLocation: 'denied' });
 
   expect(await screen.findByText('Drives aren’t being recorded')).toBeOnTheScreen();
   expect(screen.queryByText('Time to back up')).not.toBeOnTheScreen();

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { SAMPLE_PLACES } from '../../dev/fakes/samplePlaces';
 import { buildTrip } from '../helpers/buildTrip';
+import { pressButton } from '../helpers/formControls';
 import { waitForRoute } from '../helpers/nativeControls';
 import { closeApp, renderApp } from '../helpers/renderApp';
 
@@ -21,7 +22,7 @@ const TRIPS = [
 test('the offer opens Manual Trip with its places and no miles', async () => {
   const { user } = await renderApp({ trips: TRIPS });
 
-  await user.press(await screen.findByRole('button', { name: 'Add trip' }));
+  await pressButton(user, 'Add trip');
 
   expect(await screen.findByLabelText('From')).toHaveDisplayValue('Office');
   expect(screen.getByLabelText('To')).toHaveDisplayValue('Gym');
@@ -30,10 +31,10 @@ test('the offer opens Manual Trip with its places and no miles', async () => {
 
 test('the offer disappears once its trip is saved', async () => {
   const { user } = await renderApp({ trips: TRIPS });
-  await user.press(await screen.findByRole('button', { name: 'Add trip' }));
+  await pressButton(user, 'Add trip');
 
   await user.type(await screen.findByLabelText('Miles'), '7');
-  await user.press(screen.getByRole('button', { name: 'Save trip' }));
+  await pressButton(user, 'Save trip');
 
   await waitForRoute('Inbox');
   await waitFor(() => expect(screen.queryByText(OFFER_TITLE)).not.toBeOnTheScreen());
@@ -41,7 +42,7 @@ test('the offer disappears once its trip is saved', async () => {
 
 test('a dismissed offer stays dismissed after a relaunch', async () => {
   const { services, user } = await renderApp({ trips: TRIPS });
-  await user.press(await screen.findByRole('button', { name: 'No thanks' }));
+  await pressButton(user, 'No thanks');
   await screen.findByText('Dismissed');
 
   await closeApp();

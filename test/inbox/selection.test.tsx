@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { shiftLocalDate } from '../../src/domain/localDate';
 import { buildTrip } from '../helpers/buildTrip';
-import { pressButton } from '../helpers/formControls';
+import { fillField, pressButton, pressButtons } from '../helpers/formControls';
 import { getCurrentRoute, pressDialogButton, waitForRoute } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
+import { readTrips } from '../helpers/storedData';
 
 const TRIPS = [
   buildTrip({ startTime: '08:00', end: { label: '72 Birch Lane' } }),
@@ -12,26 +13,22 @@ const TRIPS = [
 ];
 const TRIP_IDS = TRIPS.map((trip) => trip.id);
 
-async function pressButtons(user, ...names) {
-  for (const name of names) await pressButton(user, name);
-}
-
 /** Renders the Inbox with the first two of `TRIPS` selected. */
 async function renderSelection() {
   const app = await renderApp({ trips: TRIPS });
-  await pressButtons(app.user, 'Select');
+  await pressButton(app.user, 'Select');
   await app.user.press(await screen.findByRole('checkbox', { name: /72 Birch Lane/ }));
   await app.user.press(screen.getByRole('checkbox', { name: /36 Dover Street/ }));
-  return { ...app, getStoredTrips: () => app.core.database.trips.findByIds(TRIP_IDS) };
+  return app;
 }
 
 test('classifies only the selected trips', async () => {
-  const { user, getStoredTrips } = await renderSelection();
+  const { core, user } = await renderSelection();
 
-  await pressButtons(user, 'Personal');
+  await pressButton(user, 'Personal');
 
   await screen.findByText('Marked 2 trips personal');
-  expect(await getStoredTrips()).toMatchObject([
+  expect(await readTrips(core)).toMatchObject([
     { status: 'personal' },
     { status: 'personal' },
     TRIPS[2],
@@ -39,13 +36,13 @@ test('classifies only the selected trips', async () => {
 });
 
 test('setting a purpose makes the selected trips business', async () => {
-  const { user, getStoredTrips } = await renderSelection();
+  const { core, user } = await renderSelection();
 
   await pressButtons(user, 'More', 'Set purpose', 'Open House');
 
   await screen.findByText('Updated 2 business trips');
   const expected = { status: 'business', purposeId: 'open-house' };
-  expect(await getStoredTrips()).toMatchObject([expected, expected, TRIPS[2]]);
+  expect(await readTrips(core)).toMatchObject([expected, expected, TRIPS[2]]);
 });
 
 test('a deleted purpose is not offered', async () => {
@@ -61,55 +58,55 @@ test('a deleted purpose is not offered', async () => {
 });
 
 test('Undo restores the trips that received a purpose', async () => {
-  const { user, getStoredTrips } = await renderSelection();
+  const { core, user } = await renderSelection();
 
   await pressButtons(user, 'More', 'Set purpose', 'Open House', 'Undo');
 
   await screen.findByText('3 trips to classify');
-  expect(await getStoredTrips()).toEqual(TRIPS);
+  expect(await readTrips(core)).toEqual(TRIPS);
 });
 
 test('sets the client of the selected trips', async () => {
-  const { user, getStoredTrips } = await renderSelection();
+  const { core, user } = await renderSelection();
 
   await pressButtons(user, 'More', 'Set client');
-  await user.paste(await screen.findByLabelText('Client'), ' Sample Buyer ');
-  await pressButtons(user, 'Save');
+  await fillField(user, 'Client', ' Sample Buyer ');
+  await pressButton(user, 'Save');
 
   await screen.findByText('Updated 2 business trips');
   const expected = { clientName: 'Sample Buyer' };
-  expect(await getStoredTrips()).toMatchObject([expected, expected, TRIPS[2]]);
+  expect(await readTrips(core)).toMatchObject([expected, expected, TRIPS[2]]);
 });
 
 test('closing the client sheet asks before it discards a typed name', async () => {
   const { services, user } = await renderSelection();
   await pressButtons(user, 'More', 'Set client');
-  await user.paste(await screen.findByLabelText('Client'), 'Sample Buyer');
+  await fillField(user, 'Client', 'Sample Buyer');
 
-  await pressButtons(user, 'Close');
+  await pressButton(user, 'Close');
   await pressDialogButton(services, 'Keep editing');
 
   expect(screen.getByLabelText('Client')).toHaveDisplayValue('Sample Buyer');
 });
 
 test('deletes the selected trips after confirmation', async () => {
-  const { services, user, getStoredTrips } = await renderSelection();
+  const { core, services, user } = await renderSelection();
 
   await pressButtons(user, 'More', 'Delete');
   await pressDialogButton(services, 'Delete');
 
   await screen.findByText('Deleted 2 trips');
-  expect(await getStoredTrips()).toEqual([TRIPS[2]]);
+  expect(await readTrips(core)).toEqual([TRIPS[2]]);
 });
 
 test('a cancelled delete keeps the trips and the selection', async () => {
-  const { services, user, getStoredTrips } = await renderSelection();
+  const { core, services, user } = await renderSelection();
 
   await pressButtons(user, 'More', 'Delete');
   await pressDialogButton(services, 'Cancel');
 
   expect(await screen.findByText('2 selected')).toBeOnTheScreen();
-  expect(await getStoredTrips()).toEqual(TRIPS);
+  expect(await readTrips(core)).toEqual(TRIPS);
 });
 
 test('Merge opens its screen with the selected trips', async () => {

@@ -1,13 +1,15 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
-import { expectSwitch } from '../helpers/formControls';
-import { pressDialogButton, waitForRoute } from '../helpers/nativeControls';
+import { screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { mockErrorLog } from '../helpers/expectedErrors';
+import { expectSwitch, pressButton } from '../helpers/formControls';
+import { pressDialogButton, pressHardwareBack, waitForRoute } from '../helpers/nativeControls';
 import {
   answerOnboardingStep,
   createFreshInstallServices,
   skipOnboarding,
 } from '../helpers/onboarding';
 import { renderApp } from '../helpers/renderApp';
+import { simulateFullDisk } from '../helpers/sqlStatements';
 
 const isAndroid = Platform.OS === 'android';
 
@@ -40,7 +42,7 @@ test('says that the backup is the only copy', async () => {
 test('offers Restore on the first step', async () => {
   const { user } = await renderOnboarding();
 
-  await user.press(await screen.findByRole('button', { name: 'Restore from a backup' }));
+  await pressButton(user, 'Restore from a backup');
 
   await waitForRoute('Restore');
 });
@@ -78,7 +80,7 @@ test('refusing Always continues with auto-tracking off', async () => {
   await screen.findByRole('heading', { name: /Keep your phone/ });
   services.permissions.promptAnswer = 'denied';
 
-  await user.press(screen.getByRole('button', { name: 'Continue' }));
+  await pressButton(user, 'Continue');
 
   await screen.findByRole('heading', { name: /Catch the start/ });
   expect(core.settingsStore.settings.autoTracking).toBe(false);
@@ -111,19 +113,17 @@ test('accepting the last step stores the consent', async () => {
 test('a failed save is shown and keeps the last step', async () => {
   const { services, user } = await renderOnboarding(6);
   await screen.findByRole('heading', { name: /Fill in the address/ });
-  jest.spyOn(services.logger, 'logError').mockImplementation();
-  services.sqlite.onStatement = () => {
-    throw new Error('database or disk is full');
-  };
+  mockErrorLog(services);
+  simulateFullDisk(services);
 
-  await user.press(screen.getByRole('button', { name: 'Not now' }));
+  await pressButton(user, 'Not now');
   await pressDialogButton(services, 'OK');
   services.sqlite.onStatement = null;
 
   expect(screen.getByRole('heading', { name: /Fill in the address/ })).toBeOnTheScreen();
 });
 
-test('Back passes over Always if location was skipped', async () => {
+test('Back skips the Always step if location was skipped', async () => {
   const { user } = await renderOnboarding(2);
   await answerOnboardingStep(user, /Your location/, 'Not now');
 
@@ -136,7 +136,7 @@ test('the hardware back button steps back on Android only', async () => {
   await renderOnboarding(2);
   await screen.findByRole('heading', { name: /Your location/ });
 
-  await act(() => DeviceEventEmitter.emit('hardwareBackPress', {}));
+  await pressHardwareBack();
 
   const expectedTitle = isAndroid ? /Your log stays/ : /Your location/;
   expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();

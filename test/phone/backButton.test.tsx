@@ -1,8 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { buildTrip } from '../helpers/buildTrip';
 import { pressButton } from '../helpers/formControls';
-import { getCurrentRoute } from '../helpers/nativeControls';
+import { getCurrentRoute, pressHardwareBack } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
 
 const isAndroid = Platform.OS === 'android';
@@ -11,10 +11,6 @@ async function renderSelectionMode() {
   const { user } = await renderApp({ trips: [buildTrip()] });
   await pressButton(user, 'Select');
   return user;
-}
-
-function pressHardwareBack() {
-  return act(() => DeviceEventEmitter.emit('hardwareBackPress', {}));
 }
 
 test('the hardware back button ends selection mode on Android only', async () => {

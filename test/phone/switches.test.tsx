@@ -1,5 +1,6 @@
 // A native switch moves back at once if its `value` has not changed by the next render.
 import { act } from '@testing-library/react-native';
+import { mockErrorLog } from '../helpers/expectedErrors';
 import { expectSwitch, setSwitch } from '../helpers/formControls';
 import { pressDialogButton } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
@@ -22,7 +23,7 @@ test.each(SWITCHES)('%s shows its new value during the write', async (label, rou
 
 test.each(SWITCHES)('%s shows its stored value after a failed write', async (label, route) => {
   const { core, services } = await renderApp({ route });
-  jest.spyOn(services.logger, 'logError').mockImplementation();
+  mockErrorLog(services);
   jest.spyOn(core.database.settings, 'updateSettings').mockRejectedValue(new Error('disk is full'));
 
   await setSwitch(label, true);

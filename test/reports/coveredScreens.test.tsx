@@ -2,9 +2,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { classifyTrips } from '../../src/operations/classifyTrips';
 import { saveRate } from '../../src/operations/editRates';
 import { buildTrip } from '../helpers/buildTrip';
+import { pressButton } from '../helpers/formControls';
 import { goBack, openRoute, waitForRoute } from '../helpers/nativeControls';
 import { readSharedFile } from '../helpers/readExports';
 import { renderApp } from '../helpers/renderApp';
+import { readTrips } from '../helpers/storedData';
 
 /** Loads `route` with two trips worth $7.25 each, and covers it with a screen that reads no trips. */
 async function renderCoveredRoute(route) {
@@ -56,14 +58,14 @@ describe.each(['Reports', 'AllTrips'])('%s', (route) => {
 test('an export that starts before the report has reloaded has the new trip', async () => {
   const { core, services, user, findTrips } = await renderCoveredRoute('Reports');
   await core.database.trips.insertTrips([buildTrip({ id: 'added-trip', status: 'business' })]);
-  const trips = await core.database.trips.findTrips({ order: 'oldestFirst' });
+  const trips = await readTrips(core);
   const pendingRead = Promise.withResolvers();
   findTrips.mockImplementation(async ({ range }) =>
     range.startDate === '2026-01-01' ? pendingRead.promise : [],
   );
   await goBack();
 
-  await user.press(await screen.findByRole('button', { name: 'CSV' }));
+  await pressButton(user, 'CSV');
   pendingRead.resolve(trips);
 
   await waitFor(() => expect(services.sharer.sharedFiles).toHaveLength(1));

@@ -1,5 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildShowing } from '../helpers/buildReport';
+import { mockErrorLog } from '../helpers/expectedErrors';
+import { pressButton, setSwitch } from '../helpers/formControls';
 import { pressDialogButton } from '../helpers/nativeControls';
 import { pressExportButton } from '../helpers/pressExportButton';
 import { parseCsvTrips } from '../helpers/readExports';
@@ -12,13 +14,12 @@ const TRIPS = [
 ];
 
 const renderReports = () => renderApp({ trips: TRIPS, route: 'Reports' });
-const findButton = (name) => screen.findByRole('button', { name, disabled: false });
 
 test('shows progress instead of the buttons while the PDF prints', async () => {
   const { user, services } = await renderReports();
   jest.spyOn(services.printer, 'printToFile').mockReturnValue(new Promise(() => {}));
 
-  await user.press(await findButton('Export PDF'));
+  await pressButton(user, 'Export PDF');
 
   expect(await screen.findByRole('progressbar', { name: 'Export progress' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'CSV' })).toBeNull();
@@ -26,10 +27,10 @@ test('shows progress instead of the buttons while the PDF prints', async () => {
 
 test('shares the PDF when a failed export is retried', async () => {
   const { user, services } = await renderReports();
-  jest.spyOn(services.logger, 'logError').mockImplementation();
+  mockErrorLog(services);
   jest.spyOn(services.printer, 'printToFile').mockRejectedValueOnce(new Error('print timed out'));
 
-  await user.press(await findButton('Export PDF'));
+  await pressButton(user, 'Export PDF');
   await pressDialogButton(services, 'Try again');
 
   await waitFor(() => expect(services.sharer.sharedFiles).toHaveLength(1));
@@ -37,11 +38,7 @@ test('shares the PDF when a failed export is retried', async () => {
 
 test('leaves client names out on request', async () => {
   const app = await renderReports();
-  await fireEvent(
-    await screen.findByRole('switch', { name: /Leave out client names/ }),
-    'valueChange',
-    true,
-  );
+  await setSwitch(/Leave out client names/, true);
 
   const { text } = await pressExportButton(app, 'Export PDF');
 
@@ -50,8 +47,8 @@ test('leaves client names out on request', async () => {
 
 test('exports one client’s trips from the breakdown', async () => {
   const app = await renderReports();
-  await app.user.press(await findButton('Clients'));
-  await app.user.press(await findButton('Sample Buyer, 2 trips · 10.0 mi, $7.26'));
+  await pressButton(app.user, 'Clients');
+  await pressButton(app.user, 'Sample Buyer, 2 trips · 10.0 mi, $7.26');
 
   const { fileName, text } = await pressExportButton(app, 'CSV');
 

@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { buildReportVehicle, buildShowing } from '../helpers/buildReport';
 import { buildTrip } from '../helpers/buildTrip';
+import { chooseRadio, findButton, pressButton, pressButtons } from '../helpers/formControls';
 import { getCurrentRoute, goBack } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 function renderReadyToFile(trips, { year = 2026, ...options } = {}) {
   return renderApp({ trips, route: 'ReadyToFile', params: { year }, ...options });
@@ -28,8 +27,8 @@ test('disables sending for a year without trips', async () => {
 test('switches to another tax year', async () => {
   const { user } = await renderReadyToFile([buildTrip({ date: '2025-05-01' })]);
 
-  await user.press(await findButton('2026'));
-  await user.press(await screen.findByRole('radio', { name: '2025' }));
+  await pressButton(user, '2026');
+  await chooseRadio(user, '2025');
 
   expect(await findButton('1 trip not classified, Worth up to $3.50')).toBeOnTheScreen();
 });
@@ -40,7 +39,7 @@ test('lists exactly the trips that need a purpose', async () => {
     buildShowing({ startTime: '12:00', purposeId: null, end: { label: 'Sign shop' } }),
   ]);
 
-  await user.press(await findButton('1 trip needs a purpose, $3.63 of your deduction'));
+  await pressButton(user, '1 trip needs a purpose, $3.63 of your deduction');
 
   expect(await findButton(/^Sign shop/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^418 Alder Court/ })).toBeNull();
@@ -48,11 +47,9 @@ test('lists exactly the trips that need a purpose', async () => {
 
 test('clears a problem once its trips are fixed together', async () => {
   const { user } = await renderReadyToFile([buildTrip(), buildTrip({ startTime: '12:00' })]);
-  await user.press(await findButton(/^2 trips not classified/));
+  await pressButton(user, /^2 trips not classified/);
 
-  for (const label of ['Select', 'Select all', 'Personal', 'Back to Ready to File']) {
-    await user.press(await screen.findByRole('button', { name: label, disabled: false }));
-  }
+  await pressButtons(user, 'Select', 'Select all', 'Personal', 'Back to Ready to File');
 
   expect(await screen.findByText('Nothing to fix')).toBeOnTheScreen();
 });
@@ -65,7 +62,7 @@ test.each([
     vehicles: [buildReportVehicle('Sedan')],
   });
 
-  await user.press(await findButton(label));
+  await pressButton(user, label);
 
   expect(getCurrentRoute()).toMatchObject({ name, params });
 });
@@ -74,7 +71,7 @@ test('clears the odometer problem on return from the vehicle', async () => {
   const { user, core } = await renderReadyToFile([buildShowing()], {
     vehicles: [buildReportVehicle('Sedan')],
   });
-  await user.press(await findButton(/^Start-of-year odometer missing/));
+  await pressButton(user, /^Start-of-year odometer missing/);
 
   await core.database.vehicles.saveItems([
     buildReportVehicle('Sedan', { startOdometerMiles: '100' }),

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { buildReportVehicle, buildShowing } from '../helpers/buildReport';
 import { buildTrip } from '../helpers/buildTrip';
+import { chooseRadio, findButton, pressButton } from '../helpers/formControls';
 import { pickDateTime, waitForRoute } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
 
 const renderReports = (trips, options) => renderApp({ trips, route: 'Reports', ...options });
-const findButton = (name) => screen.findByRole('button', { name });
 
 test('shows zero totals and disables export for an empty range', async () => {
   await renderReports([buildTrip({ status: 'personal' })]);
@@ -19,7 +19,7 @@ test('shows zero totals and disables export for an empty range', async () => {
 test('switches to a preset range', async () => {
   const { user } = await renderReports([buildShowing({ date: '2025-12-31', startTime: '21:00' })]);
 
-  await user.press(await findButton('Last year'));
+  await pressButton(user, 'Last year');
 
   expect(await screen.findByLabelText('Jan–Dec · 5.0 mi at 70¢, $3.50')).toBeOnTheScreen();
 });
@@ -30,10 +30,10 @@ test('applies a custom range', async () => {
     buildShowing({ date: '2026-03-02', miles: '12.4' }),
   ]);
 
-  await user.press(await findButton('Custom'));
-  await user.press(await findButton(/^From/));
+  await pressButton(user, 'Custom');
+  await pressButton(user, /^From/);
   await pickDateTime(services, '2026-03-02');
-  await user.press(await findButton('Apply range'));
+  await pressButton(user, 'Apply range');
 
   expect(await screen.findByText('12.4 business miles · 1 trip')).toBeOnTheScreen();
 });
@@ -44,8 +44,8 @@ test('filters by classification', async () => {
     buildTrip({ status: 'personal', miles: '8' }),
   ]);
 
-  await user.press(await findButton('Trips to include, Business'));
-  await user.press(await screen.findByRole('radio', { name: 'Personal' }));
+  await pressButton(user, 'Trips to include, Business');
+  await chooseRadio(user, 'Personal');
 
   expect(await screen.findByLabelText('Personal miles, 8.0 mi')).toBeOnTheScreen();
 });
@@ -53,8 +53,8 @@ test('filters by classification', async () => {
 test('a personal report leads with its miles instead of a deduction', async () => {
   const { user } = await renderReports([buildTrip({ status: 'personal', miles: '8' })]);
 
-  await user.press(await findButton('Trips to include, Business'));
-  await user.press(await screen.findByRole('radio', { name: 'Personal' }));
+  await pressButton(user, 'Trips to include, Business');
+  await chooseRadio(user, 'Personal');
 
   expect((await screen.findByText(/^Not deducted/)).parent).toHaveTextContent(/8\.0 mi/);
   expect(screen.queryByText('$0.00')).toBeNull();
@@ -67,8 +67,8 @@ test('filters by vehicle', async () => {
     { vehicles },
   );
 
-  await user.press(await findButton('Vehicle, All vehicles'));
-  await user.press(await screen.findByRole('radio', { name: 'Pickup' }));
+  await pressButton(user, 'Vehicle, All vehicles');
+  await chooseRadio(user, 'Pickup');
 
   expect(await screen.findByLabelText('Deduction, $8.99')).toBeOnTheScreen();
 });
@@ -83,7 +83,7 @@ test('has no vehicle filter for one vehicle', async () => {
 test('lists the chart’s monthly figures on request', async () => {
   const { user } = await renderReports([buildShowing({ miles: '12.4' })]);
 
-  await user.press(await findButton('Totals by month'));
+  await pressButton(user, 'Totals by month');
 
   expect(screen.getByLabelText('March 2026, $8.99')).toBeOnTheScreen();
 });
@@ -97,7 +97,7 @@ test('points to the previous tax year in March', async () => {
 test('opens the rate calculator', async () => {
   const { user } = await renderReports([]);
 
-  await user.press(await findButton('Rate calculator'));
+  await pressButton(user, 'Rate calculator');
 
   await waitForRoute('RateCalculator');
 });

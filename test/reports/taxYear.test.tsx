@@ -1,6 +1,7 @@
 // The expected figures use integers only, and none of the app's money code.
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildTaxYearTrips, TAX_YEAR_VEHICLES } from '../../dev/sample/buildTaxYear';
+import { setSwitch } from '../helpers/formControls';
 import { pressExportButton } from '../helpers/pressExportButton';
 import { parseCsvTrips, parsePdfRows, parsePdfTrips } from '../helpers/readExports';
 import { renderApp } from '../helpers/renderApp';
@@ -74,11 +75,7 @@ test('the screen shows the expected figures for 2,500 trips', async () => {
 
 test('the rows and the total of the PDF equal the expected figures', async () => {
   const app = await renderTaxYear('Reports');
-  await fireEvent(
-    await screen.findByRole('switch', { name: /Reimbursement columns/ }),
-    'valueChange',
-    true,
-  );
+  await setSwitch(/Reimbursement columns/, true);
 
   const { text } = await pressExportButton(app, 'Export PDF');
 

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { SAMPLE_PLACES } from '../../dev/fakes/samplePlaces';
 import { GeocoderError } from '../../src/services/Geocoder';
 import { buildNamedLocation } from '../helpers/buildNamedLocation';
-import { fillField, pressButton } from '../helpers/formControls';
+import { chooseRadio, fillField, findButton, pressButton } from '../helpers/formControls';
 import { pressDialogButton, waitForRoute } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
 
@@ -25,7 +25,7 @@ test('saves a location at its typed address', async () => {
   await fillField(user, 'Address', '100 Main Street, Frisco');
   await pressButton(user, 'Save');
 
-  await screen.findByRole('button', { name: /^Office, 100 Main Street, Frisco · 150\sm radius$/ });
+  await findButton(/^Office, 100 Main Street, Frisco · 150\sm radius$/);
   expect(core.settingsStore.namedLocations[0].position).toEqual(SAMPLE_PLACES.office.position);
 });
 
@@ -83,20 +83,39 @@ test.each(['49', '501', '100.5'])('rejects a radius of %s m', async (radiusText)
   expect(await screen.findByText('Enter a whole number from 50 to 500.')).toBeOnTheScreen();
 });
 
+test('rejects a blank name', async () => {
+  const { user } = await openHomeForm();
+
+  await fillField(user, 'Name', '  ');
+  await pressButton(user, 'Save');
+
+  expect(await screen.findByText(/^Enter a name/)).toBeOnTheScreen();
+});
+
+test('trims the name', async () => {
+  const { core, user } = await openHomeForm();
+
+  await fillField(user, 'Name', ' Lake house ');
+  await pressButton(user, 'Save');
+
+  await waitForRoute('NamedLocations');
+  expect(core.settingsStore.namedLocations[0].name).toBe('Lake house');
+});
+
 test('does not geocode an unchanged address', async () => {
   const { services, user } = await openHomeForm();
 
   await fillField(user, 'Radius', '300');
   await pressButton(user, 'Save');
 
-  await screen.findByRole('button', { name: /^Home.*300\sm/ });
+  await findButton(/^Home.*300\sm/);
   expect(services.geocoder.requestCount).toBe(0);
 });
 
 test('warns that a personal default includes drives to showings', async () => {
   const { user } = await openHomeForm();
 
-  await user.press(await screen.findByRole('radio', { name: 'Personal' }));
+  await chooseRadio(user, 'Personal');
 
   expect(screen.getByText(/drives to showings included/)).toBeOnTheScreen();
 });
@@ -116,7 +135,7 @@ test('stores whether home is the principal place of business', async () => {
     namedLocations: [buildNamedLocation({ role: 'home' })],
   });
 
-  await user.press(await screen.findByRole('radio', { name: 'Yes' }));
+  await chooseRadio(user, 'Yes');
 
   await waitFor(() =>
     expect(core.settingsStore.settings.isHomePrincipalPlaceOfBusiness).toBe(true),

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildTrip } from '../helpers/buildTrip';
-import { fillField, pressButton } from '../helpers/formControls';
+import { fillField, findButton, pressButton } from '../helpers/formControls';
 import { pressDialogButton } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
 
@@ -36,7 +36,7 @@ async function deleteAppraisal(trips) {
 test('adds a purpose', async () => {
   await submitNewPurpose('Closing');
 
-  expect(await screen.findByRole('button', { name: 'Closing' })).toBeOnTheScreen();
+  expect(await findButton('Closing')).toBeOnTheScreen();
 });
 
 test('rejects an existing purpose in another letter case', async () => {

@@ -1,16 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { BUNDLED_RATE_PERIODS } from '../../src/domain/bundledRates';
-import { createAppServices } from '../helpers/createAppServices';
-import { fillField, pressButton } from '../helpers/formControls';
+import { createServicesOnDate } from '../helpers/createAppServices';
+import { fillField, findButton, pressButton } from '../helpers/formControls';
 import { pickDateTime, pressDialogButton, waitForRoute } from '../helpers/nativeControls';
 import { closeApp, renderApp } from '../helpers/renderApp';
 
 const NOTICE = 'The 2027 rate of 72.5¢ a mile isn’t confirmed yet.';
 
 function renderAppIn2027(route) {
-  const services = createAppServices();
-  services.clock.setTimestamp(Date.parse('2027-01-09T12:00:00-06:00'));
-  return renderApp({ services, route });
+  return renderApp({ services: createServicesOnDate('2027-01-09'), route });
 }
 
 test('flags an unconfirmed rate in Settings', async () => {
@@ -21,11 +19,12 @@ test('flags an unconfirmed rate in Settings', async () => {
 
 test('removes the flag when the user confirms the rate', async () => {
   const { user } = await renderAppIn2027('Rates');
+  await screen.findByText(NOTICE);
 
   await pressButton(user, /Not confirmed yet/);
   await pressButton(user, 'Confirm rate');
 
-  await waitForRoute('Rates');
+  await findButton('Add a rate');
   expect(screen.queryByText(NOTICE)).toBeNull();
 });
 
@@ -49,9 +48,7 @@ test('adds a rate period', async () => {
   await fillField(user, 'Cents a mile', '80');
   await pressButton(user, 'Save');
 
-  expect(
-    await screen.findByRole('button', { name: '80¢ a mile, Set by you, From Jan 1' }),
-  ).toBeOnTheScreen();
+  expect(await findButton('80¢ a mile, Set by you, From Jan 1')).toBeOnTheScreen();
 });
 
 test('rejects a new period on the date of an existing one', async () => {

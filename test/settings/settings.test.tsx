@@ -1,16 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { fillField, pressButton } from '../helpers/formControls';
+import { screen, waitFor } from '@testing-library/react-native';
+import { fillField, findButton, pressButton, setSwitch } from '../helpers/formControls';
 import { pressDialogButton, waitForRoute } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
 
-test('passes battery saver on to the location provider', async () => {
+test('applies battery saver to the location configuration', async () => {
   const { services } = await renderApp({ route: 'Settings', settings: { autoTracking: true } });
 
-  await fireEvent(
-    await screen.findByRole('switch', { name: 'Battery saver' }),
-    'valueChange',
-    true,
-  );
+  await setSwitch('Battery saver', true);
 
   await waitFor(() => expect(services.location.configuration.batterySaver).toBe(true));
 });
@@ -22,7 +18,7 @@ test('saves the minimum trip distance', async () => {
   await fillField(user, 'Distance', '.5');
   await pressButton(user, 'Save');
 
-  expect(await screen.findByRole('button', { name: 'Minimum trip, 0.5 mi' })).toBeOnTheScreen();
+  expect(await findButton('Minimum trip, 0.5 mi')).toBeOnTheScreen();
 });
 
 test('rejects a minimum distance that would discard ordinary drives', async () => {

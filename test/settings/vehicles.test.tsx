@@ -2,9 +2,10 @@ import { screen, within } from '@testing-library/react-native';
 import { getVehicleYear } from '../../src/domain/vehicle';
 import { buildTrip } from '../helpers/buildTrip';
 import { buildVehicle } from '../helpers/buildVehicle';
-import { fillField, pressButton } from '../helpers/formControls';
+import { fillField, findButton, pressButton, pressButtons } from '../helpers/formControls';
 import { pickDateTime, pressDialogButton, waitForRoute } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
+import { readTrips } from '../helpers/storedData';
 
 const SEDAN = buildVehicle();
 const PICKUP = { ...SEDAN, id: 'pickup', name: 'Pickup', sort: 1 };
@@ -39,9 +40,7 @@ test('makes the first vehicle the default', async () => {
   await pickDateTime(services, '2024-03-04');
   await pressButton(user, 'Save');
 
-  expect(
-    await screen.findByRole('button', { name: 'Sedan, Since Mar 4, 2024, Default' }),
-  ).toBeOnTheScreen();
+  expect(await findButton('Sedan, Since Mar 4, 2024, Default')).toBeOnTheScreen();
 });
 
 test('archives the first vehicle when a trip has no vehicleId', async () => {
@@ -53,7 +52,7 @@ test('archives the first vehicle when a trip has no vehicleId', async () => {
 test('moves the default from an archived vehicle to an active one', async () => {
   await removeVehicle(/^Sedan/, 'Archive');
 
-  expect(await screen.findByRole('button', { name: 'Pickup, Default' })).toBeOnTheScreen();
+  expect(await findButton('Pickup, Default')).toBeOnTheScreen();
 });
 
 test('deletes a vehicle that has no trips', async () => {
@@ -81,12 +80,10 @@ test('moves the selected trips to another vehicle without classifying them', asy
   const trips = [buildTrip(), buildTrip({ status: 'personal', startTime: '12:00' })];
   const { core, user } = await renderApp({ route: 'AllTrips', vehicles: [SEDAN, PICKUP], trips });
 
-  for (const name of ['Select', 'Select all', 'More', 'Set vehicle', 'Pickup']) {
-    await user.press(await screen.findByRole('button', { name, disabled: false }));
-  }
+  await pressButtons(user, 'Select', 'Select all', 'More', 'Set vehicle', 'Pickup');
 
   await screen.findByText('Moved 2 trips to Pickup');
-  expect(await core.database.trips.findTrips({ order: 'oldestFirst' })).toMatchObject([
+  expect(await readTrips(core)).toMatchObject([
     { vehicleId: 'pickup', status: 'unclassified' },
     { vehicleId: 'pickup', status: 'personal' },
   ]);
@@ -97,7 +94,7 @@ test('lists no tax year before the vehicle was in service', async () => {
 
   await renderApp({ route: 'VehicleForm', params: { vehicleId: 'sedan' }, vehicles });
 
-  expect(await screen.findByRole('button', { name: /^2026/ })).toBeOnTheScreen();
+  expect(await findButton(/^2026/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^2025/ })).toBeNull();
 });
 

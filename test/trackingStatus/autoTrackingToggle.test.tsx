@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { expectSwitch, setSwitch } from '../helpers/formControls';
+import { expectSwitch, findButton, setSwitch } from '../helpers/formControls';
 import { pressDialogButton } from '../helpers/nativeControls';
 import { createFreshInstallServices } from '../helpers/onboarding';
 import {
@@ -52,7 +52,7 @@ test('stays off if Always is refused', async () => {
   await setSwitch('Auto-tracking', true);
   await pressDialogButton(services, 'Continue');
 
-  await screen.findByRole('button', { name: 'Open Settings' });
+  await findButton('Open Settings');
   await expectSwitch('Auto-tracking', false);
 });
 

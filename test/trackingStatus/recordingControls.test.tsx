@@ -1,33 +1,29 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { offsetPosition } from '../../dev/fakes/buildRoadPath';
-import { buildTrack } from '../../dev/fakes/buildTrack';
-import { SAMPLE_PLACES } from '../../dev/fakes/samplePlaces';
 import { MINUTE_MS } from '../../src/domain/localDate';
+import { pressButton } from '../helpers/formControls';
 import { pressDialogButton } from '../helpers/nativeControls';
 import { createFreshInstallServices } from '../helpers/onboarding';
 import { createServicesWithPermissions, LOCATION_DENIED } from '../helpers/permissions';
 import { renderApp } from '../helpers/renderApp';
+import { replayFixes } from '../helpers/replayFixes';
+import { buildRoadTrack, driveTo } from '../helpers/trackSteps';
 
 async function pressStartNow(options) {
   const app = await renderApp(options);
-  await app.user.press(await screen.findByRole('button', { name: 'Start now' }));
+  await pressButton(app.user, 'Start now');
   return app;
 }
 
 /** Delivers 2 km (1.2 mi) of driving, which takes 135 s. */
-async function deliverDrive({ clock, location }) {
-  const { position } = SAMPLE_PLACES.home;
-  const drive = { type: 'drive', to: offsetPosition(position, 2_000, 0), isStraight: true };
-  const fixes = buildTrack(position, clock.getTimestamp(), [drive]);
-  clock.setTimestamp(fixes.at(-1).timestamp);
-  await act(() => location.getTaskHandlers().handleFixes(fixes));
+function replayDrive(services) {
+  return replayFixes(services, buildRoadTrack([driveTo(2_000)], services.clock.getTimestamp()));
 }
 
 test('Start now shows live miles and minutes', async () => {
   const { services } = await pressStartNow();
   await screen.findByText('Recording');
 
-  await deliverDrive(services);
+  await replayDrive(services);
 
   expect(await screen.findByText('1.2 mi · 2 min')).toBeOnTheScreen();
 });
@@ -44,9 +40,9 @@ test('the minutes advance while no fix arrives', async () => {
 test.each([true, false])('Stop saves the trip with autoTracking %s', async (autoTracking) => {
   const { services, user } = await pressStartNow({ settings: { autoTracking } });
   await screen.findByText('Recording');
-  await deliverDrive(services);
+  await replayDrive(services);
 
-  await user.press(screen.getByRole('button', { name: 'Stop' }));
+  await pressButton(user, 'Stop');
 
   expect(await screen.findByText('1 trip to classify')).toBeOnTheScreen();
 });
@@ -54,7 +50,7 @@ test.each([true, false])('Stop saves the trip with autoTracking %s', async (auto
 test('Stop explains why a short drive was not saved', async () => {
   const { user } = await pressStartNow();
 
-  await user.press(await screen.findByRole('button', { name: 'Stop' }));
+  await pressButton(user, 'Stop');
 
   expect(await screen.findByText('Too short to save. The minimum is 0.3 mi.')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createAppServices } from '../helpers/createAppServices';
-import { expectSwitch, setSwitch } from '../helpers/formControls';
+import { mockErrorLog } from '../helpers/expectedErrors';
+import { expectSwitch, findButton, pressButton, setSwitch } from '../helpers/formControls';
 import { pressDialogButton } from '../helpers/nativeControls';
 import { createFreshInstallServices } from '../helpers/onboarding';
 import {
@@ -21,7 +22,7 @@ test.each([
   const { services, user } = await renderApp({ settings });
 
   await changeSystemSettings(services, changes);
-  await user.press(await screen.findByRole('button', { name: 'Open Settings' }));
+  await pressButton(user, 'Open Settings');
 
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(services.permissions.openedPages).toEqual([expectedPage]);
@@ -30,6 +31,7 @@ test.each([
 test('granting a revoked permission again resumes tracking', async () => {
   const { services } = await renderApp({ settings });
   await changeSystemSettings(services, { backgroundLocation: 'denied' });
+  await screen.findByText(TITLE);
 
   await changeSystemSettings(services, { backgroundLocation: 'granted' });
 
@@ -37,10 +39,10 @@ test('granting a revoked permission again resumes tracking', async () => {
   expect(services.location.configuration.mode).toBe('armed');
 });
 
-test('before any request, the action leads through the prompts', async () => {
+test('on a fresh install, Allow location requests both permissions and starts tracking', async () => {
   const { services, user } = await renderApp({ services: createFreshInstallServices() });
 
-  await user.press(await screen.findByRole('button', { name: 'Allow location' }));
+  await pressButton(user, 'Allow location');
   await pressDialogButton(services, 'Continue');
   await pressDialogButton(services, 'Continue');
 
@@ -50,7 +52,7 @@ test('before any request, the action leads through the prompts', async () => {
 test('a dismissed banner stays hidden after a relaunch', async () => {
   const services = createServicesWithPermissions(LOCATION_DENIED);
   const { user } = await renderApp({ services });
-  await user.press(await screen.findByRole('button', { name: 'Dismiss' }));
+  await pressButton(user, 'Dismiss');
   await waitFor(() => expect(screen.queryByText(TITLE)).toBeNull());
 
   await closeApp();
@@ -71,11 +73,11 @@ test('trying the toggle shows a dismissed banner again', async () => {
 
 test('Try again repeats a failed registration', async () => {
   const services = createAppServices();
-  jest.spyOn(services.logger, 'logError').mockImplementation();
+  mockErrorLog(services);
   const registrationSpy = jest.spyOn(services.location, 'applyConfiguration');
   registrationSpy.mockRejectedValue(new Error('registration failed'));
   const { user } = await renderApp({ services, settings });
-  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+  const retryButton = await findButton('Try again');
   registrationSpy.mockRestore();
 
   await user.press(retryButton);

@@ -1,17 +1,19 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { DAY_MS } from '../../src/domain/localDate';
+import { pressButton } from '../helpers/formControls';
 import { changeSystemSettings, createServicesWithPermissions } from '../helpers/permissions';
 import { renderApp } from '../helpers/renderApp';
+import { replayFixes } from '../helpers/replayFixes';
+import { buildRoadFix } from '../helpers/trackSteps';
 
 function renderTrackingCheck(permissions = {}, settings = { autoTracking: true }) {
   const services = createServicesWithPermissions(permissions);
   return renderApp({ services, settings, route: 'TrackingCheck' });
 }
 
-async function deliverFix({ clock, location }) {
-  const coords = { latitude: 33.1, longitude: -96.7, accuracy: 10, speed: 0 };
-  const fix = { timestamp: clock.getTimestamp(), coords };
-  await act(() => location.getTaskHandlers().handleFixes([fix]));
+function replayParkedFix(services) {
+  const fix = { ...buildRoadFix(0, 0), timestamp: services.clock.getTimestamp() };
+  return replayFixes(services, [fix]);
 }
 
 test('lists the five iOS checks as working', async () => {
@@ -39,7 +41,7 @@ test.each([
   const { services, user } = await renderTrackingCheck(permissions);
 
   await screen.findByText(title);
-  await user.press(screen.getByRole('button', { name: 'Open Settings' }));
+  await pressButton(user, 'Open Settings');
 
   expect(services.permissions.openedPages).toEqual([expectedPage]);
 });
@@ -47,7 +49,7 @@ test.each([
 test.each(['motion', 'notifications'])('requests the skipped %s permission', async (kind) => {
   const { user } = await renderTrackingCheck({ [kind]: 'undetermined' });
 
-  await user.press(await screen.findByRole('button', { name: `Allow ${kind}` }));
+  await pressButton(user, `Allow ${kind}`);
 
   expect(await screen.findByRole('heading', { name: 'You’re all set' })).toBeOnTheScreen();
 });
@@ -55,7 +57,7 @@ test.each(['motion', 'notifications'])('requests the skipped %s permission', asy
 test('turns auto-tracking on', async () => {
   const { user } = await renderTrackingCheck({}, { autoTracking: false });
 
-  await user.press(await screen.findByRole('button', { name: 'Turn on' }));
+  await pressButton(user, 'Turn on');
 
   expect(await screen.findByText('Auto-tracking is on.')).toBeOnTheScreen();
 });
@@ -63,19 +65,19 @@ test('turns auto-tracking on', async () => {
 test('shows the time of the last signal', async () => {
   const { services } = await renderTrackingCheck();
 
-  await deliverFix(services);
+  await replayParkedFix(services);
 
   expect(await screen.findByText('Today, 3:00 PM')).toBeOnTheScreen();
 });
 
 test('after 3 days without a signal, Restart tracking registers updates again', async () => {
   const { services, user } = await renderTrackingCheck();
-  await deliverFix(services);
+  await replayParkedFix(services);
   services.clock.setTimestamp(services.clock.getTimestamp() + 3 * DAY_MS);
   await changeSystemSettings(services, {});
   const registrationSpy = jest.spyOn(services.location, 'applyConfiguration');
 
-  await user.press(await screen.findByRole('button', { name: 'Restart tracking' }));
+  await pressButton(user, 'Restart tracking');
 
   await waitFor(() =>
     expect(registrationSpy.mock.calls.map(([{ mode }]) => mode)).toEqual(['off', 'armed']),

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildMultiLegTrip } from '../helpers/buildMultiLegTrip';
 import { buildTour } from '../helpers/buildTour';
-import { fillField, pressButton } from '../helpers/formControls';
+import { fillField, findButton, pressButton } from '../helpers/formControls';
 import { pressDialogButton, waitForRoute } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
 import { readTrips } from '../helpers/storedData';
@@ -32,7 +32,7 @@ test('shows the added amounts before the merge', async () => {
 
 test('a conflict needs a choice before the merge', async () => {
   const app = await renderMerge({ clientName: 'Sample Buyer' }, { clientName: 'Sample Seller' });
-  expect(await screen.findByRole('button', { name: 'Merge 2 trips' })).toBeDisabled();
+  expect(await findButton('Merge 2 trips')).toBeDisabled();
 
   await pressButton(app.user, 'Sample Seller');
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { SAMPLE_PLACES } from '../../dev/fakes/samplePlaces';
 import { createStop } from '../../src/domain/stop';
 import { buildTrip } from '../helpers/buildTrip';
-import { fillField, pressButton } from '../helpers/formControls';
+import { fillField, findButton, pressButton } from '../helpers/formControls';
 import { goBack, performSwipe, waitForRoute } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
 import { readTrips } from '../helpers/storedData';
@@ -43,7 +43,7 @@ test('a suggestion is visible, and is not stored unless it is saved', async () =
   expect((await readTrips(core))[1]).toMatchObject({ clientName: null, purposeId: null });
 });
 
-test('typing another client withdraws Second Showing', async () => {
+test('typing another client clears the suggested Second Showing', async () => {
   const app = await renderReturnVisit();
 
   await fillField(app.user, 'Client', 'Sample Investor');
@@ -66,7 +66,7 @@ test('typing another client keeps the purpose that the user chose', async () => 
 test('an earlier client is completed without a database read', async () => {
   const trip = buildTrip({ status: 'business' });
   const { services, user } = await renderTripDetail(trip, { trips: [FIRST_VISIT, trip] });
-  await screen.findByRole('button', { name: 'Sample Buyer' });
+  await findButton('Sample Buyer');
   services.sqlite.onStatement = jest.fn();
 
   await user.type(screen.getByLabelText('Client'), 'buy');

@@ -4,12 +4,14 @@ import { MINUTE_MS } from '../../src/domain/localDate';
 import { editTrips } from '../../src/operations/editTrips';
 import { buildTour, TOUR_PLACES } from '../helpers/buildTour';
 import { buildTrip } from '../helpers/buildTrip';
-import { deliverFixes } from '../helpers/deliverFixes';
-import { fillField, pressButton } from '../helpers/formControls';
+import { mockErrorLog } from '../helpers/expectedErrors';
+import { chooseRadio, fillField, pressButton } from '../helpers/formControls';
 import { goBack, openRoute, pressDialogButton, waitForRoute } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
+import { replayFixes } from '../helpers/replayFixes';
+import { simulateFullDisk } from '../helpers/sqlStatements';
 import { readTrips } from '../helpers/storedData';
-import { chooseRadio, fillManualTrip, renderTripDetail, submitForm } from '../helpers/tripScreens';
+import { fillManualTrip, renderTripDetail, submitForm } from '../helpers/tripScreens';
 
 const TRIPS = buildTour(3, () => ({ status: 'business' }));
 
@@ -27,10 +29,8 @@ describe.each([
 
   test('keeps the form after a failed write, and saves it on the next attempt', async () => {
     const app = await renderEditedForm();
-    jest.spyOn(app.services.logger, 'logError').mockImplementation();
-    app.services.sqlite.onStatement = (sql) => {
-      if (/INSERT|UPDATE/.test(sql)) throw new Error('database or disk is full');
-    };
+    mockErrorLog(app.services);
+    simulateFullDisk(app.services);
 
     await pressButton(app.user, saveLabel);
     const { message } = await pressDialogButton(app.services, 'OK');
@@ -85,9 +85,7 @@ test('a form that was edited at a short stop can be saved after driving on', asy
   const [office, house, nextHouse] = TOUR_PLACES.map((place) => place.position);
   const app = await renderApp({ settings: { autoTracking: true } });
   const recordSteps = (start, ...steps) =>
-    act(() =>
-      deliverFixes(app.core, buildTrack(start, app.services.clock.getTimestamp() + 1_000, steps)),
-    );
+    replayFixes(app.services, buildTrack(start, app.services.clock.getTimestamp() + 1_000, steps));
   await recordSteps(
     office,
     { type: 'drive', to: house },
@@ -105,7 +103,7 @@ test('a form that was edited at a short stop can be saved after driving on', asy
 
 test('keeps typed text when reading the trip again fails', async () => {
   const { core, services, user } = await renderTripDetail(TRIPS[0], { trips: TRIPS });
-  const logError = jest.spyOn(services.logger, 'logError').mockImplementation();
+  const logError = mockErrorLog(services);
   await fillField(user, 'Notes', 'Lockbox');
   jest.spyOn(core.database.trips, 'findByIds').mockRejectedValue(new Error('disk I/O error'));
 
@@ -131,7 +129,7 @@ describe('after the stored trip changes under an edited form', () => {
     ]);
   });
 
-  test('leaving still asks', async () => {
+  test('going back still asks before discarding the edit', async () => {
     const { services } = await renderChangedTrip();
 
     await goBack();

@@ -32,7 +32,7 @@ test('tapping a stop renames it and keeps the form’s unsaved text', async () =
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Lockbox');
 });
 
-test('a name reaches the next trip’s unnamed stop at the same spot', async () => {
+test('a name is copied to the next trip’s unnamed stop at the same spot', async () => {
   const { core, user } = await renderEndStopEditor();
 
   await saveName(user, 'Model home');
@@ -63,7 +63,7 @@ test('a name is remembered for its spot without a geocoder request', async () =>
   expect(services.geocoder.requestCount).toBe(0);
 });
 
-test('a typed stop cannot lose its name', async () => {
+test('a stop without a position rejects a blank name', async () => {
   const { user } = await renderEndStopEditor([buildTrip({ source: 'manual' })]);
 
   await fillField(user, 'Name', ' ');

@@ -3,13 +3,10 @@ import { App } from '../../src/app/App';
 import { FORMAT_VERSION } from '../../src/database/formatVersion';
 import { buildTrip } from '../helpers/buildTrip';
 import { createAppServices } from '../helpers/createAppServices';
+import { failNextOpen, mockErrorLog } from '../helpers/expectedErrors';
+import { findButton, pressButton } from '../helpers/formControls';
 import { getCurrentRoute, getHeaderTitle, goBack, waitForRoute } from '../helpers/nativeControls';
 import { closeApp, renderApp, startHeadlessApp } from '../helpers/renderApp';
-
-function failNextOpen(services) {
-  jest.spyOn(services.logger, 'logError').mockImplementation();
-  jest.spyOn(services.sqlite, 'openConnection').mockRejectedValueOnce(new Error('disk I/O error'));
-}
 
 test('opens Onboarding at the first launch', async () => {
   await renderApp({ settings: { onboarded: false } });
@@ -39,11 +36,16 @@ test('replaces Restore with the Inbox when onboarding ends', async () => {
   await waitForRoute('Inbox');
 });
 
+test('sets the header title of a route', async () => {
+  await renderApp({ route: 'ManualTrip' });
+
+  expect(getHeaderTitle()).toBe('Manual Trip');
+});
+
 test('closes Manual Trip with its Cancel button', async () => {
   const { user } = await renderApp({ route: 'ManualTrip' });
-  expect(getHeaderTitle()).toBe('Manual Trip');
 
-  await user.press(screen.getByRole('button', { name: 'Cancel' }));
+  await pressButton(user, 'Cancel');
 
   await waitForRoute('Inbox');
 });
@@ -59,7 +61,7 @@ test('shows an error when the database fails to open', async () => {
 
 test('asks for an update when a newer version saved the database', async () => {
   const services = createAppServices();
-  jest.spyOn(services.logger, 'logError').mockImplementation();
+  mockErrorLog(services);
   const connection = await services.sqlite.openConnection();
   await connection.execAsync(`PRAGMA user_version = ${FORMAT_VERSION + 1}`);
   await connection.closeAsync();
@@ -76,7 +78,7 @@ test('opens the same trips on Retry after a failed open', async () => {
   const runtime = startHeadlessApp(services);
   await render(<App runtime={runtime} />);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+  await userEvent.press(await findButton('Retry'));
 
   await waitForRoute('Inbox');
   const { database } = await runtime.getCore();
