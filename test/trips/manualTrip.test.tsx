@@ -4,12 +4,11 @@ import { buildNamedLocation } from '../helpers/buildNamedLocation';
 import { buildTour } from '../helpers/buildTour';
 import { buildTrip } from '../helpers/buildTrip';
 import { buildVehicle } from '../helpers/buildVehicle';
-import { fillField, pressButton } from '../helpers/formControls';
+import { chooseRadio, fillField, pressButton } from '../helpers/formControls';
 import { pickDateTime, waitForRoute } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
 import { readTrips } from '../helpers/storedData';
 import {
-  chooseRadio,
   chooseTripAction,
   fillManualTrip,
   renderTripDetail,

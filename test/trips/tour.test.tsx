@@ -4,17 +4,11 @@ import { buildTour, TOUR_PLACES } from '../helpers/buildTour';
 import { buildTrip } from '../helpers/buildTrip';
 import { TEST_TIMESTAMP } from '../helpers/createTestCore';
 import { deliverFixes } from '../helpers/deliverFixes';
-import { fillField, pressButton } from '../helpers/formControls';
+import { chooseRadio, fillField, pressButton } from '../helpers/formControls';
 import { getCurrentRoute, performSwipe, waitForRoute } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
 import { readTrips } from '../helpers/storedData';
-import {
-  chooseRadio,
-  chooseTripAction,
-  renderTour,
-  renderTripDetail,
-  submitForm,
-} from '../helpers/tripScreens';
+import { chooseTripAction, renderTour, renderTripDetail, submitForm } from '../helpers/tripScreens';
 
 const TRIPS = buildTour(3, () => ({ status: 'business' }));
 

@@ -3,16 +3,10 @@ import { deleteTrips } from '../../src/operations/deleteTrips';
 import { buildMultiLegTrip } from '../helpers/buildMultiLegTrip';
 import { buildTrip } from '../helpers/buildTrip';
 import { buildVehicle } from '../helpers/buildVehicle';
-import { fillField, pressButton } from '../helpers/formControls';
+import { chooseRadio, fillField, pressButton, setSwitch } from '../helpers/formControls';
 import { pickDateTime, pressDialogButton, waitForRoute } from '../helpers/nativeControls';
 import { readTrips } from '../helpers/storedData';
-import {
-  chooseRadio,
-  chooseTripAction,
-  renderTripDetail,
-  setSwitch,
-  submitForm,
-} from '../helpers/tripScreens';
+import { chooseTripAction, renderTripDetail, submitForm } from '../helpers/tripScreens';
 
 test('shows the legs and the deduction', async () => {
   await renderTripDetail(buildMultiLegTrip({ status: 'business' }));
