@@ -3,6 +3,7 @@ import { deleteTrips } from '../../src/operations/deleteTrips';
 import { editTrips } from '../../src/operations/editTrips';
 import { mergeTrips } from '../../src/operations/mergeTrips';
 import { splitTrip } from '../../src/operations/splitTrip';
+import { undoTripChange } from '../../src/operations/undoTripChange';
 import { buildNamedLocation } from '../helpers/buildNamedLocation';
 import { driveTo, getRoadPosition, stopForMinutes } from '../helpers/trackSteps';
 import {
@@ -80,4 +81,18 @@ test('puts the rest of a leg in a new trip if the user classifies it during a ga
 
   expect(core.trackerStore.recording.miles).toBe(4.97);
   expect(getLegMiles(await openAppAfterMinutes(core))).toEqual([['1.86'], ['4.97']]);
+});
+
+test.each([
+  ['before the next drive', 3_000, [['1.86', '1.24']]],
+  ['during the next drive', 4_000, [['1.86'], ['1.24']]],
+])('counts each leg once if a swipe is undone %s', async (_, undoMeters, expectedLegMiles) => {
+  const { core, tripIds } = await parkAfterSteps([]);
+  const change = await classifyTrips(core, tripIds, 'personal');
+  await deliverSteps(core, [stopForMinutes(2), driveTo(undoMeters)], 3_000);
+
+  await undoTripChange(core, change);
+  await deliverSteps(core, [driveTo(5_000)], undoMeters);
+
+  expect(getLegMiles(await openAppAfterMinutes(core))).toEqual(expectedLegMiles);
 });
