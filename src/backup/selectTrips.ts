@@ -2,7 +2,7 @@
 import { formatDate } from '../domain/formatDate';
 import type { Instant } from '../domain/localDate';
 import { UserError } from '../domain/UserError';
-import type { TripSummary } from './tripSummary';
+import { collectLegIds, type TripSummary } from './tripSummary';
 import { TripVersionIndex } from './TripVersionIndex';
 
 export interface TripSelection {
