@@ -74,7 +74,7 @@ function TourForm({ tour }: { tour: Tour }) {
           <ClientField
             control={form.control}
             name="clientName"
-            placeholder={hasSeveralClients ? UNCHANGED_LABEL : 'Name'}
+            placeholder={hasSeveralClients ? UNCHANGED_LABEL : 'Who was it for?'}
             suggestions={clients}
             initialSuggestions={createSuggestions([...earlierClients, ...clients])}
           />
