@@ -3,6 +3,7 @@ import { basename, join } from 'node:path';
 import { createBackup } from '../../src/backup/createBackup';
 import { previewRestore } from '../../src/backup/previewRestore';
 import { restoreBackup } from '../../src/backup/restoreBackup';
+import { buildTrip } from '../helpers/buildTrip';
 import {
   closeTestCore,
   createCoreWithData,
@@ -11,6 +12,10 @@ import {
 
 /** A date after the test clock, and so after each backup. */
 export const LATER_DATE = '2026-03-11';
+
+export const BACKUP_TRIP = buildTrip({ id: 'backup', date: '2026-03-01' });
+export const EARLIER_TRIP = buildTrip({ id: 'earlier', date: '2026-03-02' });
+export const LATER_TRIP = buildTrip({ id: 'later', date: LATER_DATE });
 
 export function buildRoute(trip) {
   return {

@@ -8,20 +8,19 @@ import { createCoreWithData } from '../helpers/createTestCore';
 import { readTrips } from '../helpers/storedData';
 import { importCsv } from '../import/importHelpers';
 import {
+  BACKUP_TRIP,
   createBackupFile,
+  EARLIER_TRIP,
   LATER_DATE,
+  LATER_TRIP,
   previewFile,
   restoreFile,
   saveBackup,
 } from './backupHelpers';
 
-const backupTrip = buildTrip({ id: 'backup', date: '2026-03-01' });
-const earlierTrip = buildTrip({ id: 'earlier', date: '2026-03-02' });
-const laterTrip = buildTrip({ id: 'later', date: LATER_DATE });
-
 test('previews the date of the backup and what happens to each trip of this phone', async () => {
-  const path = await createBackupFile({ trips: [backupTrip, buildTrip(), buildTrip()] });
-  const { core } = await createCoreWithData({ trips: [backupTrip, earlierTrip, laterTrip] });
+  const path = await createBackupFile({ trips: [BACKUP_TRIP, buildTrip(), buildTrip()] });
+  const { core } = await createCoreWithData({ trips: [BACKUP_TRIP, EARLIER_TRIP, LATER_TRIP] });
 
   expect(await previewFile(core, path)).toMatchObject({
     backup: { manifest: { createdAt: '2026-03-10T21:00:00.000Z' }, trips: { length: 3 } },
@@ -33,7 +32,7 @@ test('previews the date of the backup and what happens to each trip of this phon
 });
 
 test('warns of exactly the trips that were typed or imported since, for an earlier time', async () => {
-  const { core } = await createCoreWithData({ trips: [backupTrip] });
+  const { core } = await createCoreWithData({ trips: [BACKUP_TRIP] });
   const path = await saveBackup(core);
   await core.database.trips.insertTrips([buildTrip({ source: 'manual', date: '2026-03-01' })]);
   await importCsv(core, `Date,Miles\n2026-01-05,4\n${LATER_DATE},6`);
@@ -50,8 +49,8 @@ test('warns of exactly the trips that were typed or imported since, for an earli
 });
 
 test('a CSV from before the restore brings back only the removed trips', async () => {
-  const path = await createBackupFile({ trips: [backupTrip] });
-  const { core } = await createCoreWithData({ trips: [backupTrip, earlierTrip, laterTrip] });
+  const path = await createBackupFile({ trips: [BACKUP_TRIP] });
+  const { core } = await createCoreWithData({ trips: [BACKUP_TRIP, EARLIER_TRIP, LATER_TRIP] });
   const criteria = { ...createReportCriteria(getYearRange(2026)), classification: 'all' };
   const csvText = await renderCsv(await loadReport(core, criteria));
   await restoreFile(core, path);
@@ -61,9 +60,9 @@ test('a CSV from before the restore brings back only the removed trips', async (
 
 test.each([
   ['recorded too', { id: 'second-recording' }],
-  ['imported from an export', { id: 'backup', source: 'import', legs: earlierTrip.legs }],
+  ['imported from an export', { id: 'backup', source: 'import', legs: EARLIER_TRIP.legs }],
 ])('does not warn of a trip of the backup that this phone %s', async (_name, fields) => {
-  const path = await createBackupFile({ trips: [backupTrip] });
+  const path = await createBackupFile({ trips: [BACKUP_TRIP] });
   const { core } = await createCoreWithData({
     trips: [buildTrip({ date: '2026-03-01', ...fields })],
   });

@@ -10,36 +10,34 @@ import { buildVehicle } from '../helpers/buildVehicle';
 import { createCoreWithData, createTestCore } from '../helpers/createTestCore';
 import { readAllData, readTrips } from '../helpers/storedData';
 import {
+  BACKUP_TRIP,
   buildRoute,
   createBackupFile,
-  LATER_DATE,
+  EARLIER_TRIP,
+  LATER_TRIP,
   previewFile,
   restoreFile,
   saveBackup,
 } from './backupHelpers';
 
-const backupTrip = buildTrip({ id: 'backup', date: '2026-03-01' });
-const earlierTrip = buildTrip({ id: 'earlier', date: '2026-03-02' });
-const laterTrip = buildTrip({ id: 'later', date: LATER_DATE });
-
 test('replaces earlier trips and keeps later ones, each with its route', async () => {
-  const path = await createBackupFile({ trips: [backupTrip], routes: [buildRoute(backupTrip)] });
-  const trips = [earlierTrip, laterTrip];
+  const path = await createBackupFile({ trips: [BACKUP_TRIP], routes: [buildRoute(BACKUP_TRIP)] });
+  const trips = [EARLIER_TRIP, LATER_TRIP];
   const { core } = await createCoreWithData({ trips, routes: trips.map(buildRoute) });
 
   await restoreFile(core, path);
 
-  expect(await readTrips(core)).toEqual([backupTrip, laterTrip]);
+  expect(await readTrips(core)).toEqual([BACKUP_TRIP, LATER_TRIP]);
   expect(await core.database.routes.findByIds(['backup-leg', 'earlier-leg', 'later-leg'])).toEqual(
-    [backupTrip, laterTrip].map(buildRoute),
+    [BACKUP_TRIP, LATER_TRIP].map(buildRoute),
   );
 });
 
 test('keeps the purpose and the vehicle of a later trip', async () => {
-  const path = await createBackupFile({ trips: [backupTrip], vehicles: [buildVehicle()] });
+  const path = await createBackupFile({ trips: [BACKUP_TRIP], vehicles: [buildVehicle()] });
   const purpose = { id: 'closing', label: 'Closing', builtIn: false, isArchived: false, sort: 10 };
   const { core } = await createCoreWithData({
-    trips: [{ ...laterTrip, purposeId: 'closing' }],
+    trips: [{ ...LATER_TRIP, purposeId: 'closing' }],
     purposes: [purpose],
     vehicles: [buildVehicle({ id: 'pickup', name: 'Pickup' })],
   });
@@ -53,27 +51,27 @@ test('keeps the purpose and the vehicle of a later trip', async () => {
 });
 
 test('keeps a trip that was stored between the preview and the confirmation', async () => {
-  const path = await createBackupFile({ trips: [backupTrip] });
+  const path = await createBackupFile({ trips: [BACKUP_TRIP] });
   const { core } = await createTestCore();
   const preview = await previewFile(core, path);
-  await core.database.trips.insertTrips([laterTrip]);
+  await core.database.trips.insertTrips([LATER_TRIP]);
 
   await restoreBackup(core, preview);
 
-  expect(await readTrips(core)).toEqual([backupTrip, laterTrip]);
+  expect(await readTrips(core)).toEqual([BACKUP_TRIP, LATER_TRIP]);
 });
 
 test('keeps a trip that is stored during the restore', async () => {
-  const path = await createBackupFile({ trips: [backupTrip] });
+  const path = await createBackupFile({ trips: [BACKUP_TRIP] });
   const { core } = await createTestCore();
   let write;
 
   await restoreBackup(core, await previewFile(core, path), () => {
-    write ??= core.database.trips.insertTrips([laterTrip]);
+    write ??= core.database.trips.insertTrips([LATER_TRIP]);
   });
   await write;
 
-  expect(await readTrips(core)).toEqual([backupTrip, laterTrip]);
+  expect(await readTrips(core)).toEqual([BACKUP_TRIP, LATER_TRIP]);
 });
 
 test('counts a trip once after it was merged with a later one', async () => {
@@ -101,12 +99,12 @@ test('counts a trip once after it was split', async () => {
 });
 
 test('restores a trip that was recording on another phone as unclassified', async () => {
-  const path = await createBackupFile({ trips: [{ ...backupTrip, status: 'recording' }] });
+  const path = await createBackupFile({ trips: [{ ...BACKUP_TRIP, status: 'recording' }] });
   const { core } = await createTestCore();
 
   await restoreFile(core, path);
 
-  expect(await readTrips(core)).toEqual([backupTrip]);
+  expect(await readTrips(core)).toEqual([BACKUP_TRIP]);
 });
 
 test('restores the settings, except those that need permission or consent on this phone', async () => {
@@ -154,7 +152,7 @@ test('replaces an outdated rate of the backup with the bundled one', async () =>
 });
 
 test('a subscription from before the restore follows later edits', async () => {
-  const path = await createBackupFile({ trips: [backupTrip] });
+  const path = await createBackupFile({ trips: [BACKUP_TRIP] });
   const { core } = await createTestCore();
   const businessTrips = core.database.trips.observeTrips({
     statuses: ['business'],
@@ -169,8 +167,8 @@ test('a subscription from before the restore follows later edits', async () => {
 });
 
 test('refuses a preview whose file has been replaced', async () => {
-  const firstPath = await createBackupFile({ trips: [backupTrip] });
-  const secondPath = await createBackupFile({ trips: [earlierTrip] });
+  const firstPath = await createBackupFile({ trips: [BACKUP_TRIP] });
+  const secondPath = await createBackupFile({ trips: [EARLIER_TRIP] });
   const { core } = await createTestCore();
   const firstPreview = await previewFile(core, firstPath);
   await previewFile(core, secondPath);

@@ -7,10 +7,13 @@ import { buildVehicle } from '../helpers/buildVehicle';
 import { closeTestCore, createCoreWithData, createTestCore } from '../helpers/createTestCore';
 import { failNextStatement } from '../helpers/sqlStatements';
 import { readAllData, readTrips } from '../helpers/storedData';
-import { buildRoute, createBackupFile, LATER_DATE, restoreFile } from './backupHelpers';
-
-const earlierTrip = buildTrip({ id: 'earlier', date: '2026-03-02' });
-const laterTrip = buildTrip({ id: 'later', date: LATER_DATE });
+import {
+  buildRoute,
+  createBackupFile,
+  EARLIER_TRIP,
+  LATER_TRIP,
+  restoreFile,
+} from './backupHelpers';
 
 async function createRestoredCore() {
   const path = await createBackupFile({
@@ -19,8 +22,8 @@ async function createRestoredCore() {
     settings: { defaultVehicleId: 'pickup' },
   });
   const phone = await createCoreWithData({
-    trips: [earlierTrip, laterTrip],
-    routes: [buildRoute(earlierTrip)],
+    trips: [EARLIER_TRIP, LATER_TRIP],
+    routes: [buildRoute(EARLIER_TRIP)],
     namedLocations: [buildNamedLocation()],
     settings: { agentName: 'Sample Agent' },
   });
@@ -47,8 +50,8 @@ test('keeps the trips that were added since the restore, whatever their date', a
   await undoRestore(core);
 
   expect(await readAllData(core)).toMatchObject({
-    trips: [typedTrip, earlierTrip, laterTrip, recordedTrip],
-    routes: [earlierTrip, recordedTrip].map(buildRoute),
+    trips: [typedTrip, EARLIER_TRIP, LATER_TRIP, recordedTrip],
+    routes: [EARLIER_TRIP, recordedTrip].map(buildRoute),
   });
 });
 

@@ -3,8 +3,9 @@ import { SAMPLE_PLACES } from '../../dev/fakes/samplePlaces';
 import { createStop } from '../../src/domain/stop';
 import { buildTrip } from '../helpers/buildTrip';
 import { fillField, findButton, pressButton } from '../helpers/formControls';
-import { goBack, performSwipe, waitForRoute } from '../helpers/nativeControls';
+import { goBack, openRoute, performSwipe, waitForRoute } from '../helpers/nativeControls';
 import { renderApp } from '../helpers/renderApp';
+import { recordStatements } from '../helpers/sqlStatements';
 import { readTrips } from '../helpers/storedData';
 import { renderTripDetail, submitForm } from '../helpers/tripScreens';
 
@@ -65,15 +66,18 @@ test('typing another client keeps the purpose that the user chose', async () => 
 
 test('an earlier client is completed without a database read', async () => {
   const trip = buildTrip({ status: 'business' });
-  const { services, user } = await renderTripDetail(trip, { trips: [FIRST_VISIT, trip] });
+  const { services, user } = await renderApp({ trips: [FIRST_VISIT, trip] });
+  // The Inbox keeps reading under Trip Detail until it has the year's total.
+  await screen.findByText('10.0 business miles');
+  await openRoute('TripDetail', { tripId: trip.id });
   await findButton('Sample Buyer');
-  services.sqlite.onStatement = jest.fn();
+  const statements = recordStatements(services);
 
   await user.type(screen.getByLabelText('Client'), 'buy');
   await pressButton(user, 'Sample Buyer');
 
   expect(screen.getByLabelText('Client')).toHaveDisplayValue('Sample Buyer');
-  expect(services.sqlite.onStatement).not.toHaveBeenCalled();
+  expect(statements).toEqual([]);
 });
 
 describe('a manual trip to the same place', () => {
