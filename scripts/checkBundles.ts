@@ -10,14 +10,10 @@ const DEVELOPMENT_PATH_PATTERN =
   /^\/(dev|scripts|test|node_modules\/(dev|react-dom|react-native-web))\/|^\/src\/.*\.test\.tsx?$/;
 
 const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-execFileSync(
-  'npx',
-  ['expo', 'export', ...platformOptions, '--source-maps', '--output-dir', OUTPUT_DIRECTORY],
-  {
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    stdio: ['ignore', 'ignore', 'inherit'],
-  },
-);
+const exportOptions = [...platformOptions, '--source-maps', '--output-dir', OUTPUT_DIRECTORY];
+execFileSync(process.execPath, ['scripts/runExpo.js', 'export', ...exportOptions], {
+  stdio: ['ignore', 'ignore', 'inherit'],
+});
 
 for (const platform of PLATFORMS) {
   const bundlePath = getItemAt(globSync(`${OUTPUT_DIRECTORY}/**/${platform}/*.hbc`), 0);

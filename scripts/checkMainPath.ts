@@ -1,5 +1,6 @@
 // Usage: npm run check:browser -- [--url URL]
 // Follows one drive in Chromium, from a fresh install to the exported log.
+// It fails on a console warning, and on a request to any origin but the preview's.
 import assert from 'node:assert/strict';
 import { parseArgs } from 'node:util';
 import type { FrameLocator, Page } from 'playwright-core';
@@ -81,6 +82,8 @@ await withPreviewServer(options.url, async (baseURL) => {
     viewport: { width: 1280, height: 900 },
   });
   const phone = page.frameLocator('iframe');
+  const requestedOrigins = new Set<string>();
+  page.context().on('request', (request) => requestedOrigins.add(new URL(request.url()).origin));
 
   try {
     await page.goto('/preview.html?fixedTime=2026-11-10T15:00:00-06:00');
@@ -97,5 +100,6 @@ await withPreviewServer(options.url, async (baseURL) => {
   }
 
   assert.deepEqual(consoleProblems, []);
+  assert.deepEqual([...requestedOrigins], [new URL(baseURL).origin]);
   console.log('A simulated drive reached the report and the exported log.');
 });

@@ -47,9 +47,9 @@ const REMOVED_ANDROID_PERMISSIONS = [
 function runPrebuild(projectRoot: string): void {
   for (const path of PREBUILD_INPUTS) cpSync(path, join(projectRoot, path), { recursive: true });
   symlinkSync(resolve('node_modules'), join(projectRoot, 'node_modules'));
-  execFileSync(resolve('node_modules/.bin/expo'), ['prebuild', '--no-install'], {
+  execFileSync(process.execPath, [resolve('scripts/runExpo.js'), 'prebuild', '--no-install'], {
     cwd: projectRoot,
-    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, CI: '1' },
     stdio: 'inherit',
   });
 }
