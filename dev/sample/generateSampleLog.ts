@@ -78,11 +78,8 @@ export function generateSampleLog({ seed, tripCount, range, timeZone }: SampleLo
   const random = new SeededRandom(seed);
   const trips: Trip[] = [];
   const routes: Route[] = [];
-  for (const [dayIndex, { date, dayTripCount }] of distributeTrips(
-    random,
-    range,
-    tripCount,
-  ).entries()) {
+  const days = distributeTrips(random, range, tripCount);
+  for (const [dayIndex, { date, dayTripCount }] of days.entries()) {
     const vehicleId = random.getBoolean(0.15) ? PICKUP_ID : SEDAN_ID;
     const maxStayMinutes = Math.min(60, Math.floor(MAX_DAILY_STAY_MINUTES / dayTripCount));
     let startTime = `08:${random.getInteger(10, 59)}`;

@@ -1,11 +1,11 @@
 import { buildFix } from '../../dev/fakes/buildTrack';
 import { MINUTE_MS } from '../../src/domain/localDate';
 import { updateSettings } from '../../src/operations/updateSettings';
+import { readTrips } from '../helpers/storedData';
 import { driveTo, getRoadPosition, stopForMinutes } from '../helpers/trackSteps';
 import {
   createTrackingCore,
   deliverSteps,
-  findVisibleTrips,
   getLegMiles,
   openAppAfterMinutes,
 } from './trackerHelpers';
@@ -23,7 +23,7 @@ test.each([
     const isSaved = await core.tracker.stopRecording();
 
     expect(isSaved).toBe(true);
-    expect(getLegMiles(await findVisibleTrips(core))).toEqual([['1.86']]);
+    expect(getLegMiles(await readTrips(core))).toEqual([['1.86']]);
     expect(services.location.configuration.mode).toBe(expectedMode);
   },
 );
@@ -80,7 +80,7 @@ test('Stop reports a drive that is too short to save', async () => {
   await deliverSteps(core, [driveTo(300)]);
 
   expect(await core.tracker.stopRecording()).toBe(false);
-  expect(await findVisibleTrips(core)).toEqual([]);
+  expect(await readTrips(core)).toEqual([]);
 });
 
 test('a drive soon after Stop is a new trip', async () => {
@@ -101,7 +101,7 @@ test('turning auto-tracking off saves the drive so far and ignores the rest', as
   await deliverSteps(core, [driveTo(6_000)], 3_000);
 
   expect(core.trackerStore.recording).toBeNull();
-  expect(getLegMiles(await findVisibleTrips(core))).toEqual([['1.86']]);
+  expect(getLegMiles(await readTrips(core))).toEqual([['1.86']]);
 });
 
 test('turning auto-tracking off does not stop a drive from Start now', async () => {

@@ -2,6 +2,7 @@ import { groupItems } from '../../src/domain/arrays';
 import { MINUTE_MS } from '../../src/domain/localDate';
 import { closeTestCore, createTestCore } from '../helpers/createTestCore';
 import { deliverFixes } from '../helpers/deliverFixes';
+import { mockErrorLog } from '../helpers/expectedErrors';
 import { isWriteStatement } from '../helpers/sqlStatements';
 import { buildRoadTrack, driveTo, stopForMinutes } from '../helpers/trackSteps';
 import {
@@ -33,7 +34,7 @@ async function readLogAndClose(core) {
 /** Kills the runtime after `writeLimit` writes, launches it again, and delivers the later fixes. */
 async function recordWithKill(writeLimit) {
   let { core, services } = await createTrackingCore();
-  jest.spyOn(services.logger, 'logError').mockImplementation();
+  mockErrorLog(services);
   let writeCount = 0;
   services.sqlite.onStatement = (sql) => {
     if (writeCount === writeLimit) throw new Error('the process was killed');

@@ -2,26 +2,21 @@ import { when } from 'mobx';
 import { MINUTE_MS } from '../../src/domain/localDate';
 import { UserError } from '../../src/domain/UserError';
 import { restartTracking } from '../../src/operations/restartTracking';
-import { isWriteStatement } from '../helpers/sqlStatements';
+import { mockErrorLog } from '../helpers/expectedErrors';
+import { simulateFullDisk } from '../helpers/sqlStatements';
+import { readTrips } from '../helpers/storedData';
 import { driveTo, stopForMinutes } from '../helpers/trackSteps';
 import {
   createTrackingCore,
   deliverSteps,
-  findVisibleTrips,
   getLegMiles,
   openAppAfterMinutes,
 } from './trackerHelpers';
 
 async function createCoreWithSilentLogger() {
   const { core, services } = await createTrackingCore();
-  jest.spyOn(services.logger, 'logError').mockImplementation();
+  mockErrorLog(services);
   return { core, services };
-}
-
-function simulateFullDisk(services) {
-  services.sqlite.onStatement = (sql) => {
-    if (isWriteStatement(sql)) throw new Error('database or disk is full');
-  };
 }
 
 describe.each([
@@ -86,5 +81,5 @@ test('Stop rejects on a full disk, and a timer saves the drive later', async () 
   services.clock.advanceTime(MINUTE_MS);
   await when(() => core.trackerStore.failure === null);
 
-  expect(getLegMiles(await findVisibleTrips(core))).toEqual([['1.86']]);
+  expect(getLegMiles(await readTrips(core))).toEqual([['1.86']]);
 });

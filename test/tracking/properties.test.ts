@@ -4,13 +4,9 @@ import { classifyTrips } from '../../src/operations/classifyTrips';
 import { deleteTrips } from '../../src/operations/deleteTrips';
 import { updateSettings } from '../../src/operations/updateSettings';
 import { closeTestCore } from '../helpers/createTestCore';
+import { readTrips } from '../helpers/storedData';
 import { buildRoadTrack, driveTo, replaceCoords } from '../helpers/trackSteps';
-import {
-  createTrackingCore,
-  findVisibleTrips,
-  openAppAfterMinutes,
-  restartCore,
-} from './trackerHelpers';
+import { createTrackingCore, openAppAfterMinutes, restartCore } from './trackerHelpers';
 
 // Shrinking a counterexample would open hundreds of databases.
 const RUN_OPTIONS = { seed: 20260310, numRuns: 30, endOnFailure: true };
@@ -69,11 +65,11 @@ const ACTIONS = {
     await updateSettings(run.core, { autoTracking: true });
   },
   async classify({ core, decisions }) {
-    const trip = (await findVisibleTrips(core)).at(-1);
+    const trip = (await readTrips(core)).at(-1);
     if (trip) decisions.set(trip.id, (await classifyTrips(core, [trip.id], 'personal')).nextTrips);
   },
   async delete({ core, decisions }) {
-    const trip = (await findVisibleTrips(core)).at(-1);
+    const trip = (await readTrips(core)).at(-1);
     if (!trip) return;
     await deleteTrips(core, [trip.id]);
     decisions.set(trip.id, []);

@@ -5,11 +5,11 @@ import { mergeTrips } from '../../src/operations/mergeTrips';
 import { splitTrip } from '../../src/operations/splitTrip';
 import { undoTripChange } from '../../src/operations/undoTripChange';
 import { buildNamedLocation } from '../helpers/buildNamedLocation';
+import { readTrips } from '../helpers/storedData';
 import { driveTo, getRoadPosition, stopForMinutes } from '../helpers/trackSteps';
 import {
   createTrackingCore,
   deliverSteps,
-  findVisibleTrips,
   getLegMiles,
   openAppAfterMinutes,
 } from './trackerHelpers';
@@ -18,7 +18,7 @@ import {
 async function parkAfterSteps(steps, settings = {}) {
   const { core } = await createTrackingCore(settings);
   await deliverSteps(core, [...steps, driveTo(3_000), stopForMinutes(4)]);
-  return { core, tripIds: (await findVisibleTrips(core)).map((trip) => trip.id) };
+  return { core, tripIds: (await readTrips(core)).map((trip) => trip.id) };
 }
 
 function resumeDriving(core) {
@@ -61,7 +61,7 @@ test.each([
 ])('starts a new trip after the user has %s the last one', async (_, earlierSteps, changeTrips) => {
   const { core, tripIds } = await parkAfterSteps(earlierSteps);
   await changeTrips(core, tripIds);
-  const changedTrips = await findVisibleTrips(core);
+  const changedTrips = await readTrips(core);
 
   await resumeDriving(core);
 

@@ -1,14 +1,14 @@
 import { setImmediate } from 'node:timers/promises';
-import { GeocoderError } from '../../src/services/Geocoder';
 import { getStops } from '../../src/domain/trip';
 import { editTrips } from '../../src/operations/editTrips';
 import { updateSettings } from '../../src/operations/updateSettings';
+import { GeocoderError } from '../../src/services/Geocoder';
 import { buildNamedLocation } from '../helpers/buildNamedLocation';
+import { readTrips } from '../helpers/storedData';
 import { driveTo, getRoadPosition, stopForMinutes } from '../helpers/trackSteps';
 import {
   createTrackingCore,
   deliverSteps,
-  findVisibleTrips,
   openAppAfterMinutes,
   restartCore,
 } from './trackerHelpers';
@@ -28,7 +28,7 @@ async function recordInBackground(steps, autoNameStops) {
 /** The fakes and SQLite resolve in microtasks, which all run before the next macrotask. */
 async function findLabels(core) {
   await setImmediate();
-  return (await findVisibleTrips(core)).map((trip) => getStops(trip).map((stop) => stop.label));
+  return (await readTrips(core)).map((trip) => getStops(trip).map((stop) => stop.label));
 }
 
 /** Opens the app, and resolves to the function that answers the first geocoder request. */
@@ -114,7 +114,7 @@ test('keeps a label that the user types during a request', async () => {
       id,
       legs: [leg],
     },
-  ] = await findVisibleTrips(core);
+  ] = await readTrips(core);
   await editTrips(core, [id], () => ({
     legs: [{ ...leg, start: { ...leg.start, label: 'My place' } }],
   }));

@@ -2,6 +2,7 @@ import { MINUTE_MS } from '../../src/domain/localDate';
 import { updateSettings } from '../../src/operations/updateSettings';
 import { closeTestCore, createTestCore } from '../helpers/createTestCore';
 import { deliverFixes } from '../helpers/deliverFixes';
+import { readTrips } from '../helpers/storedData';
 import { buildRoadTrack } from '../helpers/trackSteps';
 
 export async function createTrackingCore(settings = {}) {
@@ -13,10 +14,6 @@ export async function createTrackingCore(settings = {}) {
 export async function restartCore(core) {
   await closeTestCore(core);
   return (await createTestCore(core.services)).core;
-}
-
-export function findVisibleTrips(core) {
-  return core.database.trips.findTrips({ order: 'oldestFirst' });
 }
 
 /** Delivers `steps` from `startMeters` along the road, beginning at the clock's time. */
@@ -33,7 +30,7 @@ export function suspendForMinutes({ services: { clock } }, minutes) {
 export async function openAppAfterMinutes(core, minutes = 60) {
   suspendForMinutes(core, minutes);
   await core.services.lifecycle.enterForeground();
-  return findVisibleTrips(core);
+  return readTrips(core);
 }
 
 /** Resolves to the trips that a new installation stores for `fixes`. */

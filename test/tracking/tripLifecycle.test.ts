@@ -4,11 +4,11 @@ import { MINUTE_MS } from '../../src/domain/localDate';
 import { updateSettings } from '../../src/operations/updateSettings';
 import { buildTrip } from '../helpers/buildTrip';
 import { deliverFixes } from '../helpers/deliverFixes';
+import { readTrips } from '../helpers/storedData';
 import { buildRoadTrack, driveTo, stopForMinutes } from '../helpers/trackSteps';
 import {
   createTrackingCore,
   deliverSteps,
-  findVisibleTrips,
   getLegMiles,
   openAppAfterMinutes,
   recordTrips,
@@ -37,7 +37,7 @@ test('saves the trip by a timer while the app runs and no fix arrives', async ()
   services.clock.advanceTime(3 * MINUTE_MS);
   await when(() => core.trackerStore.recording === null);
 
-  expect(getLegMiles(await findVisibleTrips(core))).toEqual([['1.86']]);
+  expect(getLegMiles(await readTrips(core))).toEqual([['1.86']]);
 });
 
 test('closes the leg at its last point at a launch after the stop timeout', async () => {
@@ -45,7 +45,7 @@ test('closes the leg at its last point at a launch after the stop timeout', asyn
   await deliverFixes(core, buildRoadTrack([driveTo(6_000)]).slice(0, 41));
   suspendForMinutes(core, 3);
 
-  const trips = await findVisibleTrips(await restartCore(core));
+  const trips = await readTrips(await restartCore(core));
 
   expect(trips).toMatchObject([{ distanceMiles: '1.86', endedAt: '2026-03-10T22:03:20.000Z' }]);
 });
@@ -164,5 +164,5 @@ test('makes a recording trip from a restored backup visible', async () => {
     core.database.trips.insertTrips([buildTrip({ status: 'recording' })]),
   );
 
-  expect(await findVisibleTrips(core)).toMatchObject([{ status: 'unclassified' }]);
+  expect(await readTrips(core)).toMatchObject([{ status: 'unclassified' }]);
 });
