@@ -55,9 +55,18 @@ test('keeps the trips that were added since the restore, whatever their date', a
   });
 });
 
-test('keeps an edit to a trip of this phone, and drops an edited trip of the backup', async () => {
+test('drops a trip of the backup that was edited since', async () => {
   const { core } = await createRestoredCore();
-  await classifyTrips(core, ['backup', 'later'], 'business');
+  await classifyTrips(core, ['backup'], 'business');
+
+  await undoRestore(core);
+
+  expect(await readTrips(core)).toEqual([EARLIER_TRIP, LATER_TRIP]);
+});
+
+test('keeps an edit to a trip of this phone', async () => {
+  const { core } = await createRestoredCore();
+  await classifyTrips(core, ['later'], 'business');
 
   await undoRestore(core);
 

@@ -42,7 +42,7 @@ describe.each(['Reports', 'AllTrips'])('%s', (route) => {
 
     await goBack();
 
-    expect(await screen.findAllByLabelText(/\$21\.75/)).not.toHaveLength(0);
+    expect((await screen.findAllByLabelText(/\$21\.75/))[0]).toBeVisible();
   });
 
   test('applies on return a rate that was changed meanwhile', async () => {
@@ -51,7 +51,7 @@ describe.each(['Reports', 'AllTrips'])('%s', (route) => {
 
     await goBack();
 
-    expect(await screen.findAllByLabelText(/\$16\.00/)).not.toHaveLength(0);
+    expect((await screen.findAllByLabelText(/\$16\.00/))[0]).toBeVisible();
   });
 });
 

@@ -100,7 +100,9 @@ test('an end time before the start time gets an error at once', async () => {
 
 test('offers the miles last driven between the places', async () => {
   const trips = [buildTrip({ end: { label: '36 Dover Street' }, miles: '16.9' })];
-  const { user } = await renderFilledForm({ miles: '', trips });
+  const { user } = await renderApp({ route: 'ManualTrip', trips });
+  await screen.findAllByRole('button', { name: '36 Dover Street' });
+  await fillManualTrip(user, '');
 
   await pressButton(user, 'Last time: 16.9 mi');
 

@@ -32,11 +32,16 @@ test('a return visit takes one swipe and one tap', async () => {
   expect(savedTrip).toMatchObject({ ...DETAILS, purposeId: 'second-showing' });
 });
 
-test('a suggestion is visible, and is not stored unless it is saved', async () => {
-  const { core } = await renderReturnVisit();
+test('a return visit shows the last visit’s details', async () => {
+  await renderReturnVisit();
+
   expect(screen.getByText('Here Mar 3')).toBeOnTheScreen();
   expect(screen.getByText('Sample Buyer · 418 Alder Court')).toBeOnTheScreen();
   expect(screen.getByLabelText('Client')).toHaveDisplayValue('Sample Buyer');
+});
+
+test('a suggestion is not stored unless it is saved', async () => {
+  const { core } = await renderReturnVisit();
 
   await goBack();
 

@@ -21,14 +21,23 @@ async function saveName(user, name) {
   await waitFor(() => expect(screen.queryByLabelText('Name')).not.toBeOnTheScreen());
 }
 
-test('tapping a stop renames it and keeps the form’s unsaved text', async () => {
+test('tapping a stop renames it', async () => {
+  const { user } = await renderTripDetail(buildTrip());
+
+  await pressButton(user, /Office/);
+  await saveName(user, 'Brokerage');
+
+  expect(await screen.findByText('Brokerage')).toBeOnTheScreen();
+});
+
+test('renaming a stop keeps the form’s unsaved text', async () => {
   const { user } = await renderTripDetail(buildTrip());
   await fillField(user, 'Notes', 'Lockbox');
 
   await pressButton(user, /Office/);
   await saveName(user, 'Brokerage');
 
-  expect(await screen.findByText('Brokerage')).toBeOnTheScreen();
+  await screen.findByText('Brokerage');
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Lockbox');
 });
 
