@@ -14,6 +14,7 @@ module.exports = defineConfig([
     settings: { 'import/ignore': ['node_modules'] },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
       // TypeScript reports the same errors faster.
       'import/namespace': 'off',
     },

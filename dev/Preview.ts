@@ -1,6 +1,6 @@
 import type { AppRuntime } from '../src/app/AppRuntime';
 import { navigationRef } from '../src/app/navigationRef';
-import { getMonthRange, getYearMonth, shiftLocalDate } from '../src/domain/localDate';
+import { getMonthRange, getYearMonth, shiftLocalDate } from '../src/domain/dates/localDate';
 import { UserError } from '../src/domain/UserError';
 import { getToday } from '../src/operations/currentTime';
 import { GeocoderError } from '../src/services/Geocoder';

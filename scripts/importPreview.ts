@@ -6,12 +6,12 @@ import { basename, resolve } from 'node:path';
 import { createNodeServices } from '../dev/node/createNodeServices';
 import type { Core } from '../src/app/Core';
 import { createCore } from '../src/app/createCore';
-import { getTimeOfDay } from '../src/domain/localDate';
-import { getEndStop, getStartStop, type Trip } from '../src/domain/trip';
+import { getTimeOfDay } from '../src/domain/dates/localDate';
+import { getEndStop, getStartStop, type Trip } from '../src/domain/records/trip';
 import { UserError } from '../src/domain/UserError';
 import { describeMissingColumns, matchColumns } from '../src/import/matchColumns';
-import { previewImport } from '../src/operations/previewImport';
-import { readImportFile } from '../src/operations/readImportFile';
+import { previewImport } from '../src/operations/import/previewImport';
+import { readImportFile } from '../src/operations/import/readImportFile';
 
 function describeTrip(trip: Trip, namesById: ReadonlyMap<string | null, string>) {
   const { hasTimes, startedAt, endedAt, utcOffsetMinutes } = trip;

@@ -1,5 +1,5 @@
 import { getItemAt } from '../../src/domain/arrays';
-import { computeTimestamp, DAY_MS, MINUTE_MS } from '../../src/domain/localDate';
+import { computeTimestamp, DAY_MS, MINUTE_MS } from '../../src/domain/dates/localDate';
 import { UserError } from '../../src/domain/UserError';
 import { getToday } from '../../src/operations/currentTime';
 import type { LocationFix } from '../../src/services/LocationProvider';

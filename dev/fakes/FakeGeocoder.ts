@@ -1,4 +1,4 @@
-import { findNearest, type Position } from '../../src/domain/geo';
+import { findNearest, type Position } from '../../src/domain/places/geo';
 import type { Geocoder, GeocoderError } from '../../src/services/Geocoder';
 import { SAMPLE_PLACES } from './samplePlaces';
 

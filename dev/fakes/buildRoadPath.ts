@@ -2,7 +2,7 @@ import {
   METERS_PER_LATITUDE_DEGREE,
   type Position,
   RADIANS_PER_DEGREE,
-} from '../../src/domain/geo';
+} from '../../src/domain/places/geo';
 
 const STEPS_PER_STREET = 8;
 /** How far a street bows sideways, as a fraction of its length. */

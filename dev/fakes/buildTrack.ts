@@ -1,6 +1,6 @@
 import { getItemAt } from '../../src/domain/arrays';
-import { computeDistanceMeters, type Position } from '../../src/domain/geo';
-import { MINUTE_MS } from '../../src/domain/localDate';
+import { MINUTE_MS } from '../../src/domain/dates/localDate';
+import { computeDistanceMeters, type Position } from '../../src/domain/places/geo';
 import type { LocationFix } from '../../src/services/LocationProvider';
 import { buildRoadPath, interpolatePosition, offsetPosition } from './buildRoadPath';
 import { SAMPLE_PLACES } from './samplePlaces';

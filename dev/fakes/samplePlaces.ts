@@ -1,4 +1,4 @@
-import type { Position } from '../../src/domain/geo';
+import type { Position } from '../../src/domain/places/geo';
 
 export interface SamplePlace {
   address: string;

@@ -3,7 +3,7 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Car from 'lucide-react-native/icons/car';
 import House from 'lucide-react-native/icons/house';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import type { IconComponent } from '../../src/components/Icon';
+import type { IconComponent } from '../../src/components/content/Icon';
 import type { Preview } from '../Preview';
 
 export interface PanelAction {

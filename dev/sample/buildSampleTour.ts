@@ -1,4 +1,8 @@
-import { type LocalDate, resolveUtcOffsetMinutes, type TimeZone } from '../../src/domain/localDate';
+import {
+  type LocalDate,
+  resolveUtcOffsetMinutes,
+  type TimeZone,
+} from '../../src/domain/dates/localDate';
 import { buildSampleTrip, type SampleTripOptions } from './buildSampleTrip';
 
 export const SAMPLE_TOUR_TRIPS: Pick<SampleTripOptions, 'startTime' | 'stops'>[] = [

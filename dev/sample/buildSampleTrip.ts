@@ -1,16 +1,16 @@
 import { getItemAt } from '../../src/domain/arrays';
-import { createTrip, type LegSummary } from '../../src/domain/createTrip';
-import { computeDistanceMeters, METERS_PER_MILE, type Position } from '../../src/domain/geo';
 import {
   computeTimestamp,
   convertToInstant,
   type LocalDate,
   MINUTE_MS,
   type TimeOfDay,
-} from '../../src/domain/localDate';
-import type { Route } from '../../src/domain/route';
-import { createStop, type Stop } from '../../src/domain/stop';
-import type { Leg, Trip } from '../../src/domain/trip';
+} from '../../src/domain/dates/localDate';
+import { computeDistanceMeters, METERS_PER_MILE, type Position } from '../../src/domain/places/geo';
+import type { Route } from '../../src/domain/records/route';
+import { createStop, type Stop } from '../../src/domain/records/stop';
+import type { Leg, Trip } from '../../src/domain/records/trip';
+import { createTrip, type LegSummary } from '../../src/domain/trips/createTrip';
 import { buildRoadPath } from '../fakes/buildRoadPath';
 import { SAMPLE_PLACES } from '../fakes/samplePlaces';
 import { SAMPLE_LOCATIONS } from './sampleLocations';

@@ -1,8 +1,8 @@
 import { groupItems } from '../../src/domain/arrays';
-import { sumDecimals } from '../../src/domain/decimal';
-import { type DateRange, getYear } from '../../src/domain/localDate';
-import type { Trip } from '../../src/domain/trip';
-import type { Vehicle, VehicleYear } from '../../src/domain/vehicle';
+import { type DateRange, getYear } from '../../src/domain/dates/localDate';
+import { sumDecimals } from '../../src/domain/numbers/decimal';
+import type { Trip } from '../../src/domain/records/trip';
+import type { Vehicle, VehicleYear } from '../../src/domain/records/vehicle';
 
 export const SEDAN_ID = 'sedan';
 export const PICKUP_ID = 'pickup';

@@ -1,10 +1,15 @@
 import { getItemAt } from '../../src/domain/arrays';
-import { createTrip } from '../../src/domain/createTrip';
-import { computeTimestamp, convertToInstant, DAY_MS, MINUTE_MS } from '../../src/domain/localDate';
-import { BUILT_IN_PURPOSES } from '../../src/domain/purpose';
-import { createStop } from '../../src/domain/stop';
-import type { Leg, Trip } from '../../src/domain/trip';
-import type { Vehicle } from '../../src/domain/vehicle';
+import {
+  computeTimestamp,
+  convertToInstant,
+  DAY_MS,
+  MINUTE_MS,
+} from '../../src/domain/dates/localDate';
+import { BUILT_IN_PURPOSES } from '../../src/domain/records/purpose';
+import { createStop } from '../../src/domain/records/stop';
+import type { Leg, Trip } from '../../src/domain/records/trip';
+import type { Vehicle } from '../../src/domain/records/vehicle';
+import { createTrip } from '../../src/domain/trips/createTrip';
 
 export const TAX_YEAR = 2026;
 const UTC_OFFSET_MINUTES = -360;

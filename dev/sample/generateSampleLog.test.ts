@@ -1,4 +1,4 @@
-import { getEndStop, getStartStop, tripSchema } from '../../src/domain/trip';
+import { getEndStop, getStartStop, tripSchema } from '../../src/domain/records/trip';
 import { FakeClock } from '../fakes/FakeClock';
 import { generateSampleLog } from './generateSampleLog';
 

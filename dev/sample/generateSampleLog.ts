@@ -1,7 +1,5 @@
 import { eachDayOfInterval, parseISO } from 'date-fns';
 import { getItemAt } from '../../src/domain/arrays';
-import { BUNDLED_RATE_PERIODS } from '../../src/domain/bundledRates';
-import { computeTripAmounts } from '../../src/domain/deduction';
 import {
   convertToLocalDate,
   type DateRange,
@@ -11,9 +9,11 @@ import {
   resolveUtcOffsetMinutes,
   shiftLocalDate,
   type TimeZone,
-} from '../../src/domain/localDate';
-import type { Route } from '../../src/domain/route';
-import type { Trip } from '../../src/domain/trip';
+} from '../../src/domain/dates/localDate';
+import { BUNDLED_RATE_PERIODS } from '../../src/domain/money/bundledRates';
+import { computeTripAmounts } from '../../src/domain/money/deduction';
+import type { Route } from '../../src/domain/records/route';
+import type { Trip } from '../../src/domain/records/trip';
 import { buildSampleTrip } from './buildSampleTrip';
 import { buildSampleVehicles, PICKUP_ID, SEDAN_ID } from './buildSampleVehicles';
 import { planSampleDay } from './planSampleDay';

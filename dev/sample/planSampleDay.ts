@@ -1,5 +1,5 @@
 import { getItemAt } from '../../src/domain/arrays';
-import { SECOND_SHOWING_PURPOSE_ID, SHOWING_PURPOSE_ID } from '../../src/domain/purpose';
+import { SECOND_SHOWING_PURPOSE_ID, SHOWING_PURPOSE_ID } from '../../src/domain/records/purpose';
 import { offsetPosition } from '../fakes/buildRoadPath';
 import { SAMPLE_PLACES } from '../fakes/samplePlaces';
 import type { SampleStop, SampleTripOptions } from './buildSampleTrip';

@@ -1,4 +1,4 @@
-import { DEFAULT_RADIUS_METERS, type NamedLocation } from '../../src/domain/namedLocation';
+import { DEFAULT_RADIUS_METERS, type NamedLocation } from '../../src/domain/records/namedLocation';
 import { SAMPLE_PLACES } from '../fakes/samplePlaces';
 
 const LOCATION_FIELDS = [

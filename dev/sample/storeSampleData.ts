@@ -1,12 +1,12 @@
 import type { Core } from '../../src/app/Core';
-import type { NamedLocation } from '../../src/domain/namedLocation';
-import type { Purpose } from '../../src/domain/purpose';
-import type { RatePeriod } from '../../src/domain/ratePeriod';
-import type { Route } from '../../src/domain/route';
-import type { Settings } from '../../src/domain/settings';
-import type { Trip } from '../../src/domain/trip';
-import type { Vehicle } from '../../src/domain/vehicle';
-import { updateSettings } from '../../src/operations/updateSettings';
+import type { NamedLocation } from '../../src/domain/records/namedLocation';
+import type { Purpose } from '../../src/domain/records/purpose';
+import type { RatePeriod } from '../../src/domain/records/ratePeriod';
+import type { Route } from '../../src/domain/records/route';
+import type { Settings } from '../../src/domain/records/settings';
+import type { Trip } from '../../src/domain/records/trip';
+import type { Vehicle } from '../../src/domain/records/vehicle';
+import { updateSettings } from '../../src/operations/settings/updateSettings';
 
 export interface SampleData {
   trips: Trip[];

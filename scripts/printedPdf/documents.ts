@@ -1,14 +1,14 @@
 import { buildTaxYearTrips, TAX_YEAR, TAX_YEAR_VEHICLES } from '../../dev/sample/buildTaxYear';
 import { getItemAt } from '../../src/domain/arrays';
-import { BUNDLED_RATE_PERIODS } from '../../src/domain/bundledRates';
-import { computeFiling } from '../../src/domain/filing';
+import { getYearRange } from '../../src/domain/dates/localDate';
+import { computeFiling } from '../../src/domain/filing/filing';
 import { MAX_LABEL_LENGTH } from '../../src/domain/limits';
-import { getYearRange } from '../../src/domain/localDate';
-import { BUILT_IN_PURPOSES } from '../../src/domain/purpose';
-import { computeReport } from '../../src/domain/report';
-import { createReportCriteria } from '../../src/domain/reportCriteria';
-import { createStop } from '../../src/domain/stop';
-import type { Trip } from '../../src/domain/trip';
+import { BUNDLED_RATE_PERIODS } from '../../src/domain/money/bundledRates';
+import { BUILT_IN_PURPOSES } from '../../src/domain/records/purpose';
+import { createStop } from '../../src/domain/records/stop';
+import type { Trip } from '../../src/domain/records/trip';
+import { computeReport } from '../../src/domain/reports/report';
+import { createReportCriteria } from '../../src/domain/reports/reportCriteria';
 import { renderAccountantHtml } from '../../src/reports/pdf/renderAccountantHtml';
 import { renderLogHtml } from '../../src/reports/pdf/renderLogHtml';
 

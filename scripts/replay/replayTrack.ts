@@ -3,9 +3,9 @@ import { join } from 'node:path';
 import { z } from 'zod';
 import { createNodeServices } from '../../dev/node/createNodeServices';
 import { createCore } from '../../src/app/createCore';
-import { MINUTE_MS } from '../../src/domain/localDate';
-import { getTripMiles } from '../../src/domain/trip';
-import { updateSettings } from '../../src/operations/updateSettings';
+import { MINUTE_MS } from '../../src/domain/dates/localDate';
+import { getTripMiles } from '../../src/domain/records/trip';
+import { updateSettings } from '../../src/operations/settings/updateSettings';
 import type { LocationFix } from '../../src/services/LocationProvider';
 
 const FINAL_DELAY_MS = 60 * MINUTE_MS;

@@ -3,7 +3,7 @@ import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import { observer } from 'mobx-react-lite';
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { SnackbarProvider } from '../components/SnackbarProvider';
+import { SnackbarProvider } from '../components/feedback/SnackbarProvider';
 import { UserError } from '../domain/UserError';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { FONT_ASSETS } from '../theme/fonts';

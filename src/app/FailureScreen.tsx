@@ -3,9 +3,9 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTransition } from 'react';
 import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Button } from '../components/Button';
-import { EmptyState } from '../components/EmptyState';
-import type { IconComponent } from '../components/Icon';
+import type { IconComponent } from '../components/content/Icon';
+import { Button } from '../components/controls/Button';
+import { EmptyState } from '../components/feedback/EmptyState';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { SPACING } from '../theme/metrics';
 

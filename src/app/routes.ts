@@ -1,10 +1,10 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { TripProblemKind } from '../domain/filingProblem';
-import type { Position } from '../domain/geo';
-import type { DateRange, LocalDate } from '../domain/localDate';
-import type { ManualTripPrefill } from '../domain/manualTripPrefill';
+import type { DateRange, LocalDate } from '../domain/dates/localDate';
+import type { TripProblemKind } from '../domain/filing/filingProblem';
+import type { ManualTripPrefill } from '../domain/forms/manualTripPrefill';
 import type { OnboardingStepId } from '../domain/onboarding';
-import type { BreakdownKind, ReportCriteria } from '../domain/reportCriteria';
+import type { Position } from '../domain/places/geo';
+import type { BreakdownKind, ReportCriteria } from '../domain/reports/reportCriteria';
 
 export type RootStackParamList = {
   Onboarding: { stepId: OnboardingStepId } | undefined;

@@ -1,6 +1,6 @@
 import type { Theme } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import { HeaderButton } from '../components/HeaderButton';
+import { HeaderButton } from '../components/controls/HeaderButton';
 import { TYPOGRAPHY } from '../theme/typography';
 import type { RootStackParamList, ScreenProps } from './routes';
 import { SCREEN_TITLES } from './screenTitles';

@@ -1,4 +1,4 @@
-import { classifyFromReminder } from '../operations/classifyTrips';
+import { classifyFromReminder } from '../operations/trips/classifyTrips';
 import type { Services } from '../services/Services';
 import { AppRuntime } from './AppRuntime';
 

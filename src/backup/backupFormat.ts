@@ -2,8 +2,8 @@
 import { z } from 'zod';
 import { type CollectionDefinition, COLLECTIONS } from '../database/collections';
 import type { RecordTables, StoredRow } from '../database/snapshots/RecordTables';
-import { instantSchema } from '../domain/fieldSchemas';
 import type { ProgressListener } from '../domain/processInBatches';
+import { instantSchema } from '../domain/records/fieldSchemas';
 import type { CryptoProvider } from '../services/CryptoProvider';
 
 /** `MILE` in ASCII. */

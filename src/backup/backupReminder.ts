@@ -1,6 +1,6 @@
 import type { TripRepository } from '../database/Database';
-import { convertToInstant, DAY_MS, type Instant } from '../domain/localDate';
-import type { Settings } from '../domain/settings';
+import { convertToInstant, DAY_MS, type Instant } from '../domain/dates/localDate';
+import type { Settings } from '../domain/records/settings';
 
 const BACKUP_REMINDER_INTERVAL_MS = 30 * DAY_MS;
 

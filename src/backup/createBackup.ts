@@ -1,8 +1,8 @@
 import type { Core } from '../app/Core';
 import { COLLECTIONS } from '../database/collections';
-import { convertToInstant, type Instant } from '../domain/localDate';
+import { convertToInstant, type Instant } from '../domain/dates/localDate';
 import type { ProgressListener } from '../domain/processInBatches';
-import type { Trip } from '../domain/trip';
+import type { Trip } from '../domain/records/trip';
 import { getToday } from '../operations/currentTime';
 import { BACKUP_APPLICATION_ID, BACKUP_FILE_EXTENSION, computeChecksum } from './backupFormat';
 

@@ -1,7 +1,7 @@
 import type { Core } from '../app/Core';
 import { ALL_COLLECTIONS, COLLECTIONS } from '../database/collections';
-import { BUNDLED_RATE_PERIODS } from '../domain/bundledRates';
-import { BUILT_IN_PURPOSES } from '../domain/purpose';
+import { BUNDLED_RATE_PERIODS } from '../domain/money/bundledRates';
+import { BUILT_IN_PURPOSES } from '../domain/records/purpose';
 import { replaceData } from './replaceData';
 
 /** Returns the app to its state at installation. The default settings turn tracking off. */

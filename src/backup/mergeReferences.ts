@@ -1,8 +1,8 @@
 import { getNextSort } from '../domain/arrays';
-import type { Purpose } from '../domain/purpose';
+import type { Purpose } from '../domain/records/purpose';
+import type { Trip } from '../domain/records/trip';
+import { resolveVehicle, type Vehicle } from '../domain/records/vehicle';
 import { getTextKey } from '../domain/textKey';
-import type { Trip } from '../domain/trip';
-import { resolveVehicle, type Vehicle } from '../domain/vehicle';
 
 type TripReferences = Pick<Trip, 'id' | 'purposeId' | 'vehicleId'>;
 

@@ -1,7 +1,7 @@
 import type { Core } from '../app/Core';
 import { COLLECTIONS } from '../database/collections';
-import { getEnclosingRange } from '../domain/enclosingRange';
-import type { DateRange } from '../domain/localDate';
+import { getEnclosingRange } from '../domain/dates/enclosingRange';
+import type { DateRange } from '../domain/dates/localDate';
 import type { ProgressListener } from '../domain/processInBatches';
 import type { PickedFile } from '../services/FileStore';
 import { selectTripsForRestore } from './selectTrips';

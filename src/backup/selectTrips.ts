@@ -1,6 +1,6 @@
 // Decides which trips make up the log after a restore or its undo. No leg is selected twice.
-import { formatDate } from '../domain/formatDate';
-import type { Instant } from '../domain/localDate';
+import { formatDate } from '../domain/dates/formatDate';
+import type { Instant } from '../domain/dates/localDate';
 import { UserError } from '../domain/UserError';
 import { collectLegIds, type TripSummary } from './tripSummary';
 import { TripVersionIndex } from './TripVersionIndex';

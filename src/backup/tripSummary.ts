@@ -1,4 +1,4 @@
-import type { Trip } from '../domain/trip';
+import type { Trip } from '../domain/records/trip';
 
 /** Returns the fields that a restore compares. Ten years of them fit in memory. */
 export function summarizeTrip(trip: Trip) {

@@ -9,7 +9,7 @@ import type { DatabaseFiles } from '../database/snapshots/DatabaseFiles';
 import type { StoredRow } from '../database/snapshots/RecordTables';
 import type { Snapshot } from '../database/snapshots/Snapshot';
 import type { ProgressListener } from '../domain/processInBatches';
-import type { Trip } from '../domain/trip';
+import type { Trip } from '../domain/records/trip';
 import type { CryptoProvider } from '../services/CryptoProvider';
 import { type BackupManifest, backupManifestSchema, computeChecksum } from './backupFormat';
 import { InvalidBackupError } from './InvalidBackupError';

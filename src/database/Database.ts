@@ -1,17 +1,17 @@
 // What the rest of the app sees of the database: plain objects in and out, and no RxDB type.
 // Each write validates its records with their zod schema first, and is atomic.
 import type { Observable } from 'rxjs';
-import type { Position } from '../domain/geo';
-import type { DateRange, Instant } from '../domain/localDate';
-import type { NamedLocation } from '../domain/namedLocation';
+import type { DateRange, Instant } from '../domain/dates/localDate';
+import type { Position } from '../domain/places/geo';
 import type { ProgressListener } from '../domain/processInBatches';
-import type { Purpose } from '../domain/purpose';
-import type { RatePeriod } from '../domain/ratePeriod';
-import type { Route } from '../domain/route';
-import type { Settings } from '../domain/settings';
-import type { PointChunk, TrackerState } from '../domain/trackerState';
-import type { Trip, TripStatus } from '../domain/trip';
-import type { Vehicle } from '../domain/vehicle';
+import type { NamedLocation } from '../domain/records/namedLocation';
+import type { Purpose } from '../domain/records/purpose';
+import type { RatePeriod } from '../domain/records/ratePeriod';
+import type { Route } from '../domain/records/route';
+import type { Settings } from '../domain/records/settings';
+import type { PointChunk, TrackerState } from '../domain/records/trackerState';
+import type { Trip, TripStatus } from '../domain/records/trip';
+import type { Vehicle } from '../domain/records/vehicle';
 import type { DatabaseFiles } from './snapshots/DatabaseFiles';
 
 export interface TripFilter {

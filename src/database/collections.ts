@@ -2,15 +2,15 @@
 // record, so the JSON schemas describe the keys alone.
 import type { RxJsonSchema, TopLevelProperty } from 'rxdb';
 import type { z } from 'zod';
-import { namedLocationSchema } from '../domain/namedLocation';
-import { purposeSchema } from '../domain/purpose';
-import { ratePeriodSchema } from '../domain/ratePeriod';
-import { routeSchema } from '../domain/route';
-import { settingsSchema } from '../domain/settings';
-import { spotLabelSchema } from '../domain/spotLabel';
-import { pointChunkSchema, trackerStateSchema } from '../domain/trackerState';
-import { getEndStop, tripSchema } from '../domain/trip';
-import { vehicleSchema } from '../domain/vehicle';
+import { namedLocationSchema } from '../domain/records/namedLocation';
+import { purposeSchema } from '../domain/records/purpose';
+import { ratePeriodSchema } from '../domain/records/ratePeriod';
+import { routeSchema } from '../domain/records/route';
+import { settingsSchema } from '../domain/records/settings';
+import { spotLabelSchema } from '../domain/records/spotLabel';
+import { pointChunkSchema, trackerStateSchema } from '../domain/records/trackerState';
+import { getEndStop, tripSchema } from '../domain/records/trip';
+import { vehicleSchema } from '../domain/records/vehicle';
 import { getPositionKeys, POSITION_KEY_PROPERTIES } from './positionIndex';
 
 export const SCHEMA_VERSION = 0;

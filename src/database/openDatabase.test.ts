@@ -8,8 +8,8 @@ import {
   isWriteStatement,
   recordStatements,
 } from '../../test/helpers/sqlStatements';
-import { BUNDLED_RATE_PERIODS } from '../domain/bundledRates';
-import { BUILT_IN_PURPOSES } from '../domain/purpose';
+import { BUNDLED_RATE_PERIODS } from '../domain/money/bundledRates';
+import { BUILT_IN_PURPOSES } from '../domain/records/purpose';
 import { FORMAT_VERSION } from './formatVersion';
 
 test('seeds the built-in purposes and the bundled rates', async () => {

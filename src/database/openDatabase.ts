@@ -1,5 +1,5 @@
-import { BUNDLED_RATE_PERIODS, selectRateUpdates } from '../domain/bundledRates';
-import { BUILT_IN_PURPOSES } from '../domain/purpose';
+import { BUNDLED_RATE_PERIODS, selectRateUpdates } from '../domain/money/bundledRates';
+import { BUILT_IN_PURPOSES } from '../domain/records/purpose';
 import type { CoreServices } from '../services/Services';
 import { createImportWriter } from './createImportWriter';
 import type { Database, Repositories } from './Database';

@@ -1,5 +1,9 @@
 // A grid over latitude and longitude, so that an ordinary index can find nearby positions.
-import { METERS_PER_LATITUDE_DEGREE, type Position, RADIANS_PER_DEGREE } from '../domain/geo';
+import {
+  METERS_PER_LATITUDE_DEGREE,
+  type Position,
+  RADIANS_PER_DEGREE,
+} from '../domain/places/geo';
 
 const MICRODEGREES_PER_DEGREE = 1_000_000;
 /** A cell is 111 m from south to north. */

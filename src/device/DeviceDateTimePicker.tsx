@@ -1,8 +1,8 @@
 import { DateTimePicker as NativePicker } from '@expo/ui/community/datetime-picker';
 import { useState } from 'react';
 import { Platform } from 'react-native';
-import { Button } from '../components/Button';
-import { Sheet } from '../components/Sheet';
+import { Button } from '../components/controls/Button';
+import { Sheet } from '../components/sheets/Sheet';
 import {
   computeTimestamp,
   getLocalDate,
@@ -10,7 +10,7 @@ import {
   type LocalDate,
   resolveUtcOffsetMinutes,
   type TimeOfDay,
-} from '../domain/localDate';
+} from '../domain/dates/localDate';
 import type { DateTimePickerProps } from '../services/DateTimePicker';
 import { useTheme } from '../theme/useTheme';
 import { systemClock } from './systemClock';

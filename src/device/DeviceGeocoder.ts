@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
-import type { Position } from '../domain/geo';
+import type { Position } from '../domain/places/geo';
 import type { AppLifecycle } from '../services/AppLifecycle';
 import { type Geocoder, GeocoderError } from '../services/Geocoder';
 import { applyTimeout } from './applyTimeout';

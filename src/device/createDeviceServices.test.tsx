@@ -8,8 +8,8 @@ import { killRuntime, phone } from '../../test/expoMocks/mockPhone';
 import { executeTask } from '../../test/expoMocks/mockTaskManager';
 import { createTestServices } from '../../test/helpers/createTestCore';
 import { startRuntime } from '../app/startRuntime';
-import { MINUTE_MS } from '../domain/localDate';
-import { enableAutoTracking } from '../operations/enableAutoTracking';
+import { MINUTE_MS } from '../domain/dates/localDate';
+import { enableAutoTracking } from '../operations/location/enableAutoTracking';
 import { createDeviceServices } from './createDeviceServices';
 import { PRIMARY_TASK_NAME } from './location/locationTasks';
 

@@ -1,6 +1,6 @@
 // Hermes's `Date` keeps the time zone that the process started in, and with tracking on the process
 // runs for days. `Intl` reads the current zone, but is too slow for every row of an import.
-import { MINUTE_MS } from '../domain/localDate';
+import { MINUTE_MS } from '../domain/dates/localDate';
 
 const MAX_READING_AGE_MS = 1_000;
 

@@ -1,10 +1,13 @@
 import { useCore } from '../app/AppContext';
-import { PROBLEM_MESSAGES, SYSTEM_LABELS } from '../components/trackingProblemText';
+import { PROBLEM_MESSAGES, SYSTEM_LABELS } from '../components/settings/trackingProblemText';
 import { canPromptForAlways } from '../domain/trackingHealth';
-import { enableAutoTracking, openSettingsForAlways } from '../operations/enableAutoTracking';
-import { getTrackingConditions } from '../operations/getTrackingConditions';
-import { requestPermission } from '../operations/requestPermission';
-import { updateSettings } from '../operations/updateSettings';
+import {
+  enableAutoTracking,
+  openSettingsForAlways,
+} from '../operations/location/enableAutoTracking';
+import { getTrackingConditions } from '../operations/location/getTrackingConditions';
+import { requestPermission } from '../operations/location/requestPermission';
+import { updateSettings } from '../operations/settings/updateSettings';
 import { useConfirm } from './useConfirm';
 
 /** Returns a function that turns auto-tracking on, after asking for the access that it lacks. */

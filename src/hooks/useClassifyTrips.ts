@@ -1,8 +1,8 @@
 import { useCore } from '../app/AppContext';
-import { formatCount } from '../domain/formatNumber';
-import type { Classification } from '../domain/trip';
-import { classifyTrips } from '../operations/classifyTrips';
-import { undoTripChange } from '../operations/undoTripChange';
+import { formatCount } from '../domain/numbers/formatNumber';
+import type { Classification } from '../domain/records/trip';
+import { classifyTrips } from '../operations/trips/classifyTrips';
+import { undoTripChange } from '../operations/trips/undoTripChange';
 import { useUndoSnackbar } from './useUndoSnackbar';
 
 /** Returns a function that classifies trips and offers Undo. `onUndone` runs after an undo. */

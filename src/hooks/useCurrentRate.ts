@@ -1,7 +1,7 @@
 import { useCore } from '../app/AppContext';
-import { getYear } from '../domain/localDate';
-import { formatRateNotice } from '../domain/rateNotice';
-import { findRate, type RatePeriod } from '../domain/ratePeriod';
+import { getYear } from '../domain/dates/localDate';
+import { formatRateNotice } from '../domain/money/rateNotice';
+import { findRate, type RatePeriod } from '../domain/records/ratePeriod';
 
 /** Returns today's rate period, with a notice if it is unconfirmed. Call it inside an `observer`. */
 export function useCurrentRate(): { period: RatePeriod; notice: string | null } {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { audit, Observable, of } from 'rxjs';
 import { useCore } from '../app/AppContext';
-import { observeLogChanges } from '../operations/observeLogChanges';
+import { observeLogChanges } from '../operations/reports/observeLogChanges';
 
 /**
  * Returns `observeLogChanges`, except that the changes made while the screen is covered become one

@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
 import { useCore } from '../app/AppContext';
-import type { BreakdownSelection } from '../domain/breakdown';
-import type { Report } from '../domain/report';
-import type { ReportCriteria } from '../domain/reportCriteria';
-import { loadReport } from '../operations/loadReport';
+import type { BreakdownSelection } from '../domain/reports/breakdown';
+import type { Report } from '../domain/reports/report';
+import type { ReportCriteria } from '../domain/reports/reportCriteria';
+import { loadReport } from '../operations/reports/loadReport';
 import { type FocusedRead, useFocusedTripRead } from './useFocusedTripRead';
 
 /** `criteria` and `selection` must keep their identity between renders. */

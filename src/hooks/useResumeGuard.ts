@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useCore } from '../app/AppContext';
-import type { Trip } from '../domain/trip';
-import { preventTripResume } from '../operations/preventTripResume';
+import type { Trip } from '../domain/records/trip';
+import { preventTripResume } from '../operations/trips/preventTripResume';
 
 /** Keeps the tracker from resuming `trip` once its form `isDirty`: a resumed trip cannot be saved. */
 export function useResumeGuard(trip: Trip, isDirty: boolean): void {

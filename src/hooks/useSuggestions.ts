@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useCore } from '../app/AppContext';
-import { loadSuggestions, type Suggestions } from '../operations/suggestions';
+import { loadSuggestions, type Suggestions } from '../operations/trips/suggestions';
 import { useAsyncRead } from './useAsyncRead';
 
 const NO_SUGGESTIONS: Suggestions = { clients: [], properties: [], recentTrips: [] };

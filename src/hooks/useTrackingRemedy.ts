@@ -1,9 +1,9 @@
 import { useCore } from '../app/AppContext';
-import type { LabeledAction } from '../components/LabeledAction';
+import type { LabeledAction } from '../components/controls/LabeledAction';
 import { canPromptForAlways, type TrackingProblem } from '../domain/trackingHealth';
-import { openSettingsForAlways } from '../operations/enableAutoTracking';
-import { requestPermission } from '../operations/requestPermission';
-import { restartTracking } from '../operations/restartTracking';
+import { openSettingsForAlways } from '../operations/location/enableAutoTracking';
+import { requestPermission } from '../operations/location/requestPermission';
+import { restartTracking } from '../operations/location/restartTracking';
 import type { PermissionKind, SystemSettingsPage } from '../services/Permissions';
 import { useAsyncAction } from './useAsyncAction';
 import { useAutoTrackingSetup } from './useAutoTrackingSetup';

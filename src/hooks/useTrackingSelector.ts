@@ -2,7 +2,7 @@ import { reaction, untracked } from 'mobx';
 import { useCallback, useSyncExternalStore } from 'react';
 import { useCore } from '../app/AppContext';
 import type { TrackingConditions } from '../domain/trackingHealth';
-import { getTrackingConditions } from '../operations/getTrackingConditions';
+import { getTrackingConditions } from '../operations/location/getTrackingConditions';
 
 /**
  * Returns the result of `selectValue`, which must be a stable function. Unlike an `observer` of the

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useCore } from '../app/AppContext';
-import { formatCount } from '../domain/formatNumber';
+import { formatCount } from '../domain/numbers/formatNumber';
 import { useTripRead } from './useTripRead';
 
 /** Returns `2,500 trips` for the whole log, or `Your trips` until they are counted. */

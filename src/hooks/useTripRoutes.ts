@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useCore } from '../app/AppContext';
-import type { Route } from '../domain/route';
-import type { Trip } from '../domain/trip';
+import type { Route } from '../domain/records/route';
+import type { Trip } from '../domain/records/trip';
 import { useAsyncRead } from './useAsyncRead';
 
 const ID_SEPARATOR = '\n';

@@ -1,4 +1,4 @@
-import { useSnackbar } from '../components/SnackbarProvider';
+import { useSnackbar } from '../components/feedback/SnackbarProvider';
 import { useErrorDialog } from './useErrorDialog';
 
 /** Returns a function that shows `message` with an Undo button. A failed `undo` shows an alert. */

@@ -1,6 +1,6 @@
 import { groupItems } from '../domain/arrays';
-import { MINUTE_MS } from '../domain/localDate';
-import type { Trip } from '../domain/trip';
+import { MINUTE_MS } from '../domain/dates/localDate';
+import type { Trip } from '../domain/records/trip';
 import { getImportedLegId, type IdentifiedRecord } from './identifyRecords';
 import { getTripFingerprints } from './tripFingerprint';
 

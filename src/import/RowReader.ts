@@ -1,5 +1,5 @@
-import { formatInteger } from '../domain/formatNumber';
 import { MAX_LABEL_LENGTH } from '../domain/limits';
+import { formatInteger } from '../domain/numbers/formatNumber';
 import { UserError } from '../domain/UserError';
 import { unescapeFormula } from '../reports/csvColumns';
 import { decodeHtmlEntities, isPlaceholderCell, truncateText } from './cellText';

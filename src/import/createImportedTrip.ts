@@ -1,7 +1,7 @@
-import { createTrip } from '../domain/createTrip';
-import { convertToInstant } from '../domain/localDate';
-import { createStop } from '../domain/stop';
-import type { Leg, Trip } from '../domain/trip';
+import { convertToInstant } from '../domain/dates/localDate';
+import { createStop } from '../domain/records/stop';
+import type { Leg, Trip } from '../domain/records/trip';
+import { createTrip } from '../domain/trips/createTrip';
 import { getImportedLegId, type IdentifiedRecord } from './identifyRecords';
 
 type ResolvedFields = Pick<Trip, 'purposeId' | 'vehicleId' | 'createdAt'>;

@@ -1,5 +1,5 @@
-import { formatInteger } from '../domain/formatNumber';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT } from '../domain/limits';
+import { formatInteger } from '../domain/numbers/formatNumber';
 import { UserError } from '../domain/UserError';
 
 /** The header is among this many leading rows. Everlance's is near row 35. */

@@ -6,7 +6,7 @@ import {
   type LocalDate,
   MINUTE_MS,
   type TimeOfDay,
-} from '../domain/localDate';
+} from '../domain/dates/localDate';
 import { parseTimeCell, parseUtcOffsetCell } from './parseTimeCell';
 
 /** How `03/04/2026` is read. */

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { parseDecimal } from '../domain/parseDecimal';
+import { parseDecimal } from '../domain/numbers/parseDecimal';
 import { normalizeKeyword } from './cellText';
 
 export type DistanceUnit = 'miles' | 'kilometers';

@@ -1,4 +1,4 @@
-import type { TimeOfDay } from '../domain/localDate';
+import type { TimeOfDay } from '../domain/dates/localDate';
 
 const TIME_PATTERN =
   /^(\d{1,2})(?:[:.](\d\d)(?::\d\d(?:[.,]\d+)?)?)?\s*(?:([ap])\.? ?(?:m\.?)?)?$/i;

@@ -1,5 +1,5 @@
 import { getNextSort } from '../domain/arrays';
-import type { Purpose } from '../domain/purpose';
+import type { Purpose } from '../domain/records/purpose';
 import { getTextKey } from '../domain/textKey';
 import { findNewNames } from './findNewNames';
 import type { RowDetails } from './readRowDetails';

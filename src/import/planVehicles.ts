@@ -1,6 +1,6 @@
 import { getNextSort } from '../domain/arrays';
+import { resolveVehicle, type Vehicle } from '../domain/records/vehicle';
 import { getTextKey } from '../domain/textKey';
-import { resolveVehicle, type Vehicle } from '../domain/vehicle';
 import { findNewNames } from './findNewNames';
 import type { RowDetails } from './readRowDetails';
 

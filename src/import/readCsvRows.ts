@@ -1,5 +1,5 @@
 import { parse, type ParseResult, type Parser } from 'papaparse';
-import { formatInteger } from '../domain/formatNumber';
+import { formatInteger } from '../domain/numbers/formatNumber';
 import { UserError } from '../domain/UserError';
 import { assertRowCount, MAX_TITLE_ROW_COUNT } from './importLimits';
 import { isColumnName } from './normalizeColumnName';

@@ -1,4 +1,4 @@
-import { formatInteger } from '../domain/formatNumber';
+import { formatInteger } from '../domain/numbers/formatNumber';
 import { UserError } from '../domain/UserError';
 import { CSV_HEADERS } from '../reports/csvColumns';
 import { normalizeKeyword } from './cellText';

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { MAX_LABEL_LENGTH, MAX_NOTES_LENGTH } from '../domain/limits';
-import { createStop, getStopLabel } from '../domain/stop';
-import type { Trip } from '../domain/trip';
+import { createStop, getStopLabel } from '../domain/records/stop';
+import type { Trip } from '../domain/records/trip';
 import { CSV_STOP_SEPARATOR } from '../reports/csvColumns';
 import { isPlaceholderCell } from './cellText';
 import type { ImportField } from './columnNames';

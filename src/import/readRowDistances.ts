@@ -1,8 +1,8 @@
 import Big from 'big.js';
-import { sumDecimals } from '../domain/decimal';
-import { formatDecimal, formatInteger } from '../domain/formatNumber';
-import { METERS_PER_MILE } from '../domain/geo';
 import { MAX_TRIP_MILES } from '../domain/limits';
+import { sumDecimals } from '../domain/numbers/decimal';
+import { formatDecimal, formatInteger } from '../domain/numbers/formatNumber';
+import { METERS_PER_MILE } from '../domain/places/geo';
 import { UserError } from '../domain/UserError';
 import type { ImportField } from './columnNames';
 import { type Category, parseRoundTripCell } from './parseCategoryCell';

@@ -5,7 +5,7 @@ import {
   type LocalDate,
   resolveUtcOffsetMinutes,
   type TimeZone,
-} from '../domain/localDate';
+} from '../domain/dates/localDate';
 import { UserError } from '../domain/UserError';
 import type { ImportField } from './columnNames';
 import { FIELD_LABELS } from './fieldLabels';

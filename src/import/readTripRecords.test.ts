@@ -1,5 +1,5 @@
 import { readRecords } from '../../test/import/importHelpers';
-import { getTimeOfDay } from '../domain/localDate';
+import { getTimeOfDay } from '../domain/dates/localDate';
 
 test.each([
   ['half-up rounding', 'Date,Miles\n3/4/26,1.005\n3/4/26,1.0049', ['1.01', '1']],

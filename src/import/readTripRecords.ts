@@ -1,4 +1,4 @@
-import type { TimeZone } from '../domain/localDate';
+import type { TimeZone } from '../domain/dates/localDate';
 import { processInBatches, type ProgressListener } from '../domain/processInBatches';
 import { UserError } from '../domain/UserError';
 import { detectFileFormat, type FormatSummary, type ReadOptions } from './detectFileFormat';

@@ -1,9 +1,9 @@
 import type Big from 'big.js';
-import { sumDecimals, ZERO } from '../domain/decimal';
-import { computeTripAmounts } from '../domain/deduction';
+import { computeTripAmounts } from '../domain/money/deduction';
+import { sumDecimals, ZERO } from '../domain/numbers/decimal';
 import { processInBatches } from '../domain/processInBatches';
-import type { RatePeriod } from '../domain/ratePeriod';
-import { type Classification, isCommuteTrip, type Trip } from '../domain/trip';
+import type { RatePeriod } from '../domain/records/ratePeriod';
+import { type Classification, isCommuteTrip, type Trip } from '../domain/records/trip';
 import type { Category } from './parseCategoryCell';
 
 export interface CategoryTotals {

@@ -1,8 +1,8 @@
 // A fingerprint identifies a drive by what no classification or added detail changes.
 import Big from 'big.js';
-import { getTimeOfDay, type LocalDate, type TimeOfDay } from '../domain/localDate';
+import { getTimeOfDay, type LocalDate, type TimeOfDay } from '../domain/dates/localDate';
+import { getEndStop, getStartStop, type Trip } from '../domain/records/trip';
 import { getTextKey } from '../domain/textKey';
-import { getEndStop, getStartStop, type Trip } from '../domain/trip';
 import type { TripRecord } from './readTripRecords';
 
 type Label = string | null | undefined;

@@ -3,7 +3,7 @@ import {
   getLocalDateIn,
   type Instant,
   type LocalDate,
-} from '../domain/localDate';
+} from '../domain/dates/localDate';
 import type { Clock } from '../services/Clock';
 
 export function getCurrentInstant(clock: Clock): Instant {

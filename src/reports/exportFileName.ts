@@ -1,13 +1,13 @@
-import { isSameDateRange } from '../domain/dateRangePresets';
-import { formatDate } from '../domain/formatDate';
+import { isSameDateRange } from '../domain/dates/dateRangePresets';
+import { formatDate } from '../domain/dates/formatDate';
 import {
   type DateRange,
   getMonthRange,
   getYear,
   getYearMonth,
   getYearRange,
-} from '../domain/localDate';
-import { getVehicleNames, type Report } from '../domain/report';
+} from '../domain/dates/localDate';
+import { getVehicleNames, type Report } from '../domain/reports/report';
 
 /** At up to 4 bytes a character, the name stays within a file system's limit of 255 bytes. */
 const MAX_SCOPE_LENGTH = 48;

@@ -1,10 +1,10 @@
-import { getBusinessDetail } from '../domain/breakdown';
-import type { ReportLookups } from '../domain/report';
-import { CLASSIFICATION_LABELS } from '../domain/reportCriteria';
-import { getExportLabel } from '../domain/stop';
-import { getStops, type Trip } from '../domain/trip';
-import type { TripWithAmounts } from '../domain/tripTotals';
-import { resolveVehicle } from '../domain/vehicle';
+import type { TripWithAmounts } from '../domain/money/tripTotals';
+import { getExportLabel } from '../domain/records/stop';
+import { getStops, type Trip } from '../domain/records/trip';
+import { resolveVehicle } from '../domain/records/vehicle';
+import { getBusinessDetail } from '../domain/reports/breakdown';
+import type { ReportLookups } from '../domain/reports/report';
+import { CLASSIFICATION_LABELS } from '../domain/reports/reportCriteria';
 
 /** The text that an export may show for a trip. A hidden or absent value is empty. */
 interface TripText {

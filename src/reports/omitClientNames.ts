@@ -1,11 +1,11 @@
 import { getItemAt } from '../domain/arrays';
-import { type BreakdownGroup, getBusinessDetail } from '../domain/breakdown';
+import type { TripWithAmounts } from '../domain/money/tripTotals';
 import { processInBatches } from '../domain/processInBatches';
-import type { Purpose } from '../domain/purpose';
-import type { Report } from '../domain/report';
-import type { Stop } from '../domain/stop';
-import type { Trip } from '../domain/trip';
-import type { TripWithAmounts } from '../domain/tripTotals';
+import type { Purpose } from '../domain/records/purpose';
+import type { Stop } from '../domain/records/stop';
+import type { Trip } from '../domain/records/trip';
+import { type BreakdownGroup, getBusinessDetail } from '../domain/reports/breakdown';
+import type { Report } from '../domain/reports/report';
 import { createClientRedactor } from './clientRedactor';
 
 function redactTrip(trip: Trip, redactText: (text: string) => string): Trip {

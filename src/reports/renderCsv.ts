@@ -1,10 +1,10 @@
 import Big from 'big.js';
 import { unparse } from 'papaparse';
 import { getItemAt } from '../domain/arrays';
-import { getLocalDate, getTimeOfDay } from '../domain/localDate';
+import { getLocalDate, getTimeOfDay } from '../domain/dates/localDate';
 import { processInBatches, type ProgressListener } from '../domain/processInBatches';
-import type { Report } from '../domain/report';
-import { getEstimatedMiles, isCommuteTrip, type Trip } from '../domain/trip';
+import { getEstimatedMiles, isCommuteTrip, type Trip } from '../domain/records/trip';
+import type { Report } from '../domain/reports/report';
 import { CSV_HEADERS, CSV_STOP_SEPARATOR, type CsvColumn, escapeFormula } from './csvColumns';
 import { buildExportRow, type ExportRow } from './exportRow';
 

@@ -1,4 +1,4 @@
-import type { TimeZone } from '../domain/localDate';
+import type { TimeZone } from '../domain/dates/localDate';
 
 export interface Clock extends TimeZone {
   /** Returns the current time in epoch milliseconds. */

@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { LocalDate } from '../domain/localDate';
+import type { LocalDate } from '../domain/dates/localDate';
 
 export interface DateTimePickerProps {
   mode: 'date' | 'time';

@@ -1,4 +1,4 @@
-import type { Position } from '../domain/geo';
+import type { Position } from '../domain/places/geo';
 
 /**
  * The app's only network call. Each method resolves to null if nothing matches, and rejects with a

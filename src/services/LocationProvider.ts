@@ -1,4 +1,4 @@
-import type { Position } from '../domain/geo';
+import type { Position } from '../domain/places/geo';
 
 /** A position as the platform reports it: unsorted, possibly repeated, and not validated. */
 export interface LocationFix {

@@ -1,4 +1,4 @@
-import type { Classification } from '../domain/trip';
+import type { Classification } from '../domain/records/trip';
 
 export interface LocalNotification {
   /** Scheduling an `id` again replaces the pending notification. */

@@ -1,5 +1,5 @@
 import { makeObservable, observableRef, observableStruct, runInAction } from 'mobx';
-import type { LocalDate } from '../domain/localDate';
+import type { LocalDate } from '../domain/dates/localDate';
 import { getToday } from '../operations/currentTime';
 import type { PermissionSnapshot } from '../services/Permissions';
 import type { CoreServices } from '../services/Services';

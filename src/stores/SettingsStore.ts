@@ -1,11 +1,11 @@
 import { makeObservable, observableRef, runInAction } from 'mobx';
 import { combineLatest, firstValueFrom, shareReplay, Subscription } from 'rxjs';
 import type { Database } from '../database/Database';
-import type { NamedLocation } from '../domain/namedLocation';
-import type { Purpose } from '../domain/purpose';
-import type { RatePeriod } from '../domain/ratePeriod';
-import { DEFAULT_SETTINGS, type Settings } from '../domain/settings';
-import type { Vehicle } from '../domain/vehicle';
+import type { NamedLocation } from '../domain/records/namedLocation';
+import type { Purpose } from '../domain/records/purpose';
+import type { RatePeriod } from '../domain/records/ratePeriod';
+import { DEFAULT_SETTINGS, type Settings } from '../domain/records/settings';
+import type { Vehicle } from '../domain/records/vehicle';
 import type { Logger } from '../services/Logger';
 
 /** An observable, read-only copy of the settings and of the lists that the Settings screens edit. */

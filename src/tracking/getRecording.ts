@@ -1,5 +1,5 @@
-import { sumDecimals } from '../domain/decimal';
-import type { TrackerState } from '../domain/trackerState';
+import { sumDecimals } from '../domain/numbers/decimal';
+import type { TrackerState } from '../domain/records/trackerState';
 import type { TrackerStatus } from '../stores/TrackerStore';
 import { predictDraft } from './recordedTrip';
 

@@ -1,11 +1,11 @@
 import { getItemAt } from '../domain/arrays';
-import { createTrip } from '../domain/createTrip';
-import { sumDecimals } from '../domain/decimal';
-import { convertToInstant } from '../domain/localDate';
-import type { Settings } from '../domain/settings';
-import { createStop } from '../domain/stop';
-import type { Distance, TrackerState, TrackPoint, TripDraft } from '../domain/trackerState';
-import type { Leg, Trip } from '../domain/trip';
+import { convertToInstant } from '../domain/dates/localDate';
+import { sumDecimals } from '../domain/numbers/decimal';
+import type { Settings } from '../domain/records/settings';
+import { createStop } from '../domain/records/stop';
+import type { Distance, TrackerState, TrackPoint, TripDraft } from '../domain/records/trackerState';
+import type { Leg, Trip } from '../domain/records/trip';
+import { createTrip } from '../domain/trips/createTrip';
 import { getCurrentInstant } from '../operations/currentTime';
 import type { Clock } from '../services/Clock';
 import { getLegSnapshot } from './detector/activeLeg';

@@ -1,8 +1,8 @@
 import type { Core } from '../app/Core';
-import type { Position } from '../domain/geo';
-import { findNamedLocation } from '../domain/namedLocation';
-import { findNearestTown } from '../domain/nearestTown';
-import type { Stop } from '../domain/stop';
+import type { Position } from '../domain/places/geo';
+import { findNearestTown } from '../domain/places/nearestTown';
+import { findNamedLocation } from '../domain/records/namedLocation';
+import type { Stop } from '../domain/records/stop';
 
 /**
  * Returns the stop at `position`, labelled with its named location, or else with the label that the

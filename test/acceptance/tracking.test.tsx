@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { METERS_PER_MILE } from '../../src/domain/geo';
-import { DEFAULT_SETTINGS } from '../../src/domain/settings';
+import { METERS_PER_MILE } from '../../src/domain/places/geo';
+import { DEFAULT_SETTINGS } from '../../src/domain/records/settings';
 import {
   chooseRadio,
   fillField,

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { classifyTrips } from '../../src/operations/classifyTrips';
+import { classifyTrips } from '../../src/operations/trips/classifyTrips';
 import { buildTrip } from '../helpers/buildTrip';
 import { mockErrorLog } from '../helpers/expectedErrors';
 import { fillField, findButton, pressButton } from '../helpers/formControls';

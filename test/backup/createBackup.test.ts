@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { basename, dirname } from 'node:path';
 import { createBackup } from '../../src/backup/createBackup';
-import { INITIAL_TRACKER_STATE } from '../../src/domain/trackerState';
+import { INITIAL_TRACKER_STATE } from '../../src/domain/records/trackerState';
 import { buildTrip } from '../helpers/buildTrip';
 import { createCoreWithData, createTestCore } from '../helpers/createTestCore';
 import { failNextStatement, hasStoredText } from '../helpers/sqlStatements';

@@ -2,7 +2,7 @@ import { buildTrack } from '../../dev/fakes/buildTrack';
 import { SAMPLE_PLACES } from '../../dev/fakes/samplePlaces';
 import { deleteAllData } from '../../src/backup/deleteAllData';
 import { undoRestore } from '../../src/backup/restoreBackup';
-import { MINUTE_MS } from '../../src/domain/localDate';
+import { MINUTE_MS } from '../../src/domain/dates/localDate';
 import { closeTestCore, TEST_TIMESTAMP } from '../helpers/createTestCore';
 import { deliverFixes } from '../helpers/deliverFixes';
 import { failNextStatement, hasStoredText } from '../helpers/sqlStatements';

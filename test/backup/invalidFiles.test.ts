@@ -1,12 +1,12 @@
 import { existsSync, readFileSync, rmSync, statSync, truncateSync, writeFileSync } from 'node:fs';
 import { DatabaseSync } from 'node:sqlite';
+import * as fc from 'fast-check';
 import { InvalidBackupError } from '../../src/backup/InvalidBackupError';
 import { MAX_BACKUP_BYTES } from '../../src/domain/limits';
 import { buildTrip } from '../helpers/buildTrip';
 import { createCoreWithData } from '../helpers/createTestCore';
 import { readAllData } from '../helpers/storedData';
 import { buildRoute, previewFile, restoreFile, saveBackup } from './backupHelpers';
-import * as fc from 'fast-check';
 
 async function createCoreAndBackup(tripCount = 3) {
   const trips = Array.from({ length: tripCount }, () => buildTrip({ miles: '12.4' }));

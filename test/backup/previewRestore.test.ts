@@ -1,7 +1,7 @@
 import { restoreBackup } from '../../src/backup/restoreBackup';
-import { getYearRange } from '../../src/domain/localDate';
-import { createReportCriteria } from '../../src/domain/reportCriteria';
-import { loadReport } from '../../src/operations/loadReport';
+import { getYearRange } from '../../src/domain/dates/localDate';
+import { createReportCriteria } from '../../src/domain/reports/reportCriteria';
+import { loadReport } from '../../src/operations/reports/loadReport';
 import { renderCsv } from '../../src/reports/renderCsv';
 import { buildTrip } from '../helpers/buildTrip';
 import { createCoreWithData } from '../helpers/createTestCore';

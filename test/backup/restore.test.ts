@@ -1,9 +1,9 @@
 import { filter, firstValueFrom } from 'rxjs';
 import { restoreBackup } from '../../src/backup/restoreBackup';
-import { BUNDLED_RATE_PERIODS } from '../../src/domain/bundledRates';
-import { classifyTrips } from '../../src/operations/classifyTrips';
-import { mergeTrips } from '../../src/operations/mergeTrips';
-import { splitTrip } from '../../src/operations/splitTrip';
+import { BUNDLED_RATE_PERIODS } from '../../src/domain/money/bundledRates';
+import { classifyTrips } from '../../src/operations/trips/classifyTrips';
+import { mergeTrips } from '../../src/operations/trips/mergeTrips';
+import { splitTrip } from '../../src/operations/trips/splitTrip';
 import { buildMultiLegTrip } from '../helpers/buildMultiLegTrip';
 import { buildTrip } from '../helpers/buildTrip';
 import { buildVehicle } from '../helpers/buildVehicle';

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { storeSampleData } from '../../dev/sample/storeSampleData';
 import { deleteAllData } from '../../src/backup/deleteAllData';
-import { getYearRange, shiftLocalDate } from '../../src/domain/localDate';
-import { computeTripTotals } from '../../src/domain/tripTotals';
+import { getYearRange, shiftLocalDate } from '../../src/domain/dates/localDate';
+import { computeTripTotals } from '../../src/domain/money/tripTotals';
 import { buildNamedLocation } from '../helpers/buildNamedLocation';
 import { buildTrip } from '../helpers/buildTrip';
 import { buildVehicle } from '../helpers/buildVehicle';

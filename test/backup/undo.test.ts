@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { canUndoRestore, undoRestore } from '../../src/backup/restoreBackup';
-import { classifyTrips } from '../../src/operations/classifyTrips';
+import { classifyTrips } from '../../src/operations/trips/classifyTrips';
 import { buildNamedLocation } from '../helpers/buildNamedLocation';
 import { buildTrip } from '../helpers/buildTrip';
 import { buildVehicle } from '../helpers/buildVehicle';

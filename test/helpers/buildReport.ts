@@ -1,10 +1,10 @@
-import { BUNDLED_RATE_PERIODS } from '../../src/domain/bundledRates';
-import { computeFiling } from '../../src/domain/filing';
-import { getYearRange } from '../../src/domain/localDate';
-import { BUILT_IN_PURPOSES } from '../../src/domain/purpose';
-import { computeReport } from '../../src/domain/report';
-import { createReportCriteria } from '../../src/domain/reportCriteria';
-import { getVehicleYear } from '../../src/domain/vehicle';
+import { getYearRange } from '../../src/domain/dates/localDate';
+import { computeFiling } from '../../src/domain/filing/filing';
+import { BUNDLED_RATE_PERIODS } from '../../src/domain/money/bundledRates';
+import { BUILT_IN_PURPOSES } from '../../src/domain/records/purpose';
+import { getVehicleYear } from '../../src/domain/records/vehicle';
+import { computeReport } from '../../src/domain/reports/report';
+import { createReportCriteria } from '../../src/domain/reports/reportCriteria';
 import { buildTrip } from './buildTrip';
 import { buildVehicle } from './buildVehicle';
 

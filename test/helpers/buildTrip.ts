@@ -1,6 +1,6 @@
-import { createTrip } from '../../src/domain/createTrip';
-import { computeTimestamp, convertToInstant, MINUTE_MS } from '../../src/domain/localDate';
-import { createStop } from '../../src/domain/stop';
+import { computeTimestamp, convertToInstant, MINUTE_MS } from '../../src/domain/dates/localDate';
+import { createStop } from '../../src/domain/records/stop';
+import { createTrip } from '../../src/domain/trips/createTrip';
 
 let tripCount = 0;
 

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../../src/domain/localDate';
+import { MINUTE_MS } from '../../src/domain/dates/localDate';
 
 const { DateTimeFormat } = Intl;
 let timestamp = Date.now();

@@ -1,8 +1,8 @@
 import { cleanup, render, userEvent, waitFor } from '@testing-library/react-native';
+import { storeSampleData } from '../../dev/sample/storeSampleData';
 import { App } from '../../src/app/App';
 import { navigationRef } from '../../src/app/navigationRef';
 import { startRuntime } from '../../src/app/startRuntime';
-import { storeSampleData } from '../../dev/sample/storeSampleData';
 import { createAppServices } from './createAppServices';
 import { openRoute } from './nativeControls';
 

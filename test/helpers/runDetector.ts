@@ -1,4 +1,4 @@
-import { INITIAL_TRACKER_STATE } from '../../src/domain/trackerState';
+import { INITIAL_TRACKER_STATE } from '../../src/domain/records/trackerState';
 import { reduceTrackerEvent } from '../../src/tracking/detector/reduceTrackerEvent';
 import { buildRoadFix, TRACK_START } from './trackSteps';
 

@@ -2,7 +2,7 @@
 import { offsetPosition } from '../../dev/fakes/buildRoadPath';
 import { buildFix, buildTrack } from '../../dev/fakes/buildTrack';
 import { SAMPLE_PLACES } from '../../dev/fakes/samplePlaces';
-import { MINUTE_MS } from '../../src/domain/localDate';
+import { MINUTE_MS } from '../../src/domain/dates/localDate';
 
 /** Tuesday, March 10, 2026, 4:00 PM at UTC-6: one hour after the test clock's initial time. */
 export const TRACK_START = Date.parse('2026-03-10T16:00:00-06:00');

@@ -1,8 +1,8 @@
-import { editTrips } from '../../src/operations/editTrips';
-import { mergeTrips } from '../../src/operations/mergeTrips';
-import { readTrips } from '../helpers/storedData';
+import { editTrips } from '../../src/operations/trips/editTrips';
+import { mergeTrips } from '../../src/operations/trips/mergeTrips';
 import { buildTrip } from '../helpers/buildTrip';
 import { createTestCore } from '../helpers/createTestCore';
+import { readTrips } from '../helpers/storedData';
 import { importCsv, previewCsv, readFixture } from './importHelpers';
 
 const HEADER = 'Date,From,To,Miles\n';

@@ -3,8 +3,8 @@ import { join } from 'node:path';
 import { matchColumns } from '../../src/import/matchColumns';
 import { readCsvTable } from '../../src/import/readCsvTable';
 import { readTripRecords } from '../../src/import/readTripRecords';
-import { importTrips } from '../../src/operations/importTrips';
-import { previewImport } from '../../src/operations/previewImport';
+import { importTrips } from '../../src/operations/import/importTrips';
+import { previewImport } from '../../src/operations/import/previewImport';
 
 const CENTRAL_STANDARD_TIME = { getUtcOffsetMinutes: () => -360 };
 

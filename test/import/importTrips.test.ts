@@ -1,9 +1,9 @@
-import { getYearRange } from '../../src/domain/localDate';
-import { BUILT_IN_PURPOSES } from '../../src/domain/purpose';
-import { createReportCriteria } from '../../src/domain/reportCriteria';
-import { exportPdf } from '../../src/operations/exportReport';
-import { importTrips } from '../../src/operations/importTrips';
-import { loadReport } from '../../src/operations/loadReport';
+import { getYearRange } from '../../src/domain/dates/localDate';
+import { BUILT_IN_PURPOSES } from '../../src/domain/records/purpose';
+import { createReportCriteria } from '../../src/domain/reports/reportCriteria';
+import { importTrips } from '../../src/operations/import/importTrips';
+import { exportPdf } from '../../src/operations/reports/exportReport';
+import { loadReport } from '../../src/operations/reports/loadReport';
 import { buildTrip } from '../helpers/buildTrip';
 import { createTestCore } from '../helpers/createTestCore';
 import { failNextStatement } from '../helpers/sqlStatements';

@@ -1,4 +1,4 @@
-import { getTimeOfDay, MINUTE_MS } from '../../src/domain/localDate';
+import { getTimeOfDay, MINUTE_MS } from '../../src/domain/dates/localDate';
 import { readFixture, readRecords } from './importHelpers';
 
 async function readFixtureRecord(fileName, index) {

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 import { parse, unparse } from 'papaparse';
-import { shiftLocalDate } from '../../src/domain/localDate';
-import { createReportCriteria } from '../../src/domain/reportCriteria';
-import { editTrips } from '../../src/operations/editTrips';
-import { loadReport } from '../../src/operations/loadReport';
-import { mergeTrips } from '../../src/operations/mergeTrips';
+import { shiftLocalDate } from '../../src/domain/dates/localDate';
+import { createReportCriteria } from '../../src/domain/reports/reportCriteria';
+import { loadReport } from '../../src/operations/reports/loadReport';
+import { editTrips } from '../../src/operations/trips/editTrips';
+import { mergeTrips } from '../../src/operations/trips/mergeTrips';
 import { CSV_HEADERS } from '../../src/reports/csvColumns';
 import { renderCsv } from '../../src/reports/renderCsv';
 import { buildTrip } from '../helpers/buildTrip';

@@ -1,5 +1,5 @@
 // Layouts that agents use in their own spreadsheets.
-import { MINUTE_MS } from '../../src/domain/localDate';
+import { MINUTE_MS } from '../../src/domain/dates/localDate';
 import { readRecords } from './importHelpers';
 
 test('a log in monthly sections gives its trips and no skipped row', async () => {

@@ -1,10 +1,10 @@
-import { editTrips } from '../../src/operations/editTrips';
-import { mergeTrips } from '../../src/operations/mergeTrips';
-import { splitTrip } from '../../src/operations/splitTrip';
-import { undoImport } from '../../src/operations/undoImport';
-import { readAllData, readTrips } from '../helpers/storedData';
+import { undoImport } from '../../src/operations/import/undoImport';
+import { editTrips } from '../../src/operations/trips/editTrips';
+import { mergeTrips } from '../../src/operations/trips/mergeTrips';
+import { splitTrip } from '../../src/operations/trips/splitTrip';
 import { buildTrip } from '../helpers/buildTrip';
 import { createTestCore } from '../helpers/createTestCore';
+import { readAllData, readTrips } from '../helpers/storedData';
 import { importCsv, readFixture } from './importHelpers';
 
 let core;

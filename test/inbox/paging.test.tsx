@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { shiftLocalDate } from '../../src/domain/localDate';
+import { shiftLocalDate } from '../../src/domain/dates/localDate';
 import { buildTrip } from '../helpers/buildTrip';
 import { renderApp } from '../helpers/renderApp';
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { shiftLocalDate } from '../../src/domain/localDate';
+import { shiftLocalDate } from '../../src/domain/dates/localDate';
 import { buildTrip } from '../helpers/buildTrip';
 import { fillField, pressButton, pressButtons } from '../helpers/formControls';
 import { getCurrentRoute, pressDialogButton, waitForRoute } from '../helpers/nativeControls';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { buildTrip } from '../helpers/buildTrip';
 import { renderApp } from '../helpers/renderApp';
 import { renderTripDetail } from '../helpers/tripScreens';
-import { buildTrip } from '../helpers/buildTrip';
 
 test('an address field wraps, and its return key submits instead of adding a line', async () => {
   await renderApp({ route: 'ManualTrip' });

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { classifyTrips } from '../../src/operations/classifyTrips';
-import { saveRate } from '../../src/operations/editRates';
+import { saveRate } from '../../src/operations/settings/editRates';
+import { classifyTrips } from '../../src/operations/trips/classifyTrips';
 import { buildTrip } from '../helpers/buildTrip';
 import { pressButton } from '../helpers/formControls';
 import { goBack, openRoute, waitForRoute } from '../helpers/nativeControls';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { BUNDLED_RATE_PERIODS } from '../../src/domain/bundledRates';
+import { BUNDLED_RATE_PERIODS } from '../../src/domain/money/bundledRates';
 import { buildShowing } from '../helpers/buildReport';
 import { fillField, pressButton } from '../helpers/formControls';
 import { goBack, openRoute, pickDateTime } from '../helpers/nativeControls';

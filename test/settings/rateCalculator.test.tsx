@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { BUNDLED_RATE_PERIODS } from '../../src/domain/bundledRates';
+import { BUNDLED_RATE_PERIODS } from '../../src/domain/money/bundledRates';
 import { fillField } from '../helpers/formControls';
 import { renderApp } from '../helpers/renderApp';
 

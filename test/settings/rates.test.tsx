@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { BUNDLED_RATE_PERIODS } from '../../src/domain/bundledRates';
+import { BUNDLED_RATE_PERIODS } from '../../src/domain/money/bundledRates';
 import { createServicesOnDate } from '../helpers/createAppServices';
 import { fillField, findButton, pressButton } from '../helpers/formControls';
 import { pickDateTime, pressDialogButton, waitForRoute } from '../helpers/nativeControls';

@@ -1,5 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
-import { getVehicleYear } from '../../src/domain/vehicle';
+import { getVehicleYear } from '../../src/domain/records/vehicle';
 import { buildTrip } from '../helpers/buildTrip';
 import { buildVehicle } from '../helpers/buildVehicle';
 import { fillField, findButton, pressButton, pressButtons } from '../helpers/formControls';

@@ -1,5 +1,5 @@
 import { buildShowingsTrack } from '../../dev/fakes/buildTrack';
-import { MINUTE_MS } from '../../src/domain/localDate';
+import { MINUTE_MS } from '../../src/domain/dates/localDate';
 import { closeTestCore } from '../helpers/createTestCore';
 import { deliverFixes } from '../helpers/deliverFixes';
 import { isWriteStatement, recordStatements } from '../helpers/sqlStatements';

@@ -1,6 +1,6 @@
 import { buildFix } from '../../dev/fakes/buildTrack';
-import { MINUTE_MS } from '../../src/domain/localDate';
-import { updateSettings } from '../../src/operations/updateSettings';
+import { MINUTE_MS } from '../../src/domain/dates/localDate';
+import { updateSettings } from '../../src/operations/settings/updateSettings';
 import { readTrips } from '../helpers/storedData';
 import { driveTo, getRoadPosition, stopForMinutes } from '../helpers/trackSteps';
 import {

@@ -1,5 +1,5 @@
 import { groupItems } from '../../src/domain/arrays';
-import { MINUTE_MS } from '../../src/domain/localDate';
+import { MINUTE_MS } from '../../src/domain/dates/localDate';
 import { closeTestCore, createTestCore } from '../helpers/createTestCore';
 import { deliverFixes } from '../helpers/deliverFixes';
 import { mockErrorLog } from '../helpers/expectedErrors';

@@ -1,7 +1,7 @@
 import { when } from 'mobx';
-import { MINUTE_MS } from '../../src/domain/localDate';
+import { MINUTE_MS } from '../../src/domain/dates/localDate';
 import { UserError } from '../../src/domain/UserError';
-import { restartTracking } from '../../src/operations/restartTracking';
+import { restartTracking } from '../../src/operations/location/restartTracking';
 import { mockErrorLog } from '../helpers/expectedErrors';
 import { simulateFullDisk } from '../helpers/sqlStatements';
 import { readTrips } from '../helpers/storedData';

@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '../../src/domain/localDate';
+import { DAY_MS, MINUTE_MS } from '../../src/domain/dates/localDate';
 import {
   buildRoadFix,
   buildRoadTrack,

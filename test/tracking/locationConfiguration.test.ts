@@ -1,4 +1,4 @@
-import { updateSettings } from '../../src/operations/updateSettings';
+import { updateSettings } from '../../src/operations/settings/updateSettings';
 import { deliverFixes } from '../helpers/deliverFixes';
 import { buildRoadFix, driveTo, getRoadPosition, stopForMinutes } from '../helpers/trackSteps';
 import { createTrackingCore, deliverSteps } from './trackerHelpers';

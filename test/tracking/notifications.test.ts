@@ -1,5 +1,5 @@
-import { classifyTrips } from '../../src/operations/classifyTrips';
-import { updateSettings } from '../../src/operations/updateSettings';
+import { updateSettings } from '../../src/operations/settings/updateSettings';
+import { classifyTrips } from '../../src/operations/trips/classifyTrips';
 import { buildNamedLocation } from '../helpers/buildNamedLocation';
 import { buildRoadTrack, driveTo, getRoadPosition, stopForMinutes } from '../helpers/trackSteps';
 import {

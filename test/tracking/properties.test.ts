@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
-import { MINUTE_MS } from '../../src/domain/localDate';
-import { classifyTrips } from '../../src/operations/classifyTrips';
-import { deleteTrips } from '../../src/operations/deleteTrips';
-import { updateSettings } from '../../src/operations/updateSettings';
+import { MINUTE_MS } from '../../src/domain/dates/localDate';
+import { updateSettings } from '../../src/operations/settings/updateSettings';
+import { classifyTrips } from '../../src/operations/trips/classifyTrips';
+import { deleteTrips } from '../../src/operations/trips/deleteTrips';
 import { closeTestCore } from '../helpers/createTestCore';
 import { readTrips } from '../helpers/storedData';
 import { buildRoadTrack, driveTo, replaceCoords } from '../helpers/trackSteps';

@@ -1,9 +1,9 @@
-import { classifyTrips } from '../../src/operations/classifyTrips';
-import { deleteTrips } from '../../src/operations/deleteTrips';
-import { editTrips } from '../../src/operations/editTrips';
-import { mergeTrips } from '../../src/operations/mergeTrips';
-import { splitTrip } from '../../src/operations/splitTrip';
-import { undoTripChange } from '../../src/operations/undoTripChange';
+import { classifyTrips } from '../../src/operations/trips/classifyTrips';
+import { deleteTrips } from '../../src/operations/trips/deleteTrips';
+import { editTrips } from '../../src/operations/trips/editTrips';
+import { mergeTrips } from '../../src/operations/trips/mergeTrips';
+import { splitTrip } from '../../src/operations/trips/splitTrip';
+import { undoTripChange } from '../../src/operations/trips/undoTripChange';
 import { buildNamedLocation } from '../helpers/buildNamedLocation';
 import { readTrips } from '../helpers/storedData';
 import { driveTo, getRoadPosition, stopForMinutes } from '../helpers/trackSteps';

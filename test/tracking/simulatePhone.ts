@@ -1,6 +1,6 @@
 import { offsetPosition } from '../../dev/fakes/buildRoadPath';
 import { buildFix } from '../../dev/fakes/buildTrack';
-import { computeDistanceMeters } from '../../src/domain/geo';
+import { computeDistanceMeters } from '../../src/domain/places/geo';
 
 const GEOFENCE_RADIUS_METERS = 150;
 const COARSE_ACCURACY_METERS = 100;

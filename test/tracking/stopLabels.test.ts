@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
-import { getStops } from '../../src/domain/trip';
-import { editTrips } from '../../src/operations/editTrips';
-import { updateSettings } from '../../src/operations/updateSettings';
+import { getStops } from '../../src/domain/records/trip';
+import { updateSettings } from '../../src/operations/settings/updateSettings';
+import { editTrips } from '../../src/operations/trips/editTrips';
 import { GeocoderError } from '../../src/services/Geocoder';
 import { buildNamedLocation } from '../helpers/buildNamedLocation';
 import { readTrips } from '../helpers/storedData';

@@ -1,5 +1,5 @@
-import { MINUTE_MS } from '../../src/domain/localDate';
-import { updateSettings } from '../../src/operations/updateSettings';
+import { MINUTE_MS } from '../../src/domain/dates/localDate';
+import { updateSettings } from '../../src/operations/settings/updateSettings';
 import { closeTestCore, createTestCore } from '../helpers/createTestCore';
 import { deliverFixes } from '../helpers/deliverFixes';
 import { readTrips } from '../helpers/storedData';

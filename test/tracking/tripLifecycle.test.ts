@@ -1,7 +1,7 @@
 import { when } from 'mobx';
-import { METERS_PER_MILE } from '../../src/domain/geo';
-import { MINUTE_MS } from '../../src/domain/localDate';
-import { updateSettings } from '../../src/operations/updateSettings';
+import { MINUTE_MS } from '../../src/domain/dates/localDate';
+import { METERS_PER_MILE } from '../../src/domain/places/geo';
+import { updateSettings } from '../../src/operations/settings/updateSettings';
 import { buildTrip } from '../helpers/buildTrip';
 import { deliverFixes } from '../helpers/deliverFixes';
 import { readTrips } from '../helpers/storedData';

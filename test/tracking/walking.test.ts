@@ -1,5 +1,5 @@
 import { offsetPosition } from '../../dev/fakes/buildRoadPath';
-import { getStops } from '../../src/domain/trip';
+import { getStops } from '../../src/domain/records/trip';
 import {
   buildRoadTrack,
   downsampleFixes,

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { MINUTE_MS } from '../../src/domain/localDate';
+import { MINUTE_MS } from '../../src/domain/dates/localDate';
 import { pressButton } from '../helpers/formControls';
 import { pressDialogButton } from '../helpers/nativeControls';
 import { createFreshInstallServices } from '../helpers/onboarding';

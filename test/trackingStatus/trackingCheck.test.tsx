@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { DAY_MS } from '../../src/domain/localDate';
+import { DAY_MS } from '../../src/domain/dates/localDate';
 import { pressButton } from '../helpers/formControls';
 import { changeSystemSettings, createServicesWithPermissions } from '../helpers/permissions';
 import { renderApp } from '../helpers/renderApp';

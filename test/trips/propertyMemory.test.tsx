@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { SAMPLE_PLACES } from '../../dev/fakes/samplePlaces';
-import { createStop } from '../../src/domain/stop';
+import { createStop } from '../../src/domain/records/stop';
 import { buildTrip } from '../helpers/buildTrip';
 import { fillField, findButton, pressButton } from '../helpers/formControls';
 import { goBack, openRoute, performSwipe, waitForRoute } from '../helpers/nativeControls';

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildTrack } from '../../dev/fakes/buildTrack';
-import { MINUTE_MS } from '../../src/domain/localDate';
-import { editTrips } from '../../src/operations/editTrips';
+import { MINUTE_MS } from '../../src/domain/dates/localDate';
+import { editTrips } from '../../src/operations/trips/editTrips';
 import { buildTour, TOUR_PLACES } from '../helpers/buildTour';
 import { buildTrip } from '../helpers/buildTrip';
 import { mockErrorLog } from '../helpers/expectedErrors';

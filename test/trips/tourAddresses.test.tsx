@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { offsetPosition } from '../../dev/fakes/buildRoadPath';
-import { getEndStop, getStartStop, getStops } from '../../src/domain/trip';
+import { getEndStop, getStartStop, getStops } from '../../src/domain/records/trip';
 import { buildTour, TOUR_PLACES } from '../helpers/buildTour';
 import { buildTrip } from '../helpers/buildTrip';
 import { fillField, pressButton } from '../helpers/formControls';

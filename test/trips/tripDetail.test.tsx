@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { deleteTrips } from '../../src/operations/deleteTrips';
+import { deleteTrips } from '../../src/operations/trips/deleteTrips';
 import { buildMultiLegTrip } from '../helpers/buildMultiLegTrip';
 import { buildTrip } from '../helpers/buildTrip';
 import { buildVehicle } from '../helpers/buildVehicle';

@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 import { SAMPLE_PLACES } from '../../../dev/fakes/samplePlaces';
 import { SAMPLE_TOUR_TRIPS } from '../../../dev/sample/buildSampleTour';
-import { shiftLocalDate } from '../../../src/domain/localDate';
+import { shiftLocalDate } from '../../../src/domain/dates/localDate';
 import { pressButtons } from '../pageActions';
 import type { Scenario } from '../Scenario';
 

@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
-import { getYearRange } from '../../../src/domain/localDate';
-import { createReportCriteria } from '../../../src/domain/reportCriteria';
+import { getYearRange } from '../../../src/domain/dates/localDate';
+import { createReportCriteria } from '../../../src/domain/reports/reportCriteria';
 import type { Scenario } from '../Scenario';
 
 const criteria = createReportCriteria(getYearRange(2026));

@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 import { SAMPLE_LOCATIONS } from '../../../dev/sample/sampleLocations';
-import { getVehicleYear, type Vehicle } from '../../../src/domain/vehicle';
+import { getVehicleYear, type Vehicle } from '../../../src/domain/records/vehicle';
 import type { Scenario } from '../Scenario';
 
 const JANUARY_2027 = '2027-01-09T15:00:00-06:00';

@@ -1,16 +1,16 @@
 import type Big from 'big.js';
 import { useController, useFormContext } from 'react-hook-form';
-import type { Stop } from '../../domain/stop';
-import { createSuggestions } from '../../domain/suggestions';
-import type { TripDetailsValues } from '../../domain/tripDetailsForm';
-import type { Suggestions } from '../../operations/suggestions';
-import { ListCard } from '../Card';
-import { ClientField } from '../ClientField';
-import { NameField } from '../NameField';
-import { PurposePicker } from '../PurposePicker';
-import { Section } from '../Section';
+import type { TripDetailsValues } from '../../domain/forms/tripDetailsForm';
+import type { Stop } from '../../domain/records/stop';
+import { createSuggestions } from '../../domain/suggestions/suggestions';
+import type { Suggestions } from '../../operations/trips/suggestions';
+import { ListCard } from '../layout/Card';
+import { Section } from '../layout/Section';
 import { AmountField } from './AmountField';
+import { ClientField } from './ClientField';
+import { NameField } from './NameField';
 import { NotesField } from './NotesField';
+import { PurposePicker } from './PurposePicker';
 import { ReimbursementFields } from './ReimbursementFields';
 
 export interface BusinessFieldsProps {

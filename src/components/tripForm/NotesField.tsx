@@ -1,6 +1,6 @@
 import { useFormContext } from 'react-hook-form';
-import type { TripDetailsValues } from '../../domain/tripDetailsForm';
-import { TextField } from '../TextField';
+import type { TripDetailsValues } from '../../domain/forms/tripDetailsForm';
+import { TextField } from '../fields/TextField';
 
 export function NotesField() {
   const { control } = useFormContext<TripDetailsValues>();

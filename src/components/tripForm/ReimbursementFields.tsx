@@ -1,14 +1,14 @@
 import type Big from 'big.js';
 import { useController, useFormContext } from 'react-hook-form';
 import { useServices } from '../../app/AppContext';
-import { computeOutstanding } from '../../domain/deduction';
-import { formatDecimal, formatDollars } from '../../domain/formatNumber';
-import { amountField } from '../../domain/formFields';
-import type { TripDetailsValues } from '../../domain/tripDetailsForm';
+import { amountField } from '../../domain/forms/formFields';
+import type { TripDetailsValues } from '../../domain/forms/tripDetailsForm';
+import { computeOutstanding } from '../../domain/money/deduction';
+import { formatDecimal, formatDollars } from '../../domain/numbers/formatNumber';
 import { getToday } from '../../operations/currentTime';
-import { ListCard } from '../Card';
-import { DateTimeField } from '../DateTimeField';
-import { SwitchRow } from '../SwitchRow';
+import { SwitchRow } from '../content/SwitchRow';
+import { DateTimeField } from '../fields/DateTimeField';
+import { ListCard } from '../layout/Card';
 import { AmountField } from './AmountField';
 
 function formatOutstanding(deduction: Big | null, amountText: string | null): string {

@@ -1,10 +1,10 @@
 import { useController, useFormContext, useFormState } from 'react-hook-form';
-import type { TripDetailsValues } from '../../domain/tripDetailsForm';
-import { ListCard } from '../Card';
-import { ClassificationControl } from '../ClassificationControl';
-import { Section } from '../Section';
-import { SwitchRow } from '../SwitchRow';
+import type { TripDetailsValues } from '../../domain/forms/tripDetailsForm';
+import { SwitchRow } from '../content/SwitchRow';
+import { ListCard } from '../layout/Card';
+import { Section } from '../layout/Section';
 import { BusinessFields, type BusinessFieldsProps } from './BusinessFields';
+import { ClassificationControl } from './ClassificationControl';
 import { NotesField } from './NotesField';
 import { VehicleField } from './VehicleField';
 

@@ -2,11 +2,11 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useCore } from '../../app/AppContext';
-import type { TripDetailsValues } from '../../domain/tripDetailsForm';
-import { resolveVehicle } from '../../domain/vehicle';
-import { ListCard } from '../Card';
-import { OptionSheet } from '../OptionSheet';
-import { PickerRow } from '../PickerRow';
+import type { TripDetailsValues } from '../../domain/forms/tripDetailsForm';
+import { resolveVehicle } from '../../domain/records/vehicle';
+import { PickerRow } from '../fields/PickerRow';
+import { ListCard } from '../layout/Card';
+import { OptionSheet } from '../sheets/OptionSheet';
 
 /** Renders nothing unless there are two or more vehicles to choose from. */
 export const VehicleField = observer(function VehicleField() {

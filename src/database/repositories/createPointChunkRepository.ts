@@ -1,4 +1,4 @@
-import type { PointChunk } from '../../domain/trackerState';
+import type { PointChunk } from '../../domain/records/trackerState';
 import { COLLECTIONS } from '../collections';
 import type { PointChunkRepository } from '../Database';
 import type { RecordStore } from '../RecordStore';

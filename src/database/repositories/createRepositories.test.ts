@@ -2,7 +2,7 @@ import { offsetPosition } from '../../../dev/fakes/buildRoadPath';
 import { buildNamedLocation } from '../../../test/helpers/buildNamedLocation';
 import { buildVehicle } from '../../../test/helpers/buildVehicle';
 import { openTestDatabase } from '../../../test/helpers/openTestDatabase';
-import { DEFAULT_SETTINGS } from '../../domain/settings';
+import { DEFAULT_SETTINGS } from '../../domain/records/settings';
 
 const SPOT = { lat: 33.15, lng: -96.82 };
 

@@ -1,4 +1,4 @@
-import type { Route } from '../../domain/route';
+import type { Route } from '../../domain/records/route';
 import type { RouteRepository } from '../Database';
 import type { RecordStore } from '../RecordStore';
 

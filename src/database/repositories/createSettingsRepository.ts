@@ -1,5 +1,5 @@
 import { map } from 'rxjs';
-import { DEFAULT_SETTINGS, type Settings } from '../../domain/settings';
+import { DEFAULT_SETTINGS, type Settings } from '../../domain/records/settings';
 import { SINGLETON_ID } from '../collections';
 import type { SettingsRepository } from '../Database';
 import type { RecordStore } from '../RecordStore';

@@ -4,8 +4,8 @@ import {
   findNearest,
   type Position,
   SAME_SPOT_RADIUS_METERS,
-} from '../../domain/geo';
-import type { SpotLabel } from '../../domain/spotLabel';
+} from '../../domain/places/geo';
+import type { SpotLabel } from '../../domain/records/spotLabel';
 import type { SpotLabelRepository } from '../Database';
 import { buildAreaSelector } from '../positionIndex';
 import type { RecordStore } from '../RecordStore';

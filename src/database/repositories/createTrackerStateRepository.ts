@@ -1,4 +1,4 @@
-import type { TrackerState } from '../../domain/trackerState';
+import type { TrackerState } from '../../domain/records/trackerState';
 import { SINGLETON_ID } from '../collections';
 import type { TrackerStateRepository } from '../Database';
 import type { RecordStore } from '../RecordStore';

@@ -1,6 +1,6 @@
 import { switchMap } from 'rxjs';
-import { computeDistanceMeters, type Position } from '../../domain/geo';
-import { getEndStop, type Trip, VISIBLE_STATUSES } from '../../domain/trip';
+import { computeDistanceMeters, type Position } from '../../domain/places/geo';
+import { getEndStop, type Trip, VISIBLE_STATUSES } from '../../domain/records/trip';
 import { NULL_KEY, TRIP_INDEXES, TRIP_SORT_FIELDS } from '../collections';
 import type { TripQuery, TripRepository } from '../Database';
 import { buildAreaSelector } from '../positionIndex';

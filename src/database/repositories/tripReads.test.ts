@@ -5,9 +5,9 @@ import { offsetPosition } from '../../../dev/fakes/buildRoadPath';
 import { buildTrip } from '../../../test/helpers/buildTrip';
 import { openTestDatabase } from '../../../test/helpers/openTestDatabase';
 import { failNextStatement, recordStatements } from '../../../test/helpers/sqlStatements';
-import { computeDistanceMeters } from '../../domain/geo';
-import { getYearRange, shiftLocalDate } from '../../domain/localDate';
-import { getEndStop } from '../../domain/trip';
+import { getYearRange, shiftLocalDate } from '../../domain/dates/localDate';
+import { computeDistanceMeters } from '../../domain/places/geo';
+import { getEndStop } from '../../domain/records/trip';
 
 const YEAR_QUERY = { range: getYearRange(2026), order: 'oldestFirst' };
 const CENTER = { lat: 33.15, lng: -96.82 };

@@ -1,7 +1,7 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
-import type { Position } from '../../domain/geo';
+import type { Position } from '../../domain/places/geo';
 import type { AppLifecycle } from '../../services/AppLifecycle';
 import type {
   LocationConfiguration,

@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import type { Position } from '../../domain/geo';
+import type { Position } from '../../domain/places/geo';
 import { applyTimeout } from '../applyTimeout';
 
 const POSITION_TIMEOUT_MS = 20_000;

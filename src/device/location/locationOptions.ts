@@ -5,7 +5,7 @@ import {
   type LocationTaskOptions,
   type LocationTaskServiceOptions,
 } from 'expo-location';
-import type { Position } from '../../domain/geo';
+import type { Position } from '../../domain/places/geo';
 
 const GEOFENCE_RADIUS_METERS = 150;
 const ANDROID_ARMED_DISTANCE_METERS = 75;

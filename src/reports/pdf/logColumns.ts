@@ -1,12 +1,12 @@
 import type Big from 'big.js';
-import { sumDecimals } from '../../domain/decimal';
-import { formatDate } from '../../domain/formatDate';
-import { formatDecimal, formatDollars, formatRate } from '../../domain/formatNumber';
-import { type DateRange, getYear, type LocalDate } from '../../domain/localDate';
-import { getVehicleNames, type Report } from '../../domain/report';
-import { includesBusinessTrips } from '../../domain/reportCriteria';
-import { getEstimatedMiles, isCommuteTrip } from '../../domain/trip';
-import { getParkingAndTolls, type TripTotals } from '../../domain/tripTotals';
+import { formatDate } from '../../domain/dates/formatDate';
+import { type DateRange, getYear, type LocalDate } from '../../domain/dates/localDate';
+import { getParkingAndTolls, type TripTotals } from '../../domain/money/tripTotals';
+import { sumDecimals } from '../../domain/numbers/decimal';
+import { formatDecimal, formatDollars, formatRate } from '../../domain/numbers/formatNumber';
+import { getEstimatedMiles, isCommuteTrip } from '../../domain/records/trip';
+import { getVehicleNames, type Report } from '../../domain/reports/report';
+import { includesBusinessTrips } from '../../domain/reports/reportCriteria';
 import type { ExportRow } from '../exportRow';
 
 export type LogVariant = 'standard' | 'accountant';

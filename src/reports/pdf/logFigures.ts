@@ -1,7 +1,12 @@
-import { formatDecimal, formatDollars, formatInteger, formatRate } from '../../domain/formatNumber';
-import { getAppliedSubtotals, type Report } from '../../domain/report';
-import { includesBusinessTrips } from '../../domain/reportCriteria';
-import { getCombinedTotal, getParkingAndTolls } from '../../domain/tripTotals';
+import { getCombinedTotal, getParkingAndTolls } from '../../domain/money/tripTotals';
+import {
+  formatDecimal,
+  formatDollars,
+  formatInteger,
+  formatRate,
+} from '../../domain/numbers/formatNumber';
+import { getAppliedSubtotals, type Report } from '../../domain/reports/report';
+import { includesBusinessTrips } from '../../domain/reports/reportCriteria';
 import type { Block } from './blocks';
 import { FIGURES_HEIGHT_PX } from './stylesheet';
 

@@ -1,10 +1,10 @@
-import { formatDateRange } from '../../domain/formatDate';
-import { formatRate } from '../../domain/formatNumber';
+import { formatDateRange } from '../../domain/dates/formatDate';
+import type { TripTotals, TripWithAmounts } from '../../domain/money/tripTotals';
+import { formatRate } from '../../domain/numbers/formatNumber';
 import { processInBatches, type ProgressListener } from '../../domain/processInBatches';
-import type { RateSubtotal } from '../../domain/rateSubtotal';
-import type { Report } from '../../domain/report';
-import { includesBusinessTrips } from '../../domain/reportCriteria';
-import type { TripTotals, TripWithAmounts } from '../../domain/tripTotals';
+import type { RateSubtotal } from '../../domain/reports/rateSubtotal';
+import type { Report } from '../../domain/reports/report';
+import { includesBusinessTrips } from '../../domain/reports/reportCriteria';
 import { buildExportRow } from '../exportRow';
 import { type Block, joinBlocks } from './blocks';
 import { type LogColumn, type LogVariant, selectLogColumns } from './logColumns';

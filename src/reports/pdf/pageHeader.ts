@@ -1,4 +1,4 @@
-import type { LocalDate } from '../../domain/localDate';
+import type { LocalDate } from '../../domain/dates/localDate';
 import { type Block, GAP_BLOCK, joinBlocks, renderParagraph } from './blocks';
 import { AGENT_WIDTH_PX, TITLE_WIDTH_PX } from './stylesheet';
 

@@ -1,6 +1,6 @@
-import type { Filing } from '../../domain/filing';
-import type { FilingProblem } from '../../domain/filingProblem';
-import { formatProblemTitle } from '../../domain/formatFilingProblem';
+import type { Filing } from '../../domain/filing/filing';
+import type { FilingProblem } from '../../domain/filing/filingProblem';
+import { formatProblemTitle } from '../../domain/filing/formatFilingProblem';
 import type { ProgressListener } from '../../domain/processInBatches';
 import { type Block, GAP_BLOCK, renderParagraph } from './blocks';
 import { type PdfMetadata, renderRunningHeader, renderTitleHeader } from './pageHeader';

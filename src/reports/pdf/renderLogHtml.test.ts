@@ -6,7 +6,7 @@ import {
   PDF_METADATA,
 } from '../../../test/helpers/buildReport';
 import { parsePdfRows, parsePdfTrips } from '../../../test/helpers/readExports';
-import { getYearRange } from '../../domain/localDate';
+import { getYearRange } from '../../domain/dates/localDate';
 import { renderLogHtml } from './renderLogHtml';
 
 const renderLog = (trips, options) => renderLogHtml(buildReport(trips, options), PDF_METADATA);

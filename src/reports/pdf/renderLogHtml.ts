@@ -1,8 +1,8 @@
-import { formatDate, formatDateRange } from '../../domain/formatDate';
-import { type DateRange, getYearMonth } from '../../domain/localDate';
+import { formatDate, formatDateRange } from '../../domain/dates/formatDate';
+import { type DateRange, getYearMonth } from '../../domain/dates/localDate';
 import type { ProgressListener } from '../../domain/processInBatches';
-import { getRateNotice, getVehicleNames, type Report } from '../../domain/report';
-import { CLASSIFICATION_LABELS } from '../../domain/reportCriteria';
+import { getRateNotice, getVehicleNames, type Report } from '../../domain/reports/report';
+import { CLASSIFICATION_LABELS } from '../../domain/reports/reportCriteria';
 import { GAP_BLOCK, renderParagraph } from './blocks';
 import { type LogVariant, SOURCE_LEGEND } from './logColumns';
 import { renderLogFigures } from './logFigures';

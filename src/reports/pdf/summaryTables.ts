@@ -1,17 +1,21 @@
 import type Big from 'big.js';
-import type { Filing } from '../../domain/filing';
-import { formatDateRange } from '../../domain/formatDate';
+import { formatDateRange } from '../../domain/dates/formatDate';
+import type { Filing } from '../../domain/filing/filing';
+import { PART_IV_LINES, type PartIvLine } from '../../domain/filing/partIvLines';
+import { groupRowsByVehicle, sumMiles, type VehicleUsage } from '../../domain/filing/vehicleUsage';
+import {
+  getCombinedTotal,
+  getParkingAndTolls,
+  type TripTotals,
+} from '../../domain/money/tripTotals';
 import {
   formatDecimal,
   formatDollars,
   formatInteger,
   formatOdometer,
   formatRate,
-} from '../../domain/formatNumber';
-import { PART_IV_LINES, type PartIvLine } from '../../domain/partIvLines';
-import type { Report } from '../../domain/report';
-import { getCombinedTotal, getParkingAndTolls, type TripTotals } from '../../domain/tripTotals';
-import { groupRowsByVehicle, sumMiles, type VehicleUsage } from '../../domain/vehicleUsage';
+} from '../../domain/numbers/formatNumber';
+import type { Report } from '../../domain/reports/report';
 import { type Block, GAP_BLOCK, joinBlocks } from './blocks';
 import { CONTENT_WIDTH_PX } from './stylesheet';
 import { createTable, renderRow, type RowKind, type Table } from './table';

@@ -3,12 +3,12 @@ import Lock from 'lucide-react-native/icons/lock';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Scale from 'lucide-react-native/icons/scale';
 import appConfig from '../../../app.json';
-import { AppText } from '../../components/AppText';
-import { Card, ListCard } from '../../components/Card';
-import { LinkRow } from '../../components/LinkRow';
-import { ListRow } from '../../components/ListRow';
-import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
+import { AppText } from '../../components/content/AppText';
+import { LinkRow } from '../../components/content/LinkRow';
+import { ListRow } from '../../components/content/ListRow';
+import { Card, ListCard } from '../../components/layout/Card';
+import { Screen } from '../../components/layout/Screen';
+import { Section } from '../../components/layout/Section';
 
 export function AboutScreen() {
   return (

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../components/Chip';
-import { ChipGroup } from '../../components/ChipGroup';
-import type { TripListCriteria, TripListFilter } from '../../domain/tripListCriteria';
+import { Chip } from '../../components/controls/Chip';
+import { ChipGroup } from '../../components/controls/ChipGroup';
+import type { TripListCriteria, TripListFilter } from '../../domain/trips/tripListCriteria';
 import { SPACING } from '../../theme/metrics';
 import { DateRangeButton } from './DateRangeButton';
 import { SearchField } from './SearchField';

@@ -1,10 +1,10 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
-import { AppText } from '../../components/AppText';
-import { DateRangeSheet } from '../../components/DateRangeSheet';
-import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
-import type { DateRange } from '../../domain/localDate';
+import { AppText } from '../../components/content/AppText';
+import { Icon } from '../../components/content/Icon';
+import { Touchable } from '../../components/controls/Touchable';
+import { DateRangeSheet } from '../../components/sheets/DateRangeSheet';
+import type { DateRange } from '../../domain/dates/localDate';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/metrics';
 import { formatRangeLabel } from './formatRangeLabel';

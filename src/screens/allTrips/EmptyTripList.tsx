@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import Car from 'lucide-react-native/icons/car';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
-import { EmptyState } from '../../components/EmptyState';
-import { ZERO } from '../../domain/decimal';
-import { type DateRange, getYearRange } from '../../domain/localDate';
-import type { TripListCriteria } from '../../domain/tripListCriteria';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { type DateRange, getYearRange } from '../../domain/dates/localDate';
+import { ZERO } from '../../domain/numbers/decimal';
+import type { TripListCriteria } from '../../domain/trips/tripListCriteria';
 import { formatRangeLabel } from './formatRangeLabel';
 import { TotalsHeader } from './TotalsHeader';
 

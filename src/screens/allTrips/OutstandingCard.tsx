@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
-import { Headline } from '../../components/Headline';
-import { formatCount, formatDollars } from '../../domain/formatNumber';
-import type { DateRange } from '../../domain/localDate';
-import type { TripTotals } from '../../domain/tripTotals';
+import { Headline } from '../../components/content/Headline';
+import { Card } from '../../components/layout/Card';
+import type { DateRange } from '../../domain/dates/localDate';
+import type { TripTotals } from '../../domain/money/tripTotals';
+import { formatCount, formatDollars } from '../../domain/numbers/formatNumber';
 import { SPACING } from '../../theme/metrics';
 import { formatRangeLabel } from './formatRangeLabel';
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { formatDollars, formatMiles } from '../../domain/formatNumber';
-import type { TripTotals } from '../../domain/tripTotals';
+import { AppText } from '../../components/content/AppText';
+import type { TripTotals } from '../../domain/money/tripTotals';
+import { formatDollars, formatMiles } from '../../domain/numbers/formatNumber';
 import { SPACING } from '../../theme/metrics';
 
 interface TotalsHeaderProps {

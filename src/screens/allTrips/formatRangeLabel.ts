@@ -1,6 +1,6 @@
-import { isSameDateRange } from '../../domain/dateRangePresets';
-import { formatDate, formatDateRange } from '../../domain/formatDate';
-import { type DateRange, getMonthRange, getYearMonth } from '../../domain/localDate';
+import { isSameDateRange } from '../../domain/dates/dateRangePresets';
+import { formatDate, formatDateRange } from '../../domain/dates/formatDate';
+import { type DateRange, getMonthRange, getYearMonth } from '../../domain/dates/localDate';
 
 /** Returns `2026` or `2026–27` for whole years, `Mar 2026` for a month, and otherwise both dates. */
 export function formatRangeLabel(range: DateRange): string {

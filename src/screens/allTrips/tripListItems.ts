@@ -1,8 +1,8 @@
-import { formatDate } from '../../domain/formatDate';
-import { getYear } from '../../domain/localDate';
-import type { Trip } from '../../domain/trip';
-import type { TripTotals } from '../../domain/tripTotals';
-import type { TripList } from '../../operations/observeTripList';
+import { formatDate } from '../../domain/dates/formatDate';
+import { getYear } from '../../domain/dates/localDate';
+import type { TripTotals } from '../../domain/money/tripTotals';
+import type { Trip } from '../../domain/records/trip';
+import type { TripList } from '../../operations/lists/observeTripList';
 
 export type TripListItem =
   | { type: 'month'; key: string; title: string; totals: TripTotals }

@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
 import { Subject } from 'rxjs';
 import { useCore } from '../../app/AppContext';
-import type { TripListCriteria } from '../../domain/tripListCriteria';
+import type { TripListCriteria } from '../../domain/trips/tripListCriteria';
 import { useFocusedLogChanges } from '../../hooks/useFocusedLogChanges';
 import { useObservable } from '../../hooks/useObservable';
-import { observeTripList } from '../../operations/observeTripList';
+import { observeTripList } from '../../operations/lists/observeTripList';
 
 export function useTripList(criteria: TripListCriteria) {
   const core = useCore();

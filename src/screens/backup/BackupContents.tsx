@@ -1,8 +1,8 @@
 import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings';
-import { ListCard } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { Section } from '../../components/Section';
+import { ListRow } from '../../components/content/ListRow';
+import { ListCard } from '../../components/layout/Card';
+import { Section } from '../../components/layout/Section';
 import { useTripCountLabel } from '../../hooks/useTripCountLabel';
 
 export function BackupContents() {

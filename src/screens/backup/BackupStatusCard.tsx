@@ -1,10 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import { useCore } from '../../app/AppContext';
 import { hasTripsSinceBackup } from '../../backup/backupReminder';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { formatRelativeDate } from '../../domain/formatDate';
-import { getLocalDateIn } from '../../domain/localDate';
+import { AppText } from '../../components/content/AppText';
+import { Card } from '../../components/layout/Card';
+import { formatRelativeDate } from '../../domain/dates/formatDate';
+import { getLocalDateIn } from '../../domain/dates/localDate';
 import { useCreationRange } from '../../hooks/useCreationRange';
 
 export const BackupStatusCard = observer(function BackupStatusCard() {

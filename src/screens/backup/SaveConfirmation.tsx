@@ -2,11 +2,11 @@ import FileCheck from 'lucide-react-native/icons/file-check';
 import Share from 'lucide-react-native/icons/share';
 import { useCore, useServices } from '../../app/AppContext';
 import type { BackupFile } from '../../backup/createBackup';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/controls/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Screen } from '../../components/layout/Screen';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { updateSettings } from '../../operations/updateSettings';
+import { updateSettings } from '../../operations/settings/updateSettings';
 
 interface SaveConfirmationProps {
   file: BackupFile;

@@ -1,10 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
-import type { BreakdownGroup } from '../../domain/breakdown';
-import { formatCount, formatDollars, formatMiles } from '../../domain/formatNumber';
+import { AppText } from '../../components/content/AppText';
+import { Icon } from '../../components/content/Icon';
+import { Touchable } from '../../components/controls/Touchable';
+import { formatCount, formatDollars, formatMiles } from '../../domain/numbers/formatNumber';
+import type { BreakdownGroup } from '../../domain/reports/breakdown';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../theme/metrics';
 

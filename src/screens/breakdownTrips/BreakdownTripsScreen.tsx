@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import Route from 'lucide-react-native/icons/route';
 import { useLayoutEffect } from 'react';
 import type { ScreenProps } from '../../app/routes';
-import { AppText } from '../../components/AppText';
-import { CardList } from '../../components/CardList';
-import { EmptyState } from '../../components/EmptyState';
-import { ReadFallback } from '../../components/ReadFallback';
-import { ReportExportBar } from '../../components/ReportExportBar';
-import { ReportSummaryCard } from '../../components/ReportSummaryCard';
-import { ScreenFrame } from '../../components/ScreenFrame';
-import { TripRow } from '../../components/TripRow';
-import type { Report } from '../../domain/report';
-import type { BreakdownKind } from '../../domain/reportCriteria';
+import { AppText } from '../../components/content/AppText';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { ReadFallback } from '../../components/feedback/ReadFallback';
+import { CardList } from '../../components/layout/CardList';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { ReportExportBar } from '../../components/reports/ReportExportBar';
+import { ReportSummaryCard } from '../../components/reports/ReportSummaryCard';
+import { TripRow } from '../../components/trips/TripRow';
+import type { Report } from '../../domain/reports/report';
+import type { BreakdownKind } from '../../domain/reports/reportCriteria';
 import { useReport } from '../../hooks/useReport';
 
 const TITLES: Record<BreakdownKind, string> = {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import { Banner } from '../../components/Banner';
+import { Banner } from '../../components/feedback/Banner';
 
 export function BackupOffer() {
   const navigation = useNavigation();

@@ -1,10 +1,10 @@
 import CarFront from 'lucide-react-native/icons/car-front';
 import Tag from 'lucide-react-native/icons/tag';
-import { ListCard } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { Section } from '../../components/Section';
-import { formatCount, formatInteger } from '../../domain/formatNumber';
-import type { ImportPreview } from '../../operations/previewImport';
+import { ListRow } from '../../components/content/ListRow';
+import { ListCard } from '../../components/layout/Card';
+import { Section } from '../../components/layout/Section';
+import { formatCount, formatInteger } from '../../domain/numbers/formatNumber';
+import type { ImportPreview } from '../../operations/import/previewImport';
 
 const MAX_LISTED_NAME_COUNT = 5;
 

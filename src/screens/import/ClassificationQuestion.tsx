@@ -1,11 +1,11 @@
 import { View } from 'react-native';
-import { ListCard } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { Section } from '../../components/Section';
-import { SelectionMark } from '../../components/SelectionMark';
-import { Touchable } from '../../components/Touchable';
-import { formatCount, formatDollars } from '../../domain/formatNumber';
-import type { Classification } from '../../domain/trip';
+import { ListRow } from '../../components/content/ListRow';
+import { Touchable } from '../../components/controls/Touchable';
+import { ListCard } from '../../components/layout/Card';
+import { Section } from '../../components/layout/Section';
+import { SelectionMark } from '../../components/selection/SelectionMark';
+import { formatCount, formatDollars } from '../../domain/numbers/formatNumber';
+import type { Classification } from '../../domain/records/trip';
 import type { CategoryTotals } from '../../import/summarizeImport';
 
 interface ClassificationQuestionProps {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { ListRow } from '../../components/ListRow';
-import { OptionSheet } from '../../components/OptionSheet';
+import { ListRow } from '../../components/content/ListRow';
+import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { truncateText } from '../../import/cellText';
 import type { CsvColumn } from '../../import/matchColumns';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { ListCard } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { OptionSheet } from '../../components/OptionSheet';
-import { Section } from '../../components/Section';
+import { ListRow } from '../../components/content/ListRow';
+import { ListCard } from '../../components/layout/Card';
+import { Section } from '../../components/layout/Section';
+import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { IMPORT_FIELDS } from '../../import/columnNames';
 import type { ReadOptions } from '../../import/detectFileFormat';
 import type { DateOrder } from '../../import/parseDateCell';

@@ -1,4 +1,4 @@
-import { ProgressScreen } from '../../components/ProgressScreen';
+import { ProgressScreen } from '../../components/feedback/ProgressScreen';
 import { IntroStep } from './IntroStep';
 import { MappingStep } from './MappingStep';
 import { PreviewStep } from './PreviewStep';

@@ -3,12 +3,12 @@ import Eye from 'lucide-react-native/icons/eye';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Card, ListCard } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
+import { AppText } from '../../components/content/AppText';
+import { ListRow } from '../../components/content/ListRow';
+import { Button } from '../../components/controls/Button';
+import { Card, ListCard } from '../../components/layout/Card';
+import { Screen } from '../../components/layout/Screen';
+import { Section } from '../../components/layout/Section';
 
 export function IntroStep({ onChooseFile }: { onChooseFile: () => void }) {
   return (

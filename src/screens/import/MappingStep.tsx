@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Card, ListCard } from '../../components/Card';
-import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { TextButton } from '../../components/TextButton';
+import { AppText } from '../../components/content/AppText';
+import { Button } from '../../components/controls/Button';
+import { SegmentedControl } from '../../components/controls/SegmentedControl';
+import { TextButton } from '../../components/controls/TextButton';
+import { Card, ListCard } from '../../components/layout/Card';
+import { Screen } from '../../components/layout/Screen';
+import { Section } from '../../components/layout/Section';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { IMPORT_FIELDS, type ImportField } from '../../import/columnNames';

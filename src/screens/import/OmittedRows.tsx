@@ -1,15 +1,15 @@
 import CopyCheck from 'lucide-react-native/icons/copy-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, useState } from 'react';
-import { Button } from '../../components/Button';
-import { ListCard } from '../../components/Card';
-import { ListRow, type ListRowProps } from '../../components/ListRow';
-import { Section } from '../../components/Section';
-import { Sheet } from '../../components/Sheet';
-import { formatCount, formatInteger } from '../../domain/formatNumber';
+import { ListRow, type ListRowProps } from '../../components/content/ListRow';
+import { Button } from '../../components/controls/Button';
+import { ListCard } from '../../components/layout/Card';
+import { Section } from '../../components/layout/Section';
+import { Sheet } from '../../components/sheets/Sheet';
+import { formatCount, formatInteger } from '../../domain/numbers/formatNumber';
 import { groupRowRanges } from '../../import/groupRowRanges';
 import type { SkippedRow } from '../../import/readTripRecords';
-import type { ImportPreview } from '../../operations/previewImport';
+import type { ImportPreview } from '../../operations/import/previewImport';
 
 const PAGE_RANGE_COUNT = 50;
 const DUPLICATE_REASON = 'Already in your log';

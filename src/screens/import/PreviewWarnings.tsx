@@ -1,11 +1,11 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CarFront from 'lucide-react-native/icons/car-front';
 import { useServices } from '../../app/AppContext';
-import { Banner } from '../../components/Banner';
-import { formatDate } from '../../domain/formatDate';
-import { formatCount } from '../../domain/formatNumber';
+import { Banner } from '../../components/feedback/Banner';
+import { formatDate } from '../../domain/dates/formatDate';
+import { formatCount } from '../../domain/numbers/formatNumber';
 import { getToday } from '../../operations/currentTime';
-import type { ImportPreview } from '../../operations/previewImport';
+import type { ImportPreview } from '../../operations/import/previewImport';
 
 interface PreviewWarningsProps {
   preview: ImportPreview;

@@ -1,10 +1,10 @@
 import { useServices } from '../../app/AppContext';
-import { AppText } from '../../components/AppText';
-import { Card, ListCard } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { Screen } from '../../components/Screen';
-import { TextButton } from '../../components/TextButton';
-import { getYear } from '../../domain/localDate';
+import { AppText } from '../../components/content/AppText';
+import { ListRow } from '../../components/content/ListRow';
+import { TextButton } from '../../components/controls/TextButton';
+import { Card, ListCard } from '../../components/layout/Card';
+import { Screen } from '../../components/layout/Screen';
+import { getYear } from '../../domain/dates/localDate';
 import type { ReadOptions } from '../../import/detectFileFormat';
 import { getToday } from '../../operations/currentTime';
 

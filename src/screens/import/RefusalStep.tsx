@@ -1,8 +1,8 @@
 import FileX from 'lucide-react-native/icons/file-x';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
+import { AppText } from '../../components/content/AppText';
+import { Button } from '../../components/controls/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Screen } from '../../components/layout/Screen';
 
 interface RefusalStepProps {
   fileName: string;

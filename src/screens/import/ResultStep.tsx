@@ -3,17 +3,17 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import List from 'lucide-react-native/icons/list';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useCore } from '../../app/AppContext';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { ListCard } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { LoadingState } from '../../components/LoadingState';
-import { Screen } from '../../components/Screen';
-import { useSnackbar } from '../../components/SnackbarProvider';
-import { formatCount } from '../../domain/formatNumber';
+import { ListRow } from '../../components/content/ListRow';
+import { Button } from '../../components/controls/Button';
+import { Banner } from '../../components/feedback/Banner';
+import { LoadingState } from '../../components/feedback/LoadingState';
+import { useSnackbar } from '../../components/feedback/SnackbarProvider';
+import { ListCard } from '../../components/layout/Card';
+import { Screen } from '../../components/layout/Screen';
+import { formatCount } from '../../domain/numbers/formatNumber';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import type { ImportResult } from '../../operations/importTrips';
-import { undoImport } from '../../operations/undoImport';
+import type { ImportResult } from '../../operations/import/importTrips';
+import { undoImport } from '../../operations/import/undoImport';
 import { TotalsCard } from './TotalsCard';
 
 interface ResultStepProps {

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { Card, Separator } from '../../components/Card';
-import { FigureRow } from '../../components/FigureRow';
-import { Headline } from '../../components/Headline';
-import { formatDateRange } from '../../domain/formatDate';
-import { formatCount, formatDollars, formatMiles } from '../../domain/formatNumber';
-import type { DateRange } from '../../domain/localDate';
+import { FigureRow } from '../../components/content/FigureRow';
+import { Headline } from '../../components/content/Headline';
+import { Card, Separator } from '../../components/layout/Card';
+import { formatDateRange } from '../../domain/dates/formatDate';
+import type { DateRange } from '../../domain/dates/localDate';
+import { formatCount, formatDollars, formatMiles } from '../../domain/numbers/formatNumber';
 import { type ImportTotals, sumCategoryTotals } from '../../import/summarizeImport';
 import { SPACING } from '../../theme/metrics';
 

@@ -6,9 +6,9 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { ReadOptions } from '../../import/detectFileFormat';
 import { describeMissingColumns, matchColumns } from '../../import/matchColumns';
 import type { CsvTable } from '../../import/readCsvTable';
-import type { ImportResult } from '../../operations/importTrips';
-import { type ImportPreview, previewImport } from '../../operations/previewImport';
-import { readImportFile } from '../../operations/readImportFile';
+import type { ImportResult } from '../../operations/import/importTrips';
+import { type ImportPreview, previewImport } from '../../operations/import/previewImport';
+import { readImportFile } from '../../operations/import/readImportFile';
 
 /** A picked file and how it is to be read. */
 export interface ImportSource {

@@ -3,13 +3,13 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { observer } from 'mobx-react-lite';
 import { useCore } from '../../app/AppContext';
 import { getBackupReminderTime } from '../../backup/backupReminder';
-import { Banner } from '../../components/Banner';
-import { formatDate } from '../../domain/formatDate';
-import { getLocalDateIn } from '../../domain/localDate';
+import { Banner } from '../../components/feedback/Banner';
+import { formatDate } from '../../domain/dates/formatDate';
+import { getLocalDateIn } from '../../domain/dates/localDate';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCreationRange } from '../../hooks/useCreationRange';
 import { getCurrentInstant } from '../../operations/currentTime';
-import { updateSettings } from '../../operations/updateSettings';
+import { updateSettings } from '../../operations/settings/updateSettings';
 
 /** Renders nothing unless a backup is due. */
 export const BackupReminderBanner = observer(function BackupReminderBanner() {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { SelectionMark } from '../../components/SelectionMark';
+import { AppText } from '../../components/content/AppText';
+import { SelectionMark } from '../../components/selection/SelectionMark';
 import { SPACING } from '../../theme/metrics';
 
 interface CardHeadingProps {

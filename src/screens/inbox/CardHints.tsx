@@ -1,10 +1,10 @@
 import Footprints from 'lucide-react-native/icons/footprints';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useMemo } from 'react';
-import { Badge } from '../../components/Badge';
+import { Badge } from '../../components/content/Badge';
 import { getItemAt } from '../../domain/arrays';
-import { suggestClassification } from '../../domain/frequentRoutes';
-import type { Trip } from '../../domain/trip';
+import type { Trip } from '../../domain/records/trip';
+import { suggestClassification } from '../../domain/suggestions/frequentRoutes';
 
 interface CardHintsProps {
   trips: readonly Trip[];

@@ -1,8 +1,8 @@
-import { AppText } from '../../components/AppText';
-import { StopTimeline, type TimelineStop } from '../../components/StopTimeline';
-import { getNearestTownLabel, getStopLabel } from '../../domain/stop';
-import { getCardStopRows } from '../../domain/stopRows';
-import type { Trip } from '../../domain/trip';
+import { AppText } from '../../components/content/AppText';
+import { StopTimeline, type TimelineStop } from '../../components/trips/StopTimeline';
+import { getNearestTownLabel, getStopLabel } from '../../domain/records/stop';
+import type { Trip } from '../../domain/records/trip';
+import { getCardStopRows } from '../../domain/trips/stopRows';
 
 interface CardStopsProps {
   trips: readonly Trip[];

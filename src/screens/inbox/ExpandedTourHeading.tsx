@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { TextButton } from '../../components/TextButton';
+import { AppText } from '../../components/content/AppText';
+import { TextButton } from '../../components/controls/TextButton';
 import { SPACING } from '../../theme/metrics';
 import { useIsLargeText } from '../../theme/useIsLargeText';
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { TextButton } from '../../components/TextButton';
-import { formatCount } from '../../domain/formatNumber';
+import { AppText } from '../../components/content/AppText';
+import { TextButton } from '../../components/controls/TextButton';
+import { formatCount } from '../../domain/numbers/formatNumber';
 import type { TripSelection } from '../../hooks/useTripSelection';
 import { SPACING } from '../../theme/metrics';
 import { SwipeHint } from './SwipeHint';

@@ -1,5 +1,5 @@
-import type { InboxItem } from '../../domain/inboxItems';
-import type { Trip } from '../../domain/trip';
+import type { Trip } from '../../domain/records/trip';
+import type { InboxItem } from '../../domain/suggestions/inboxItems';
 import type { TripSelection } from '../../hooks/useTripSelection';
 import { ExpandedTourHeading } from './ExpandedTourHeading';
 import { MissedDriveCard } from './MissedDriveCard';

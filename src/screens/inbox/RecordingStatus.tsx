@@ -2,9 +2,9 @@ import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCore, useServices } from '../../app/AppContext';
-import { AppText } from '../../components/AppText';
-import { formatDuration } from '../../domain/formatDate';
-import { formatMiles } from '../../domain/formatNumber';
+import { AppText } from '../../components/content/AppText';
+import { formatDuration } from '../../domain/dates/formatDate';
+import { formatMiles } from '../../domain/numbers/formatNumber';
 import { DARK_COLORS, LIGHT_COLORS } from '../../theme/colors';
 import { RADIUS, SPACING } from '../../theme/metrics';
 

@@ -1,6 +1,6 @@
-import { AppText } from '../../components/AppText';
-import { Icon, type IconComponent } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
+import { AppText } from '../../components/content/AppText';
+import { Icon, type IconComponent } from '../../components/content/Icon';
+import { Touchable } from '../../components/controls/Touchable';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/metrics';
 

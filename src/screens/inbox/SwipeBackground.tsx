@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { CLASSIFICATION_ICONS } from '../../components/tripIcons';
-import type { Classification } from '../../domain/trip';
+import { AppText } from '../../components/content/AppText';
+import { Icon } from '../../components/content/Icon';
+import { CLASSIFICATION_ICONS } from '../../components/trips/tripIcons';
+import type { Classification } from '../../domain/records/trip';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../theme/metrics';
 

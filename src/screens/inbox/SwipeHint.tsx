@@ -3,8 +3,8 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { observer } from 'mobx-react-lite';
 import { View } from 'react-native';
 import { useCore } from '../../app/AppContext';
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
+import { AppText } from '../../components/content/AppText';
+import { Icon } from '../../components/content/Icon';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../theme/metrics';
 

@@ -1,7 +1,7 @@
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { StyleSheet } from 'react-native';
-import { Badge } from '../../components/Badge';
-import { Touchable } from '../../components/Touchable';
+import { Badge } from '../../components/content/Badge';
+import { Touchable } from '../../components/controls/Touchable';
 import { SPACING } from '../../theme/metrics';
 
 interface TourBadgeProps {

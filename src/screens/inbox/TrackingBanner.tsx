@@ -4,9 +4,9 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { observer } from 'mobx-react-lite';
 import { useCore } from '../../app/AppContext';
-import { Banner } from '../../components/Banner';
-import type { IconComponent } from '../../components/Icon';
-import { PROBLEM_MESSAGES } from '../../components/trackingProblemText';
+import type { IconComponent } from '../../components/content/Icon';
+import { Banner } from '../../components/feedback/Banner';
+import { PROBLEM_MESSAGES } from '../../components/settings/trackingProblemText';
 import {
   type BlockingProblem,
   canDismissBanner,
@@ -16,7 +16,7 @@ import {
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useTrackingRemedy } from '../../hooks/useTrackingRemedy';
 import { useTrackingSelector } from '../../hooks/useTrackingSelector';
-import { updateSettings } from '../../operations/updateSettings';
+import { updateSettings } from '../../operations/settings/updateSettings';
 
 const HEADINGS: Record<BlockingProblem, { icon: IconComponent; title: string }> = {
   locationServicesOff: { icon: MapPinOff, title: 'Drives aren’t being recorded' },

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useCore } from '../../app/AppContext';
-import { AppSwitch } from '../../components/AppSwitch';
-import { AppText } from '../../components/AppText';
-import { TextButton } from '../../components/TextButton';
+import { AppText } from '../../components/content/AppText';
+import { AppSwitch } from '../../components/controls/AppSwitch';
+import { TextButton } from '../../components/controls/TextButton';
 import {
   type AutoTrackingStatus,
   getAutoTrackingStatus,
@@ -11,7 +11,7 @@ import {
 import { useAsyncSwitch } from '../../hooks/useAsyncSwitch';
 import { useAutoTrackingSetup } from '../../hooks/useAutoTrackingSetup';
 import { useTrackingSelector } from '../../hooks/useTrackingSelector';
-import { updateSettings } from '../../operations/updateSettings';
+import { updateSettings } from '../../operations/settings/updateSettings';
 import { DARK_COLORS } from '../../theme/colors';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { useIsLargeText } from '../../theme/useIsLargeText';

@@ -2,13 +2,13 @@ import { observer } from 'mobx-react-lite';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCore } from '../../app/AppContext';
-import { AppText } from '../../components/AppText';
-import { DisplayFigure } from '../../components/Headline';
-import { TextButton } from '../../components/TextButton';
-import { formatDollars, formatMiles } from '../../domain/formatNumber';
-import { getYear } from '../../domain/localDate';
+import { AppText } from '../../components/content/AppText';
+import { DisplayFigure } from '../../components/content/Headline';
+import { TextButton } from '../../components/controls/TextButton';
+import { getYear } from '../../domain/dates/localDate';
+import { formatDollars, formatMiles } from '../../domain/numbers/formatNumber';
 import { useObservable } from '../../hooks/useObservable';
-import { observeYearTotals } from '../../operations/observeYearTotals';
+import { observeYearTotals } from '../../operations/lists/observeYearTotals';
 
 export const YearDeduction = observer(function YearDeduction() {
   const core = useCore();

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useCore } from '../../app/AppContext';
 import type { ScreenProps } from '../../app/routes';
 import { getItemAt } from '../../domain/arrays';
-import type { Classification } from '../../domain/trip';
+import type { Classification } from '../../domain/records/trip';
 import { useClassifyTrips } from '../../hooks/useClassifyTrips';
-import { dismissSwipeHint } from '../../operations/dismissSwipeHint';
+import { dismissSwipeHint } from '../../operations/settings/dismissSwipeHint';
 
 /** Returns a function that classifies a card. Business opens its form, and Undo closes that form. */
 export function useCardClassification(tripIds: string[]) {

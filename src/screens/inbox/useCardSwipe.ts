@@ -4,7 +4,7 @@ import { usePanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useServices } from '../../app/AppContext';
-import type { Classification } from '../../domain/trip';
+import type { Classification } from '../../domain/records/trip';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 
 const SWIPE_THRESHOLD = 104;

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useCore } from '../../app/AppContext';
-import { expandTour } from '../../domain/inboxItems';
+import { expandTour } from '../../domain/suggestions/inboxItems';
 import { useObservable } from '../../hooks/useObservable';
-import { INBOX_PAGE_SIZE, observeInbox } from '../../operations/observeInbox';
+import { INBOX_PAGE_SIZE, observeInbox } from '../../operations/lists/observeInbox';
 
 /** The Inbox's rows, with paging and the expanded tour. The caller must be an `observer`. */
 export function useInbox() {

@@ -1,9 +1,9 @@
 import { useCore } from '../../app/AppContext';
-import { useSnackbar } from '../../components/SnackbarProvider';
-import { PROBLEM_MESSAGES } from '../../components/trackingProblemText';
+import { useSnackbar } from '../../components/feedback/SnackbarProvider';
+import { PROBLEM_MESSAGES } from '../../components/settings/trackingProblemText';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useConfirm } from '../../hooks/useConfirm';
-import { requestPermission } from '../../operations/requestPermission';
+import { requestPermission } from '../../operations/location/requestPermission';
 import type { PermissionSnapshot, SystemSettingsPage } from '../../services/Permissions';
 
 /** Returns the handlers of Start now and Stop. Recording one drive does not need Always. */

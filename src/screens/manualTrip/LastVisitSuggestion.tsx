@@ -2,16 +2,16 @@ import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import { useCallback } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useCore } from '../../app/AppContext';
-import { Chip } from '../../components/Chip';
-import { ChipGroup } from '../../components/ChipGroup';
-import { Section } from '../../components/Section';
-import { formatDate } from '../../domain/formatDate';
-import { convertToInstant } from '../../domain/localDate';
-import { getLinkedStop, type ManualTripValues } from '../../domain/manualTripForm';
-import { type PropertyMemory, suggestPurposeId } from '../../domain/propertyMemory';
-import { resolveTimeSpan } from '../../domain/tripSchedule';
+import { Chip } from '../../components/controls/Chip';
+import { ChipGroup } from '../../components/controls/ChipGroup';
+import { Section } from '../../components/layout/Section';
+import { formatDate } from '../../domain/dates/formatDate';
+import { convertToInstant } from '../../domain/dates/localDate';
+import { getLinkedStop, type ManualTripValues } from '../../domain/forms/manualTripForm';
+import { type PropertyMemory, suggestPurposeId } from '../../domain/suggestions/propertyMemory';
+import { resolveTimeSpan } from '../../domain/trips/tripSchedule';
 import { useAsyncRead } from '../../hooks/useAsyncRead';
-import { loadPropertyMemory } from '../../operations/loadPropertyMemory';
+import { loadPropertyMemory } from '../../operations/trips/loadPropertyMemory';
 
 /** Offers the details of the last visit to the destination. They fill only the empty fields. */
 export function LastVisitSuggestion() {

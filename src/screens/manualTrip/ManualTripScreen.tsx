@@ -4,23 +4,23 @@ import { useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useCore } from '../../app/AppContext';
 import type { ScreenProps } from '../../app/routes';
-import { Button } from '../../components/Button';
-import { FormScreen } from '../../components/FormScreen';
-import { useSnackbar } from '../../components/SnackbarProvider';
+import { Button } from '../../components/controls/Button';
+import { useSnackbar } from '../../components/feedback/SnackbarProvider';
+import { FormScreen } from '../../components/layout/FormScreen';
 import { ScheduleFields } from '../../components/tripForm/ScheduleFields';
 import { TripDetailsFields } from '../../components/tripForm/TripDetailsFields';
-import { computeDeduction } from '../../domain/deduction';
-import { formatMiles } from '../../domain/formatNumber';
 import {
   getManualTripValues,
   manualTripSchema,
   parseTotalMiles,
   resolvePlace,
-} from '../../domain/manualTripForm';
-import { findRate } from '../../domain/ratePeriod';
+} from '../../domain/forms/manualTripForm';
+import { computeDeduction } from '../../domain/money/deduction';
+import { formatMiles } from '../../domain/numbers/formatNumber';
+import { findRate } from '../../domain/records/ratePeriod';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useSuggestions } from '../../hooks/useSuggestions';
-import { addManualTrip } from '../../operations/saveTripForms';
+import { addManualTrip } from '../../operations/trips/saveTripForms';
 import { LastVisitSuggestion } from './LastVisitSuggestion';
 import { MilesCard } from './MilesCard';
 import { PlacesCard } from './PlacesCard';

@@ -1,16 +1,16 @@
 import type Big from 'big.js';
-import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import Repeat from 'lucide-react-native/icons/repeat';
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import { useMemo } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
-import { AppText } from '../../components/AppText';
-import { Chip } from '../../components/Chip';
-import { ChipGroup } from '../../components/ChipGroup';
-import { FigureField } from '../../components/FigureField';
-import { formatDollars, formatMiles } from '../../domain/formatNumber';
-import { getLinkedStop, type ManualTripValues } from '../../domain/manualTripForm';
-import { findLastDrivenMiles } from '../../domain/suggestions';
-import type { Trip } from '../../domain/trip';
+import { AppText } from '../../components/content/AppText';
+import { Chip } from '../../components/controls/Chip';
+import { ChipGroup } from '../../components/controls/ChipGroup';
+import { FigureField } from '../../components/fields/FigureField';
+import { getLinkedStop, type ManualTripValues } from '../../domain/forms/manualTripForm';
+import { formatDollars, formatMiles } from '../../domain/numbers/formatNumber';
+import type { Trip } from '../../domain/records/trip';
+import { findLastDrivenMiles } from '../../domain/suggestions/suggestions';
 
 interface MilesCardProps {
   recentTrips: readonly Trip[];

@@ -1,11 +1,15 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { SuggestionChips } from '../../components/SuggestionChips';
-import { TextField } from '../../components/TextField';
-import type { ManualTripValues } from '../../domain/manualTripForm';
-import { getNearestTownLabel } from '../../domain/stop';
-import { filterSuggestions, findSuggestion, type PlaceSuggestion } from '../../domain/suggestions';
+import { TextField } from '../../components/fields/TextField';
+import { SuggestionChips } from '../../components/tripForm/SuggestionChips';
+import type { ManualTripValues } from '../../domain/forms/manualTripForm';
+import { getNearestTownLabel } from '../../domain/records/stop';
+import {
+  filterSuggestions,
+  findSuggestion,
+  type PlaceSuggestion,
+} from '../../domain/suggestions/suggestions';
 
 /** An empty field offers this many places, in a line that scrolls. */
 const INITIAL_PLACE_COUNT = 20;

@@ -4,11 +4,11 @@ import { useMemo } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useCore } from '../../app/AppContext';
-import { ListCard } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
-import type { ManualTripValues } from '../../domain/manualTripForm';
-import { collectPlaces } from '../../domain/suggestions';
-import type { Trip } from '../../domain/trip';
+import { IconButton } from '../../components/controls/IconButton';
+import { ListCard } from '../../components/layout/Card';
+import type { ManualTripValues } from '../../domain/forms/manualTripForm';
+import type { Trip } from '../../domain/records/trip';
+import { collectPlaces } from '../../domain/suggestions/suggestions';
 import { SPACING } from '../../theme/metrics';
 import { PlaceField } from './PlaceField';
 

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useCore } from '../../app/AppContext';
-import { isCommuteRoute } from '../../domain/isCommuteRoute';
 import {
   type ManualTripOutput,
   type ManualTripValues,
   resolvePlace,
-} from '../../domain/manualTripForm';
+} from '../../domain/forms/manualTripForm';
+import { isCommuteRoute } from '../../domain/trips/isCommuteRoute';
 
 /**
  * Presets the classification to commute while the places are home and office, unless the user or

@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import { useCore } from '../../app/AppContext';
-import { Chip } from '../../components/Chip';
-import { ChipGroup } from '../../components/ChipGroup';
-import { Section } from '../../components/Section';
-import type { MergeConflict } from '../../domain/tripMerge';
+import { Chip } from '../../components/controls/Chip';
+import { ChipGroup } from '../../components/controls/ChipGroup';
+import { Section } from '../../components/layout/Section';
+import type { MergeConflict } from '../../domain/trips/tripMerge';
 import { FIELD_LABELS, formatFieldValue } from './mergeText';
 
 interface ConflictSectionProps {

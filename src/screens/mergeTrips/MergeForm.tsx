@@ -2,27 +2,27 @@ import Info from 'lucide-react-native/icons/info';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useCore } from '../../app/AppContext';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { RouteCard } from '../../components/RouteCard';
-import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
-import { StopTimeline } from '../../components/StopTimeline';
-import { formatCount } from '../../domain/formatNumber';
-import { describeMergeEffects } from '../../domain/mergeChecks';
-import { getTripStopRows } from '../../domain/stopRows';
-import type { Trip } from '../../domain/trip';
+import { Button } from '../../components/controls/Button';
+import { Banner } from '../../components/feedback/Banner';
+import { Screen } from '../../components/layout/Screen';
+import { Section } from '../../components/layout/Section';
+import { RouteCard } from '../../components/trips/RouteCard';
+import { StopTimeline } from '../../components/trips/StopTimeline';
+import { formatCount } from '../../domain/numbers/formatNumber';
+import type { Trip } from '../../domain/records/trip';
+import { describeMergeEffects } from '../../domain/trips/mergeChecks';
+import { getTripStopRows } from '../../domain/trips/stopRows';
 import {
   createMergedTrip,
   findMergeConflicts,
   isConflictResolved,
   type MergeChoices,
-} from '../../domain/tripMerge';
+} from '../../domain/trips/tripMerge';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useUndoSnackbar } from '../../hooks/useUndoSnackbar';
 import { getCurrentInstant } from '../../operations/currentTime';
-import { mergeTrips } from '../../operations/mergeTrips';
-import { undoTripChange } from '../../operations/undoTripChange';
+import { mergeTrips } from '../../operations/trips/mergeTrips';
+import { undoTripChange } from '../../operations/trips/undoTripChange';
 import { ConflictSection } from './ConflictSection';
 import { MergedDetails } from './MergedDetails';
 

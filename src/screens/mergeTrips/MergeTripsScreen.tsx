@@ -3,12 +3,12 @@ import { observer } from 'mobx-react-lite';
 import { useCallback } from 'react';
 import { useCore } from '../../app/AppContext';
 import type { ScreenProps } from '../../app/routes';
-import { EmptyState } from '../../components/EmptyState';
-import { ReadFallback } from '../../components/ReadFallback';
-import { Screen } from '../../components/Screen';
-import { findMergeRefusal } from '../../domain/mergeChecks';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { ReadFallback } from '../../components/feedback/ReadFallback';
+import { Screen } from '../../components/layout/Screen';
+import { findMergeRefusal } from '../../domain/trips/mergeChecks';
 import { useAsyncRead } from '../../hooks/useAsyncRead';
-import { loadMergeSelection } from '../../operations/mergeTrips';
+import { loadMergeSelection } from '../../operations/trips/mergeTrips';
 import { MergeForm } from './MergeForm';
 
 export const MergeTripsScreen = observer(function MergeTripsScreen({

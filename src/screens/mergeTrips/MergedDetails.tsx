@@ -1,11 +1,11 @@
 import { observer } from 'mobx-react-lite';
 import { useCore } from '../../app/AppContext';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { FigureRow } from '../../components/FigureRow';
-import { formatDollars } from '../../domain/formatNumber';
-import type { Trip } from '../../domain/trip';
-import { getFieldValue, MERGE_FIELDS } from '../../domain/tripMerge';
+import { AppText } from '../../components/content/AppText';
+import { FigureRow } from '../../components/content/FigureRow';
+import { Card } from '../../components/layout/Card';
+import { formatDollars } from '../../domain/numbers/formatNumber';
+import type { Trip } from '../../domain/records/trip';
+import { getFieldValue, MERGE_FIELDS } from '../../domain/trips/tripMerge';
 import { FIELD_LABELS, formatFieldValue } from './mergeText';
 
 const AMOUNT_FIELDS = [

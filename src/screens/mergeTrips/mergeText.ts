@@ -1,5 +1,5 @@
-import { formatDate } from '../../domain/formatDate';
-import type { MergeField } from '../../domain/tripMerge';
+import { formatDate } from '../../domain/dates/formatDate';
+import type { MergeField } from '../../domain/trips/tripMerge';
 import type { SettingsStore } from '../../stores/SettingsStore';
 
 export const FIELD_LABELS: Record<MergeField, string> = {

@@ -1,9 +1,9 @@
 import { useCore } from '../../app/AppContext';
-import { Button } from '../../components/Button';
-import type { NamedLocation } from '../../domain/namedLocation';
+import { Button } from '../../components/controls/Button';
+import type { NamedLocation } from '../../domain/records/namedLocation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useConfirm } from '../../hooks/useConfirm';
-import { deleteNamedLocation } from '../../operations/editNamedLocations';
+import { deleteNamedLocation } from '../../operations/settings/editNamedLocations';
 
 interface DeleteLocationButtonProps {
   location: NamedLocation;

@@ -3,14 +3,14 @@ import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import X from 'lucide-react-native/icons/x';
 import { useController } from 'react-hook-form';
 import { useCore } from '../../app/AppContext';
-import { Button } from '../../components/Button';
-import { ListCard } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
-import { ListRow } from '../../components/ListRow';
-import { Section } from '../../components/Section';
-import { TextField } from '../../components/TextField';
+import { ListRow } from '../../components/content/ListRow';
+import { Button } from '../../components/controls/Button';
+import { IconButton } from '../../components/controls/IconButton';
+import { TextField } from '../../components/fields/TextField';
+import { ListCard } from '../../components/layout/Card';
+import { Section } from '../../components/layout/Section';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { findCurrentPosition } from '../../operations/findPosition';
+import { findCurrentPosition } from '../../operations/location/findPosition';
 import type { LocationForm } from './locationForm';
 
 export function PositionFields({ form }: { form: LocationForm }) {

@@ -1,9 +1,9 @@
 import Info from 'lucide-react-native/icons/info';
 import { useController } from 'react-hook-form';
-import { Banner } from '../../components/Banner';
-import { PurposePicker } from '../../components/PurposePicker';
-import { Section } from '../../components/Section';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { SegmentedControl } from '../../components/controls/SegmentedControl';
+import { Banner } from '../../components/feedback/Banner';
+import { Section } from '../../components/layout/Section';
+import { PurposePicker } from '../../components/tripForm/PurposePicker';
 import type { LocationForm } from './locationForm';
 
 const ROLE_OPTIONS = [

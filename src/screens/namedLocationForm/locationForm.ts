@@ -1,16 +1,20 @@
 import type { UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
-import { positionSchema } from '../../domain/fieldSchemas';
-import { createDecimalField, createTextField, optionalLabelField } from '../../domain/formFields';
-import type { Position } from '../../domain/geo';
+import {
+  createDecimalField,
+  createTextField,
+  optionalLabelField,
+} from '../../domain/forms/formFields';
 import { MAX_LOCATION_NAME_LENGTH } from '../../domain/limits';
+import type { Position } from '../../domain/places/geo';
+import { positionSchema } from '../../domain/records/fieldSchemas';
 import {
   DEFAULT_RADIUS_METERS,
   MAX_RADIUS_METERS,
   MIN_RADIUS_METERS,
   type NamedLocation,
   namedLocationSchema,
-} from '../../domain/namedLocation';
+} from '../../domain/records/namedLocation';
 
 const RADIUS_ERROR = `Enter a whole number from ${MIN_RADIUS_METERS} to ${MAX_RADIUS_METERS}.`;
 

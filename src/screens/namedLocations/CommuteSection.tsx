@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import { useCore } from '../../app/AppContext';
-import { Section } from '../../components/Section';
-import { YesNoQuestion } from '../../components/YesNoQuestion';
+import { YesNoQuestion } from '../../components/fields/YesNoQuestion';
+import { Section } from '../../components/layout/Section';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { updateSettings } from '../../operations/updateSettings';
+import { updateSettings } from '../../operations/settings/updateSettings';
 
 export const CommuteSection = observer(function CommuteSection() {
   const core = useCore();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import Svg from 'react-native-svg';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg from 'react-native-svg';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS } from '../../theme/metrics';
 

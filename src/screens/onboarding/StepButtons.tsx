@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { TextButton } from '../../components/TextButton';
+import { Button } from '../../components/controls/Button';
+import { TextButton } from '../../components/controls/TextButton';
 import { isPermissionStep, type OnboardingStepId } from '../../domain/onboarding';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { IconTile } from '../../components/IconTile';
-import { SlideInView } from '../../components/SlideInView';
+import { AppText } from '../../components/content/AppText';
+import { IconTile } from '../../components/content/IconTile';
+import { SlideInView } from '../../components/layout/SlideInView';
 import { SPACING } from '../../theme/metrics';
 import { useIsLargeText } from '../../theme/useIsLargeText';
 import { useIsNarrowScreen } from '../../theme/useIsNarrowScreen';

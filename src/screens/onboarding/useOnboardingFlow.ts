@@ -4,7 +4,7 @@ import { findAdjacentStep, type OnboardingStepId } from '../../domain/onboarding
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useBackButton } from '../../hooks/useBackButton';
-import { completeOnboardingStep } from '../../operations/completeOnboardingStep';
+import { completeOnboardingStep } from '../../operations/settings/completeOnboardingStep';
 import { ONBOARDING_STEPS } from './onboardingSteps';
 
 export function useOnboardingFlow({ navigation, route }: ScreenProps<'Onboarding'>) {

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import type { TripProblem, TripProblemKind } from '../../domain/filingProblem';
-import { formatProblemDetail, formatProblemTitle } from '../../domain/formatFilingProblem';
+import { AppText } from '../../components/content/AppText';
+import { Card } from '../../components/layout/Card';
+import type { TripProblem, TripProblemKind } from '../../domain/filing/filingProblem';
+import { formatProblemDetail, formatProblemTitle } from '../../domain/filing/formatFilingProblem';
 
 const INSTRUCTIONS: Record<TripProblemKind, string> = {
   unclassified: 'Only business trips are deducted. Open a trip, or tap Select to classify several.',

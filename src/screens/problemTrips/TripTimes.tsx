@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { formatTime } from '../../domain/formatDate';
-import type { Trip } from '../../domain/trip';
+import { AppText } from '../../components/content/AppText';
+import { formatTime } from '../../domain/dates/formatDate';
+import type { Trip } from '../../domain/records/trip';
 import { SOURCE_LABELS } from '../../reports/exportRow';
 import { SPACING } from '../../theme/metrics';
 

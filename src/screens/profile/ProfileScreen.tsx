@@ -2,14 +2,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useCore } from '../../app/AppContext';
-import { Button } from '../../components/Button';
-import { ListCard } from '../../components/Card';
-import { FormScreen } from '../../components/FormScreen';
-import { Section } from '../../components/Section';
-import { TextField } from '../../components/TextField';
-import { optionalLabelField } from '../../domain/formFields';
+import { Button } from '../../components/controls/Button';
+import { TextField } from '../../components/fields/TextField';
+import { ListCard } from '../../components/layout/Card';
+import { FormScreen } from '../../components/layout/FormScreen';
+import { Section } from '../../components/layout/Section';
+import { optionalLabelField } from '../../domain/forms/formFields';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { updateSettings } from '../../operations/updateSettings';
+import { updateSettings } from '../../operations/settings/updateSettings';
 
 const profileSchema = z.object({
   agentName: optionalLabelField,

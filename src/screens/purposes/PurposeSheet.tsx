@@ -1,11 +1,11 @@
 import { useCore } from '../../app/AppContext';
-import { Button } from '../../components/Button';
-import { TextEntrySheet } from '../../components/TextEntrySheet';
-import { createUniqueNameField } from '../../domain/formFields';
-import type { Purpose } from '../../domain/purpose';
+import { Button } from '../../components/controls/Button';
+import { TextEntrySheet } from '../../components/sheets/TextEntrySheet';
+import { createUniqueNameField } from '../../domain/forms/formFields';
+import type { Purpose } from '../../domain/records/purpose';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useConfirm } from '../../hooks/useConfirm';
-import { addPurpose, deletePurpose, renamePurpose } from '../../operations/editPurposes';
+import { addPurpose, deletePurpose, renamePurpose } from '../../operations/settings/editPurposes';
 
 interface PurposeSheetProps {
   isOpen: boolean;

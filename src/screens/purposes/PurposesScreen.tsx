@@ -3,12 +3,12 @@ import Tag from 'lucide-react-native/icons/tag';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useCore } from '../../app/AppContext';
-import { Button } from '../../components/Button';
-import { ListCard } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
-import { BUILT_IN_PURPOSES, type Purpose } from '../../domain/purpose';
+import { ListRow } from '../../components/content/ListRow';
+import { Button } from '../../components/controls/Button';
+import { ListCard } from '../../components/layout/Card';
+import { Screen } from '../../components/layout/Screen';
+import { Section } from '../../components/layout/Section';
+import { BUILT_IN_PURPOSES, type Purpose } from '../../domain/records/purpose';
 import { PurposeSheet } from './PurposeSheet';
 
 export const PurposesScreen = observer(function PurposesScreen() {

@@ -3,18 +3,23 @@ import Big from 'big.js';
 import { observer } from 'mobx-react-lite';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { Card, ListCard } from '../../components/Card';
-import { FormScreen } from '../../components/FormScreen';
-import { Headline } from '../../components/Headline';
-import { Section } from '../../components/Section';
-import { TextField } from '../../components/TextField';
-import { computeDeduction } from '../../domain/deduction';
-import { formatDecimal, formatDollars, formatInteger, formatRate } from '../../domain/formatNumber';
+import { Headline } from '../../components/content/Headline';
+import { TextField } from '../../components/fields/TextField';
+import { Card, ListCard } from '../../components/layout/Card';
+import { FormScreen } from '../../components/layout/FormScreen';
+import { Section } from '../../components/layout/Section';
 import {
   centsPerMileField,
   createDecimalField,
   createOptionalField,
-} from '../../domain/formFields';
+} from '../../domain/forms/formFields';
+import { computeDeduction } from '../../domain/money/deduction';
+import {
+  formatDecimal,
+  formatDollars,
+  formatInteger,
+  formatRate,
+} from '../../domain/numbers/formatNumber';
 import { useCurrentRate } from '../../hooks/useCurrentRate';
 
 const MAX_MILES = 1_000_000;

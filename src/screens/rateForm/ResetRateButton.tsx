@@ -1,11 +1,11 @@
 import { useCore } from '../../app/AppContext';
-import { Button } from '../../components/Button';
-import { findBundledPeriod } from '../../domain/bundledRates';
-import { formatRate } from '../../domain/formatNumber';
-import type { LocalDate } from '../../domain/localDate';
+import { Button } from '../../components/controls/Button';
+import type { LocalDate } from '../../domain/dates/localDate';
+import { findBundledPeriod } from '../../domain/money/bundledRates';
+import { formatRate } from '../../domain/numbers/formatNumber';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useConfirm } from '../../hooks/useConfirm';
-import { resetRate } from '../../operations/editRates';
+import { resetRate } from '../../operations/settings/editRates';
 
 interface ResetRateButtonProps {
   effectiveFrom: LocalDate;

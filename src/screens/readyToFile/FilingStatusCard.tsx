@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { ProgressBar } from '../../components/ProgressBar';
-import type { Filing } from '../../domain/filing';
-import { formatCount, formatInteger } from '../../domain/formatNumber';
+import { AppText } from '../../components/content/AppText';
+import { ProgressBar } from '../../components/feedback/ProgressBar';
+import { Card } from '../../components/layout/Card';
+import type { Filing } from '../../domain/filing/filing';
+import { formatCount, formatInteger } from '../../domain/numbers/formatNumber';
 
 function formatCompletion({ completeTripCount, report, year }: Filing): string {
   const { tripCount } = report.totals;

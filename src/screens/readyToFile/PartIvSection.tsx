@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { ListCard } from '../../components/Card';
-import { FigureRow } from '../../components/FigureRow';
-import { ListRow } from '../../components/ListRow';
-import { Section } from '../../components/Section';
-import { PART_IV_LINES } from '../../domain/partIvLines';
-import type { VehicleUsage } from '../../domain/vehicleUsage';
+import { FigureRow } from '../../components/content/FigureRow';
+import { ListRow } from '../../components/content/ListRow';
+import { ListCard } from '../../components/layout/Card';
+import { Section } from '../../components/layout/Section';
+import { PART_IV_LINES } from '../../domain/filing/partIvLines';
+import type { VehicleUsage } from '../../domain/filing/vehicleUsage';
 import { SPACING } from '../../theme/metrics';
 
 export function PartIvSection({ usage, year }: { usage: VehicleUsage; year: number }) {

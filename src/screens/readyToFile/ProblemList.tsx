@@ -6,16 +6,16 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import Landmark from 'lucide-react-native/icons/landmark';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Tag from 'lucide-react-native/icons/tag';
-import { ListCard } from '../../components/Card';
-import type { IconComponent } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import type { Filing } from '../../domain/filing';
-import { type FilingProblem, TRIP_PROBLEM_KINDS } from '../../domain/filingProblem';
+import type { IconComponent } from '../../components/content/Icon';
+import { ListRow } from '../../components/content/ListRow';
+import { ListCard } from '../../components/layout/Card';
+import type { Filing } from '../../domain/filing/filing';
+import { type FilingProblem, TRIP_PROBLEM_KINDS } from '../../domain/filing/filingProblem';
 import {
   formatProblemDetail,
   formatProblemTitle,
   PASSED_CHECK_TITLES,
-} from '../../domain/formatFilingProblem';
+} from '../../domain/filing/formatFilingProblem';
 
 const PROBLEM_ICONS: Record<FilingProblem['kind'], IconComponent> = {
   unclassified: Inbox,

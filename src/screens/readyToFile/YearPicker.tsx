@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useState } from 'react';
 import { useServices } from '../../app/AppContext';
-import { HeaderButton } from '../../components/HeaderButton';
-import { OptionSheet } from '../../components/OptionSheet';
-import { getYear } from '../../domain/localDate';
+import { HeaderButton } from '../../components/controls/HeaderButton';
+import { OptionSheet } from '../../components/sheets/OptionSheet';
+import { getYear } from '../../domain/dates/localDate';
 import { getToday } from '../../operations/currentTime';
 
 /** An earlier year is reached through a custom range in Reports. */

@@ -1,21 +1,21 @@
 import Big from 'big.js';
 import { type Control, useWatch } from 'react-hook-form';
-import { Card, ListCard } from '../../components/Card';
-import { FigureRow } from '../../components/FigureRow';
-import { ListRow } from '../../components/ListRow';
-import { Section } from '../../components/Section';
+import { FigureRow } from '../../components/content/FigureRow';
+import { ListRow } from '../../components/content/ListRow';
+import { Card, ListCard } from '../../components/layout/Card';
+import { Section } from '../../components/layout/Section';
 import { getItemAt } from '../../domain/arrays';
-import { sumDecimals, ZERO } from '../../domain/decimal';
-import { getDestinationLabel } from '../../domain/destinationLabel';
-import { formatDateRange } from '../../domain/formatDate';
-import { formatCount, formatDollars } from '../../domain/formatNumber';
+import { formatDateRange } from '../../domain/dates/formatDate';
 import {
   allocatePayment,
   type Allocation,
   type Balances,
   createPaymentSchema,
   type Payment,
-} from '../../domain/payment';
+} from '../../domain/money/payment';
+import { sumDecimals, ZERO } from '../../domain/numbers/decimal';
+import { formatCount, formatDollars } from '../../domain/numbers/formatNumber';
+import { getDestinationLabel } from '../../domain/trips/destinationLabel';
 
 /** Past this many trips, those between the first two and the last share one row. */
 const MAX_ROW_COUNT = 4;

@@ -1,21 +1,21 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useCore } from '../../app/AppContext';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { ListCard } from '../../components/Card';
-import { Chip } from '../../components/Chip';
-import { DateTimeField } from '../../components/DateTimeField';
-import { FigureField } from '../../components/FigureField';
-import { FormScreen } from '../../components/FormScreen';
-import { Section } from '../../components/Section';
-import { formatCount, formatDollars } from '../../domain/formatNumber';
-import { type Balances, createPaymentSchema } from '../../domain/payment';
+import { AppText } from '../../components/content/AppText';
+import { Button } from '../../components/controls/Button';
+import { Chip } from '../../components/controls/Chip';
+import { DateTimeField } from '../../components/fields/DateTimeField';
+import { FigureField } from '../../components/fields/FigureField';
+import { ListCard } from '../../components/layout/Card';
+import { FormScreen } from '../../components/layout/FormScreen';
+import { Section } from '../../components/layout/Section';
+import { type Balances, createPaymentSchema } from '../../domain/money/payment';
+import { formatCount, formatDollars } from '../../domain/numbers/formatNumber';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useUndoSnackbar } from '../../hooks/useUndoSnackbar';
 import { getToday } from '../../operations/currentTime';
-import { recordPayment } from '../../operations/recordPayment';
-import { undoTripChange } from '../../operations/undoTripChange';
+import { recordPayment } from '../../operations/trips/recordPayment';
+import { undoTripChange } from '../../operations/trips/undoTripChange';
 import { AllocationPreview } from './AllocationPreview';
 
 export function PaymentForm({ balances }: { balances: Balances }) {

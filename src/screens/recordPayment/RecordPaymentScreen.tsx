@@ -2,11 +2,11 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { useCallback } from 'react';
 import { useCore } from '../../app/AppContext';
 import type { ScreenProps } from '../../app/routes';
-import { EmptyState } from '../../components/EmptyState';
-import { ReadFallback } from '../../components/ReadFallback';
-import { Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { ReadFallback } from '../../components/feedback/ReadFallback';
+import { Screen } from '../../components/layout/Screen';
 import { useAsyncRead } from '../../hooks/useAsyncRead';
-import { loadBalances } from '../../operations/recordPayment';
+import { loadBalances } from '../../operations/trips/recordPayment';
 import { PaymentForm } from './PaymentForm';
 
 export function RecordPaymentScreen({ navigation, route }: ScreenProps<'RecordPayment'>) {

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import House from 'lucide-react-native/icons/house';
 import Tag from 'lucide-react-native/icons/tag';
 import Users from 'lucide-react-native/icons/users';
-import { ListCard } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { Section } from '../../components/Section';
-import { BREAKDOWN_TITLES } from '../../domain/breakdown';
-import type { ReportCriteria } from '../../domain/reportCriteria';
+import { ListRow } from '../../components/content/ListRow';
+import { ListCard } from '../../components/layout/Card';
+import { Section } from '../../components/layout/Section';
+import { BREAKDOWN_TITLES } from '../../domain/reports/breakdown';
+import type { ReportCriteria } from '../../domain/reports/reportCriteria';
 
 const LINKS = [
   { kind: 'client', icon: Users },

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { ListRow } from '../../components/ListRow';
-import { OptionSheet, type SheetOption } from '../../components/OptionSheet';
+import { ListRow } from '../../components/content/ListRow';
+import { OptionSheet, type SheetOption } from '../../components/sheets/OptionSheet';
 
 interface OptionRowProps<Value> {
   title: string;

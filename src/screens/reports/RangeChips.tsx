@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { Chip } from '../../components/Chip';
-import { ChipGroup } from '../../components/ChipGroup';
-import { DateRangeSheet } from '../../components/DateRangeSheet';
-import { getDateRangePresets, isSameDateRange } from '../../domain/dateRangePresets';
-import type { DateRange, LocalDate } from '../../domain/localDate';
+import { Chip } from '../../components/controls/Chip';
+import { ChipGroup } from '../../components/controls/ChipGroup';
+import { DateRangeSheet } from '../../components/sheets/DateRangeSheet';
+import { getDateRangePresets, isSameDateRange } from '../../domain/dates/dateRangePresets';
+import type { DateRange, LocalDate } from '../../domain/dates/localDate';
 
 interface RangeChipsProps {
   today: LocalDate;

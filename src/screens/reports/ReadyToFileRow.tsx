@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import { ListCard } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import type { Filing } from '../../domain/filing';
-import { formatCount } from '../../domain/formatNumber';
+import { ListRow } from '../../components/content/ListRow';
+import { ListCard } from '../../components/layout/Card';
+import type { Filing } from '../../domain/filing/filing';
+import { formatCount } from '../../domain/numbers/formatNumber';
 import { useFiling } from '../../hooks/useFiling';
 
 function formatSubtitle(filing: Filing | undefined): string {

@@ -2,12 +2,12 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { FigureRow } from '../../components/FigureRow';
-import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
-import { buildChartBars, type ChartBar } from '../../domain/chartBars';
-import type { Report } from '../../domain/report';
+import { AppText } from '../../components/content/AppText';
+import { FigureRow } from '../../components/content/FigureRow';
+import { Icon } from '../../components/content/Icon';
+import { Touchable } from '../../components/controls/Touchable';
+import { buildChartBars, type ChartBar } from '../../domain/reports/chartBars';
+import type { Report } from '../../domain/reports/report';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SPACING } from '../../theme/metrics';
 

@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { useCore } from '../../app/AppContext';
-import { ListCard } from '../../components/Card';
-import { SwitchRow } from '../../components/SwitchRow';
-import { CLASSIFICATION_LABELS, type ReportCriteria } from '../../domain/reportCriteria';
+import { SwitchRow } from '../../components/content/SwitchRow';
+import { ListCard } from '../../components/layout/Card';
+import { CLASSIFICATION_LABELS, type ReportCriteria } from '../../domain/reports/reportCriteria';
 import { OptionRow } from './OptionRow';
 
 const CLASSIFICATION_OPTIONS = (['business', 'personal', 'unclassified', 'all'] as const).map(

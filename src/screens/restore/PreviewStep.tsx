@@ -1,17 +1,17 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useServices } from '../../app/AppContext';
 import type { RestorePreview } from '../../backup/previewRestore';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { Card, Separator } from '../../components/Card';
-import { FigureRow } from '../../components/FigureRow';
-import { Headline } from '../../components/Headline';
-import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
-import { TextButton } from '../../components/TextButton';
-import { formatDate, formatDateRange, formatTime } from '../../domain/formatDate';
-import { formatCount, formatInteger } from '../../domain/formatNumber';
-import { getLocalDate } from '../../domain/localDate';
+import { FigureRow } from '../../components/content/FigureRow';
+import { Headline } from '../../components/content/Headline';
+import { Button } from '../../components/controls/Button';
+import { TextButton } from '../../components/controls/TextButton';
+import { Banner } from '../../components/feedback/Banner';
+import { Card, Separator } from '../../components/layout/Card';
+import { Screen } from '../../components/layout/Screen';
+import { Section } from '../../components/layout/Section';
+import { formatDate, formatDateRange, formatTime } from '../../domain/dates/formatDate';
+import { getLocalDate } from '../../domain/dates/localDate';
+import { formatCount, formatInteger } from '../../domain/numbers/formatNumber';
 
 interface PreviewStepProps {
   preview: RestorePreview;

@@ -3,9 +3,9 @@ import Check from 'lucide-react-native/icons/check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { observer } from 'mobx-react-lite';
 import { useCore } from '../../app/AppContext';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/controls/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Screen } from '../../components/layout/Screen';
 import { useTripCountLabel } from '../../hooks/useTripCountLabel';
 
 export const RestoredStep = observer(function RestoredStep({ onUndo }: { onUndo: () => void }) {

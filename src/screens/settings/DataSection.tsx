@@ -5,10 +5,10 @@ import Info from 'lucide-react-native/icons/info';
 import Trash from 'lucide-react-native/icons/trash';
 import { observer } from 'mobx-react-lite';
 import { useCore } from '../../app/AppContext';
-import { ListCard } from '../../components/Card';
-import { Section } from '../../components/Section';
-import { formatDate } from '../../domain/formatDate';
-import { getLocalDateIn } from '../../domain/localDate';
+import { ListCard } from '../../components/layout/Card';
+import { Section } from '../../components/layout/Section';
+import { formatDate } from '../../domain/dates/formatDate';
+import { getLocalDateIn } from '../../domain/dates/localDate';
 import { NavigationRow } from './NavigationRow';
 
 export const DataSection = observer(function DataSection() {

@@ -2,10 +2,10 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useCore } from '../../app/AppContext';
-import { ListRow } from '../../components/ListRow';
-import { TextEntrySheet } from '../../components/TextEntrySheet';
-import { createDecimalField } from '../../domain/formFields';
-import { updateSettings } from '../../operations/updateSettings';
+import { ListRow } from '../../components/content/ListRow';
+import { TextEntrySheet } from '../../components/sheets/TextEntrySheet';
+import { createDecimalField } from '../../domain/forms/formFields';
+import { updateSettings } from '../../operations/settings/updateSettings';
 
 /** A higher minimum, such as 30 typed for 0.30, would discard ordinary drives. */
 const MAX_MINIMUM_MILES = 2;

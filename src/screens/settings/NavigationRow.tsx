@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { RootStackParamList } from '../../app/routes';
-import { ListRow, type ListRowProps } from '../../components/ListRow';
+import { ListRow, type ListRowProps } from '../../components/content/ListRow';
 
 type ParameterlessRouteName = {
   [Name in keyof RootStackParamList]: RootStackParamList[Name] extends undefined ? Name : never;

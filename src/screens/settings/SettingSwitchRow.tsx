@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import { useCore } from '../../app/AppContext';
-import type { ListRowProps } from '../../components/ListRow';
-import { SwitchRow } from '../../components/SwitchRow';
+import type { ListRowProps } from '../../components/content/ListRow';
+import { SwitchRow } from '../../components/content/SwitchRow';
 import { useAsyncSwitch } from '../../hooks/useAsyncSwitch';
-import { updateSettings } from '../../operations/updateSettings';
+import { updateSettings } from '../../operations/settings/updateSettings';
 
 interface SettingSwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
   settingName: 'batterySaver' | 'autoClassify' | 'autoNameStops';

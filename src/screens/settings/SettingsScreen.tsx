@@ -1,4 +1,4 @@
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/layout/Screen';
 import { ClassificationSection } from './ClassificationSection';
 import { DataSection } from './DataSection';
 import { TaxSection } from './TaxSection';

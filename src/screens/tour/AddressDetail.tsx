@@ -1,13 +1,13 @@
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Badge } from '../../components/Badge';
-import { FieldError } from '../../components/FieldError';
-import { LastVisitBadge } from '../../components/LastVisitBadge';
-import { SuggestionChips } from '../../components/SuggestionChips';
-import { filterSuggestions, type Suggestion } from '../../domain/suggestions';
-import { suggestStopPurposeId, type TourValues } from '../../domain/tourForm';
-import type { TourStop } from '../../domain/tourStops';
+import { AppText } from '../../components/content/AppText';
+import { Badge } from '../../components/content/Badge';
+import { FieldError } from '../../components/fields/FieldError';
+import { SuggestionChips } from '../../components/tripForm/SuggestionChips';
+import { LastVisitBadge } from '../../components/trips/LastVisitBadge';
+import { suggestStopPurposeId, type TourValues } from '../../domain/forms/tourForm';
+import { filterSuggestions, type Suggestion } from '../../domain/suggestions/suggestions';
+import type { TourStop } from '../../domain/suggestions/tourStops';
 import { SPACING } from '../../theme/metrics';
 
 interface AddressDetailProps {

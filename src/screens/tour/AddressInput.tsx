@@ -1,9 +1,9 @@
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { AppTextInput } from '../../components/AppTextInput';
+import { AppTextInput } from '../../components/fields/AppTextInput';
 import { getItemAt } from '../../domain/arrays';
-import type { TourValues } from '../../domain/tourForm';
-import { findSharedAddress, hasAddressInput, type Tour } from '../../domain/tourStops';
+import type { TourValues } from '../../domain/forms/tourForm';
+import { findSharedAddress, hasAddressInput, type Tour } from '../../domain/suggestions/tourStops';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 

@@ -2,9 +2,9 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useCore } from '../../app/AppContext';
-import { PickerRow } from '../../components/PickerRow';
-import { PurposeSheet } from '../../components/PurposeSheet';
-import type { TourValues } from '../../domain/tourForm';
+import { PickerRow } from '../../components/fields/PickerRow';
+import { PurposeSheet } from '../../components/tripForm/PurposeSheet';
+import type { TourValues } from '../../domain/forms/tourForm';
 
 export const PurposeRow = observer(function PurposeRow({ emptyLabel }: { emptyLabel: string }) {
   const { purposes } = useCore().settingsStore;

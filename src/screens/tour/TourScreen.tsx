@@ -3,27 +3,32 @@ import { useCallback, useLayoutEffect } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useCore } from '../../app/AppContext';
 import type { ScreenProps } from '../../app/routes';
-import { Button } from '../../components/Button';
-import { ListCard } from '../../components/Card';
-import { ClientField } from '../../components/ClientField';
-import { FormScreen } from '../../components/FormScreen';
-import { MissingTripState } from '../../components/MissingTripState';
-import { ReadFallback } from '../../components/ReadFallback';
-import { RouteCard } from '../../components/RouteCard';
-import { Screen } from '../../components/Screen';
-import { useSnackbar } from '../../components/SnackbarProvider';
+import { Button } from '../../components/controls/Button';
+import { ReadFallback } from '../../components/feedback/ReadFallback';
+import { useSnackbar } from '../../components/feedback/SnackbarProvider';
+import { ListCard } from '../../components/layout/Card';
+import { FormScreen } from '../../components/layout/FormScreen';
+import { Screen } from '../../components/layout/Screen';
+import { ClientField } from '../../components/tripForm/ClientField';
+import { MissingTripState } from '../../components/trips/MissingTripState';
+import { RouteCard } from '../../components/trips/RouteCard';
 import { getItemAt } from '../../domain/arrays';
-import { formatCount } from '../../domain/formatNumber';
-import { createSuggestions } from '../../domain/suggestions';
-import { formatTourTitle, getTourValues, listTourValues, tourSchema } from '../../domain/tourForm';
-import type { Tour } from '../../domain/tourStops';
+import {
+  formatTourTitle,
+  getTourValues,
+  listTourValues,
+  tourSchema,
+} from '../../domain/forms/tourForm';
+import { formatCount } from '../../domain/numbers/formatNumber';
+import { createSuggestions } from '../../domain/suggestions/suggestions';
+import type { Tour } from '../../domain/suggestions/tourStops';
 import { useAsyncRead } from '../../hooks/useAsyncRead';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useResumeGuard } from '../../hooks/useResumeGuard';
 import { useSuggestions } from '../../hooks/useSuggestions';
 import { getToday } from '../../operations/currentTime';
-import { loadTour } from '../../operations/loadTour';
-import { saveTour } from '../../operations/saveTripForms';
+import { loadTour } from '../../operations/trips/loadTour';
+import { saveTour } from '../../operations/trips/saveTripForms';
 import { PurposeRow } from './PurposeRow';
 import { TourStops } from './TourStops';
 

@@ -1,9 +1,9 @@
-import { Card } from '../../components/Card';
-import { Section } from '../../components/Section';
-import { StopTimeline } from '../../components/StopTimeline';
-import { getTourStopRows } from '../../domain/stopRows';
-import type { Suggestion } from '../../domain/suggestions';
-import { hasAddressInput, type Tour } from '../../domain/tourStops';
+import { Card } from '../../components/layout/Card';
+import { Section } from '../../components/layout/Section';
+import { StopTimeline } from '../../components/trips/StopTimeline';
+import type { Suggestion } from '../../domain/suggestions/suggestions';
+import { hasAddressInput, type Tour } from '../../domain/suggestions/tourStops';
+import { getTourStopRows } from '../../domain/trips/stopRows';
 import { AddressDetail } from './AddressDetail';
 import { AddressInput } from './AddressInput';
 import { usePasteAddresses } from './usePasteAddresses';

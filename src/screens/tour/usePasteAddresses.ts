@@ -1,10 +1,10 @@
 import { useFormContext } from 'react-hook-form';
 import { useServices } from '../../app/AppContext';
-import { useSnackbar } from '../../components/SnackbarProvider';
-import { formatCount } from '../../domain/formatNumber';
-import { parseAddressList } from '../../domain/parseAddressList';
-import type { TourValues } from '../../domain/tourForm';
-import { listPasteIndexes, type Tour } from '../../domain/tourStops';
+import { useSnackbar } from '../../components/feedback/SnackbarProvider';
+import { parseAddressList } from '../../domain/forms/parseAddressList';
+import type { TourValues } from '../../domain/forms/tourForm';
+import { formatCount } from '../../domain/numbers/formatNumber';
+import { listPasteIndexes, type Tour } from '../../domain/suggestions/tourStops';
 import { UserError } from '../../domain/UserError';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 

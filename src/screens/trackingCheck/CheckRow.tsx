@@ -1,12 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { IconTile } from '../../components/IconTile';
-import { ListRow } from '../../components/ListRow';
-import { PROBLEM_MESSAGES } from '../../components/trackingProblemText';
+import { AppText } from '../../components/content/AppText';
+import { Icon } from '../../components/content/Icon';
+import { IconTile } from '../../components/content/IconTile';
+import { ListRow } from '../../components/content/ListRow';
+import { Button } from '../../components/controls/Button';
+import { PROBLEM_MESSAGES } from '../../components/settings/trackingProblemText';
 import type { TrackingProblem } from '../../domain/trackingHealth';
 import { useTrackingRemedy } from '../../hooks/useTrackingRemedy';
 import { SPACING } from '../../theme/metrics';

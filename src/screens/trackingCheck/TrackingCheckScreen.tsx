@@ -1,10 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import { useCore } from '../../app/AppContext';
-import { ListCard } from '../../components/Card';
-import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
+import { ListCard } from '../../components/layout/Card';
+import { Screen } from '../../components/layout/Screen';
+import { Section } from '../../components/layout/Section';
 import { findTrackingProblems, getAutoTrackingStatus } from '../../domain/trackingHealth';
-import { getTrackingConditions } from '../../operations/getTrackingConditions';
+import { getTrackingConditions } from '../../operations/location/getTrackingConditions';
 import { PassedRow, ProblemRow } from './CheckRow';
 import { findPassedChecks } from './trackingChecks';
 import { TrackingSummary } from './TrackingSummary';

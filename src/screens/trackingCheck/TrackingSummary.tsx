@@ -1,12 +1,12 @@
 import { observer } from 'mobx-react-lite';
 import { View } from 'react-native';
 import { useCore } from '../../app/AppContext';
-import { AppText } from '../../components/AppText';
-import { Card, Separator } from '../../components/Card';
-import { FigureRow } from '../../components/FigureRow';
-import { formatRelativeDate, formatTime } from '../../domain/formatDate';
-import { formatCount } from '../../domain/formatNumber';
-import { convertToInstant, getLocalDate } from '../../domain/localDate';
+import { AppText } from '../../components/content/AppText';
+import { FigureRow } from '../../components/content/FigureRow';
+import { Card, Separator } from '../../components/layout/Card';
+import { formatRelativeDate, formatTime } from '../../domain/dates/formatDate';
+import { convertToInstant, getLocalDate } from '../../domain/dates/localDate';
+import { formatCount } from '../../domain/numbers/formatNumber';
 import type { AutoTrackingStatus } from '../../domain/trackingHealth';
 import { getToday } from '../../operations/currentTime';
 import type { Clock } from '../../services/Clock';

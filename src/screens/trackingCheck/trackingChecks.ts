@@ -8,7 +8,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Radio from 'lucide-react-native/icons/radio';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { IconComponent } from '../../components/Icon';
+import type { IconComponent } from '../../components/content/Icon';
 import type { TrackingProblem } from '../../domain/trackingHealth';
 import type { PermissionSnapshot } from '../../services/Permissions';
 

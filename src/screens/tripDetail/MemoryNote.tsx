@@ -1,10 +1,10 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { LastVisitBadge } from '../../components/LastVisitBadge';
-import type { PropertyMemory } from '../../domain/propertyMemory';
-import type { Trip } from '../../domain/trip';
-import { listSuggestedFields, type TripEditValues } from '../../domain/tripEditForm';
+import { AppText } from '../../components/content/AppText';
+import { LastVisitBadge } from '../../components/trips/LastVisitBadge';
+import { listSuggestedFields, type TripEditValues } from '../../domain/forms/tripEditForm';
+import type { Trip } from '../../domain/records/trip';
+import type { PropertyMemory } from '../../domain/suggestions/propertyMemory';
 import { SPACING } from '../../theme/metrics';
 
 /** Names the suggestions beside Save, which accepts them: their fields may be scrolled out of view. */

@@ -1,9 +1,9 @@
 import { useFormContext } from 'react-hook-form';
-import { ListCard } from '../../components/Card';
-import { Section } from '../../components/Section';
-import { TextField } from '../../components/TextField';
-import type { Trip } from '../../domain/trip';
-import type { TripEditValues } from '../../domain/tripEditForm';
+import { TextField } from '../../components/fields/TextField';
+import { ListCard } from '../../components/layout/Card';
+import { Section } from '../../components/layout/Section';
+import type { TripEditValues } from '../../domain/forms/tripEditForm';
+import type { Trip } from '../../domain/records/trip';
 
 export function MilesField({ trip }: { trip: Trip }) {
   const { control } = useFormContext<TripEditValues>();

@@ -1,14 +1,14 @@
 import Split from 'lucide-react-native/icons/split';
 import { useCore } from '../../app/AppContext';
-import { OptionSheet, type SheetOption } from '../../components/OptionSheet';
-import type { SheetProps } from '../../components/Sheet';
-import { formatMiles } from '../../domain/formatNumber';
-import { getTripMiles, type Trip } from '../../domain/trip';
-import { describeSplitEffects, listTripSplits, type TripSplit } from '../../domain/tripSplit';
+import { OptionSheet, type SheetOption } from '../../components/sheets/OptionSheet';
+import type { SheetProps } from '../../components/sheets/Sheet';
+import { formatMiles } from '../../domain/numbers/formatNumber';
+import { getTripMiles, type Trip } from '../../domain/records/trip';
+import { describeSplitEffects, listTripSplits, type TripSplit } from '../../domain/trips/tripSplit';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useUndoSnackbar } from '../../hooks/useUndoSnackbar';
-import { splitTrip } from '../../operations/splitTrip';
-import { undoTripChange } from '../../operations/undoTripChange';
+import { splitTrip } from '../../operations/trips/splitTrip';
+import { undoTripChange } from '../../operations/trips/undoTripChange';
 
 interface SplitSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
   trip: Trip;

@@ -2,12 +2,12 @@ import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Search from 'lucide-react-native/icons/search';
 import { observer } from 'mobx-react-lite';
 import { useCore } from '../../app/AppContext';
-import { ListCard } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import type { Position } from '../../domain/geo';
-import { findNamedLocation } from '../../domain/namedLocation';
+import { ListRow } from '../../components/content/ListRow';
+import { ListCard } from '../../components/layout/Card';
+import type { Position } from '../../domain/places/geo';
+import { findNamedLocation } from '../../domain/records/namedLocation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { lookUpAddress } from '../../operations/lookUpAddress';
+import { lookUpAddress } from '../../operations/location/lookUpAddress';
 
 interface StopPositionActionsProps {
   position: Position;

@@ -1,7 +1,7 @@
 import CarFront from 'lucide-react-native/icons/car-front';
 import Footprints from 'lucide-react-native/icons/footprints';
-import { Banner } from '../../components/Banner';
-import type { Trip } from '../../domain/trip';
+import { Banner } from '../../components/feedback/Banner';
+import type { Trip } from '../../domain/records/trip';
 
 export function TripBanner({ trip }: { trip: Trip }) {
   if (trip.status === 'recording') {

@@ -1,13 +1,13 @@
 import { useLayoutEffect, useMemo } from 'react';
 import { useCore } from '../../app/AppContext';
 import type { ScreenProps } from '../../app/routes';
-import { MissingTripState } from '../../components/MissingTripState';
-import { ReadFallback } from '../../components/ReadFallback';
-import { Screen } from '../../components/Screen';
-import { formatRelativeDate } from '../../domain/formatDate';
+import { ReadFallback } from '../../components/feedback/ReadFallback';
+import { Screen } from '../../components/layout/Screen';
+import { MissingTripState } from '../../components/trips/MissingTripState';
+import { formatRelativeDate } from '../../domain/dates/formatDate';
 import { useObservable } from '../../hooks/useObservable';
 import { getToday } from '../../operations/currentTime';
-import { observeTripDetail } from '../../operations/observeTripDetail';
+import { observeTripDetail } from '../../operations/trips/observeTripDetail';
 import { TripDetailForm } from './TripDetailForm';
 
 export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'>) {

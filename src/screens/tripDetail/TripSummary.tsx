@@ -1,9 +1,9 @@
-import { AppText } from '../../components/AppText';
-import { RouteCard } from '../../components/RouteCard';
-import { StopTimeline } from '../../components/StopTimeline';
-import { describeMiles } from '../../domain/describeTrip';
-import { getTripStopRows } from '../../domain/stopRows';
-import { getStops, type Trip } from '../../domain/trip';
+import { AppText } from '../../components/content/AppText';
+import { RouteCard } from '../../components/trips/RouteCard';
+import { StopTimeline } from '../../components/trips/StopTimeline';
+import { getStops, type Trip } from '../../domain/records/trip';
+import { describeMiles } from '../../domain/trips/describeTrip';
+import { getTripStopRows } from '../../domain/trips/stopRows';
 
 interface TripSummaryProps {
   trip: Trip;

@@ -2,20 +2,20 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 import { useCore } from '../../app/AppContext';
-import { suggestPurposeId } from '../../domain/propertyMemory';
-import type { Trip } from '../../domain/trip';
 import {
   createTripEditSchema,
   getTripEditValues,
   type TripEditOutput,
-} from '../../domain/tripEditForm';
+} from '../../domain/forms/tripEditForm';
+import type { Trip } from '../../domain/records/trip';
+import { suggestPurposeId } from '../../domain/suggestions/propertyMemory';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useResumeGuard } from '../../hooks/useResumeGuard';
-import { deleteTrips } from '../../operations/deleteTrips';
-import type { TripDetail } from '../../operations/observeTripDetail';
-import { saveTripEdit } from '../../operations/saveTripForms';
+import { deleteTrips } from '../../operations/trips/deleteTrips';
+import type { TripDetail } from '../../operations/trips/observeTripDetail';
+import { saveTripEdit } from '../../operations/trips/saveTripForms';
 
 const DELETE_PROMPT = {
   title: 'Delete this trip?',

@@ -1,9 +1,13 @@
 import { useCore } from '../../app/AppContext';
-import { Button } from '../../components/Button';
-import type { Vehicle } from '../../domain/vehicle';
+import { Button } from '../../components/controls/Button';
+import type { Vehicle } from '../../domain/records/vehicle';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useConfirm } from '../../hooks/useConfirm';
-import { removeVehicle, saveVehicle, selectRemovalMethod } from '../../operations/editVehicles';
+import {
+  removeVehicle,
+  saveVehicle,
+  selectRemovalMethod,
+} from '../../operations/settings/editVehicles';
 
 const REMOVAL_PROMPTS = {
   archive: {

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Gauge from 'lucide-react-native/icons/gauge';
-import { ListCard } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { Section } from '../../components/Section';
-import { formatOdometer } from '../../domain/formatNumber';
-import { getYear, type LocalDate } from '../../domain/localDate';
-import { getVehicleYear, type Vehicle, type VehicleYear } from '../../domain/vehicle';
+import { ListRow } from '../../components/content/ListRow';
+import { ListCard } from '../../components/layout/Card';
+import { Section } from '../../components/layout/Section';
+import { getYear, type LocalDate } from '../../domain/dates/localDate';
+import { formatOdometer } from '../../domain/numbers/formatNumber';
+import { getVehicleYear, type Vehicle, type VehicleYear } from '../../domain/records/vehicle';
 
 /** Lists this year, last year if the vehicle was in service, and every year that has a record. */
 export function TaxYearSection({ vehicle, today }: { vehicle: Vehicle; today: LocalDate }) {

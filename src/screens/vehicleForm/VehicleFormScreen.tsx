@@ -5,17 +5,21 @@ import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useCore } from '../../app/AppContext';
 import type { ScreenProps } from '../../app/routes';
-import { Button } from '../../components/Button';
-import { ListCard } from '../../components/Card';
-import { DateTimeField } from '../../components/DateTimeField';
-import { FormScreen } from '../../components/FormScreen';
-import { Section } from '../../components/Section';
-import { SwitchRow } from '../../components/SwitchRow';
-import { TextField } from '../../components/TextField';
-import { createUniqueNameField } from '../../domain/formFields';
-import { type Vehicle, vehicleSchema } from '../../domain/vehicle';
+import { SwitchRow } from '../../components/content/SwitchRow';
+import { Button } from '../../components/controls/Button';
+import { DateTimeField } from '../../components/fields/DateTimeField';
+import { TextField } from '../../components/fields/TextField';
+import { ListCard } from '../../components/layout/Card';
+import { FormScreen } from '../../components/layout/FormScreen';
+import { Section } from '../../components/layout/Section';
+import { createUniqueNameField } from '../../domain/forms/formFields';
+import { type Vehicle, vehicleSchema } from '../../domain/records/vehicle';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { createVehicle, getDefaultVehicle, saveVehicle } from '../../operations/editVehicles';
+import {
+  createVehicle,
+  getDefaultVehicle,
+  saveVehicle,
+} from '../../operations/settings/editVehicles';
 import { ArchiveVehicleButton } from './ArchiveVehicleButton';
 import { TaxYearSection } from './TaxYearSection';
 

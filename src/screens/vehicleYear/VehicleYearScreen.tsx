@@ -3,14 +3,14 @@ import { useLayoutEffect } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useCore } from '../../app/AppContext';
 import type { ScreenProps } from '../../app/routes';
-import { Button } from '../../components/Button';
-import { ListCard } from '../../components/Card';
-import { FormScreen } from '../../components/FormScreen';
-import { Section } from '../../components/Section';
-import { TextField } from '../../components/TextField';
-import { YesNoQuestion } from '../../components/YesNoQuestion';
+import { Button } from '../../components/controls/Button';
+import { TextField } from '../../components/fields/TextField';
+import { YesNoQuestion } from '../../components/fields/YesNoQuestion';
+import { ListCard } from '../../components/layout/Card';
+import { FormScreen } from '../../components/layout/FormScreen';
+import { Section } from '../../components/layout/Section';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { saveVehicleYear } from '../../operations/editVehicles';
+import { saveVehicleYear } from '../../operations/settings/editVehicles';
 import { getInitialValues, vehicleYearFormSchema } from './vehicleYearForm';
 
 const QUESTIONS = [

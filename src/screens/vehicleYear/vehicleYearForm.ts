@@ -1,8 +1,8 @@
 import Big from 'big.js';
 import type { z } from 'zod';
-import { formatInteger } from '../../domain/formatNumber';
-import { createDecimalField, createOptionalField } from '../../domain/formFields';
-import { getVehicleYear, type Vehicle, vehicleYearSchema } from '../../domain/vehicle';
+import { createDecimalField, createOptionalField } from '../../domain/forms/formFields';
+import { formatInteger } from '../../domain/numbers/formatNumber';
+import { getVehicleYear, type Vehicle, vehicleYearSchema } from '../../domain/records/vehicle';
 
 const MAX_ODOMETER_MILES = 999_999;
 

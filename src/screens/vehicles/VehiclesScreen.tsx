@@ -3,15 +3,15 @@ import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import { useCore } from '../../app/AppContext';
 import type { ScreenProps } from '../../app/routes';
-import { Button } from '../../components/Button';
-import { ListCard } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
-import { ListRow } from '../../components/ListRow';
-import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
-import { formatDate } from '../../domain/formatDate';
-import type { Vehicle } from '../../domain/vehicle';
-import { getDefaultVehicle } from '../../operations/editVehicles';
+import { ListRow } from '../../components/content/ListRow';
+import { Button } from '../../components/controls/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { ListCard } from '../../components/layout/Card';
+import { Screen } from '../../components/layout/Screen';
+import { Section } from '../../components/layout/Section';
+import { formatDate } from '../../domain/dates/formatDate';
+import type { Vehicle } from '../../domain/records/vehicle';
+import { getDefaultVehicle } from '../../operations/settings/editVehicles';
 
 const DEFAULT_VEHICLE_NOTE =
   'New trips go to the default vehicle. To move earlier ones, select them in All Trips, then tap More and Set vehicle.';

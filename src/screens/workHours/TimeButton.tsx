@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useServices } from '../../app/AppContext';
-import { AppText } from '../../components/AppText';
-import { Touchable } from '../../components/Touchable';
-import { formatTimeOfDay } from '../../domain/formatDate';
-import type { TimeOfDay } from '../../domain/localDate';
+import { AppText } from '../../components/content/AppText';
+import { Touchable } from '../../components/controls/Touchable';
+import { formatTimeOfDay } from '../../domain/dates/formatDate';
+import type { TimeOfDay } from '../../domain/dates/localDate';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/metrics';
 

@@ -2,20 +2,20 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import Copy from 'lucide-react-native/icons/copy';
 import { useForm, useWatch } from 'react-hook-form';
 import { useCore } from '../../app/AppContext';
-import { AutoClassifyBanner } from '../../components/AutoClassifyBanner';
-import { Button } from '../../components/Button';
-import { ListCard } from '../../components/Card';
-import { FormScreen } from '../../components/FormScreen';
-import { Section } from '../../components/Section';
+import { Button } from '../../components/controls/Button';
+import { ListCard } from '../../components/layout/Card';
+import { FormScreen } from '../../components/layout/FormScreen';
+import { Section } from '../../components/layout/Section';
+import { AutoClassifyBanner } from '../../components/settings/AutoClassifyBanner';
 import { getItemAt } from '../../domain/arrays';
 import {
   formatWeekday,
   getWorkdays,
   hasUniformHours,
   WEEKDAYS_FROM_MONDAY,
-} from '../../domain/workweek';
+} from '../../domain/dates/workweek';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { updateSettings } from '../../operations/updateSettings';
+import { updateSettings } from '../../operations/settings/updateSettings';
 import { WorkdayField } from './WorkdayField';
 import { workHoursFormSchema } from './workHoursForm';
 

@@ -1,9 +1,9 @@
 import { type Control, useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { AppSwitch } from '../../components/AppSwitch';
-import { AppText } from '../../components/AppText';
-import { FieldError } from '../../components/FieldError';
-import { formatWeekday } from '../../domain/workweek';
+import { AppText } from '../../components/content/AppText';
+import { AppSwitch } from '../../components/controls/AppSwitch';
+import { FieldError } from '../../components/fields/FieldError';
+import { formatWeekday } from '../../domain/dates/workweek';
 import { MIN_ROW_HEIGHT, SPACING } from '../../theme/metrics';
 import { useIsLargeText } from '../../theme/useIsLargeText';
 import { TimeButton } from './TimeButton';

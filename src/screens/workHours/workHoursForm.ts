@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { workHoursSchema } from '../../domain/settings';
+import { workHoursSchema } from '../../domain/records/settings';
 
 export const workHoursFormSchema = z.object({
   workHours: z.array(

@@ -1,6 +1,6 @@
 import { getItemAt } from '../../domain/arrays';
-import { computeDistanceMeters } from '../../domain/geo';
-import type { ActiveLeg, LegSnapshot, TrackPoint } from '../../domain/trackerState';
+import { computeDistanceMeters } from '../../domain/places/geo';
+import type { ActiveLeg, LegSnapshot, TrackPoint } from '../../domain/records/trackerState';
 import { computeElapsedSeconds, computeImpliedSpeedMps } from '../distance/kinematics';
 import { isGap } from '../distance/measureSegment';
 import { advanceOdometer, EMPTY_ODOMETER, readOdometer } from '../distance/odometer';

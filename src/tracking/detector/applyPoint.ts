@@ -1,5 +1,5 @@
-import { computeDistanceMeters } from '../../domain/geo';
-import type { TrackerState, TrackPoint } from '../../domain/trackerState';
+import { computeDistanceMeters } from '../../domain/places/geo';
+import type { TrackerState, TrackPoint } from '../../domain/records/trackerState';
 import { followLeg } from './followLeg';
 import { exceedsStartSpeed } from './samples';
 import { MAX_ACCURACY_METERS, PARKED_WRITE_INTERVAL_MS } from './thresholds';

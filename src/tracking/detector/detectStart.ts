@@ -1,5 +1,5 @@
 import { getItemAt } from '../../domain/arrays';
-import type { TrackerState, TrackPoint } from '../../domain/trackerState';
+import type { TrackerState, TrackPoint } from '../../domain/records/trackerState';
 import { createActiveLeg } from './activeLeg';
 import { extendLeg, recordMovement } from './extendLeg';
 import { followPedestrian, traceLegStart } from './legOrigin';

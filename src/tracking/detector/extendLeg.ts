@@ -1,6 +1,6 @@
-import { METERS_PER_MILE } from '../../domain/geo';
 import { MAX_TRIP_MILES } from '../../domain/limits';
-import type { TrackerState, TrackPoint } from '../../domain/trackerState';
+import { METERS_PER_MILE } from '../../domain/places/geo';
+import type { TrackerState, TrackPoint } from '../../domain/records/trackerState';
 import { appendPoint, createActiveLeg, getLegSnapshot, recordSpeed } from './activeLeg';
 import type { EventContext } from './TrackerEvent';
 import { finalizeTrip, reopenLeg, updateLeg } from './transitions';

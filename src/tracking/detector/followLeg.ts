@@ -1,4 +1,4 @@
-import type { TrackerState, TrackPoint } from '../../domain/trackerState';
+import type { TrackerState, TrackPoint } from '../../domain/records/trackerState';
 import { detectStart } from './detectStart';
 import { extendLeg, recordMovement } from './extendLeg';
 import { isTrafficJam } from './isTrafficJam';

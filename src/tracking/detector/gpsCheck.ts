@@ -1,7 +1,7 @@
 // While armed, the phone sends only coarse fixes. A sign of a drive turns GPS on for a limited time.
-import { computeDistanceMeters } from '../../domain/geo';
-import { MINUTE_MS } from '../../domain/localDate';
-import type { TrackerState, TrackPoint } from '../../domain/trackerState';
+import { MINUTE_MS } from '../../domain/dates/localDate';
+import { computeDistanceMeters } from '../../domain/places/geo';
+import type { TrackerState, TrackPoint } from '../../domain/records/trackerState';
 import { getPosition } from '../distance/kinematics';
 import { exceedsStartSpeed } from './samples';
 import { DEPARTURE_RADIUS_METERS, MAX_ACCURACY_METERS } from './thresholds';

@@ -1,5 +1,5 @@
-import { computeDistanceMeters } from '../../domain/geo';
-import type { TrackerState, TrackPoint } from '../../domain/trackerState';
+import { computeDistanceMeters } from '../../domain/places/geo';
+import type { TrackerState, TrackPoint } from '../../domain/records/trackerState';
 import { computeImpliedSpeedMps, computeTurnRadians } from '../distance/kinematics';
 import { isMoving } from './samples';
 import { STOP_TIMEOUT_MS } from './thresholds';

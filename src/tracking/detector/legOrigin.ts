@@ -1,6 +1,6 @@
 // A leg starts at the parked position, unless the phone was carried to another vehicle.
-import { computeDistanceMeters, METERS_PER_MILE } from '../../domain/geo';
-import type { TrackerState, TrackPoint } from '../../domain/trackerState';
+import { computeDistanceMeters, METERS_PER_MILE } from '../../domain/places/geo';
+import type { TrackerState, TrackPoint } from '../../domain/records/trackerState';
 import { computeImpliedSpeedMps } from '../distance/kinematics';
 import { isMoving, isReachable } from './samples';
 import { DEPARTURE_RADIUS_METERS, MOVING_SPEED_MPS } from './thresholds';

@@ -1,5 +1,5 @@
-import { DAY_MS } from '../../domain/localDate';
-import type { TrackPoint } from '../../domain/trackerState';
+import { DAY_MS } from '../../domain/dates/localDate';
+import type { TrackPoint } from '../../domain/records/trackerState';
 import type { LocationFix } from '../../services/LocationProvider';
 
 /** The GPS week number has 10 bits, and some receivers report a date one period early. */

@@ -1,5 +1,5 @@
-import { computeDistanceMeters } from '../../domain/geo';
-import type { ActiveLeg, TrackPoint } from '../../domain/trackerState';
+import { computeDistanceMeters } from '../../domain/places/geo';
+import type { ActiveLeg, TrackPoint } from '../../domain/records/trackerState';
 import { computeImpliedSpeedMps, computeTurnRadians } from '../distance/kinematics';
 import { isGap } from '../distance/measureSegment';
 import { isDrivenSegment, isMoving, isReachable } from './samples';

@@ -1,5 +1,5 @@
-import { MINUTE_MS } from '../../domain/localDate';
-import type { TrackerState } from '../../domain/trackerState';
+import { MINUTE_MS } from '../../domain/dates/localDate';
+import type { TrackerState } from '../../domain/records/trackerState';
 import type { LocationFix } from '../../services/LocationProvider';
 import { applyPoint } from './applyPoint';
 import { checkForDeparture, GPS_CHECK_DURATION_MS, isInCooldown, startGpsCheck } from './gpsCheck';

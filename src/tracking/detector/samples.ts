@@ -1,6 +1,6 @@
 // A sample is an accurate fix that is far enough in time from the last one to estimate its speed.
-import { computeDistanceMeters } from '../../domain/geo';
-import type { TrackerState, TrackPoint } from '../../domain/trackerState';
+import { computeDistanceMeters } from '../../domain/places/geo';
+import type { TrackerState, TrackPoint } from '../../domain/records/trackerState';
 import { computeElapsedSeconds, computeImpliedSpeedMps } from '../distance/kinematics';
 import { MAX_GAP_MS, MAX_SPEED_MPS, MOVING_SPEED_MPS, START_SPEED_MPS } from './thresholds';
 

@@ -1,5 +1,5 @@
 // The thresholds that more than one part of the tracker uses.
-import { MINUTE_MS } from '../../domain/localDate';
+import { MINUTE_MS } from '../../domain/dates/localDate';
 
 /** A fix with a larger accuracy radius can turn GPS on, but adds no distance. */
 export const MAX_ACCURACY_METERS = 65;

@@ -1,5 +1,5 @@
-import { MINUTE_MS } from '../../domain/localDate';
-import type { TrackerState } from '../../domain/trackerState';
+import { MINUTE_MS } from '../../domain/dates/localDate';
+import type { TrackerState } from '../../domain/records/trackerState';
 import { getPosition } from '../distance/kinematics';
 import { resolveUnconfirmedPoint } from './followLeg';
 import { expireGpsCheck, GPS_CHECK_DURATION_MS } from './gpsCheck';

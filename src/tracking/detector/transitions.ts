@@ -1,5 +1,10 @@
 // The transitions of a leg and of a trip. Each one queues the writes that it needs.
-import type { ActiveLeg, PendingWrite, TrackerState, TrackPoint } from '../../domain/trackerState';
+import type {
+  ActiveLeg,
+  PendingWrite,
+  TrackerState,
+  TrackPoint,
+} from '../../domain/records/trackerState';
 import { getLegSnapshot } from './activeLeg';
 import { isMoving } from './samples';
 import { MIN_LEG_METERS } from './thresholds';

@@ -3,8 +3,8 @@ import {
   METERS_PER_LATITUDE_DEGREE,
   type Position,
   RADIANS_PER_DEGREE,
-} from '../../domain/geo';
-import type { TrackPoint } from '../../domain/trackerState';
+} from '../../domain/places/geo';
+import type { TrackPoint } from '../../domain/records/trackerState';
 
 export function getPosition({ lat, lng }: Position): Position {
   return { lat, lng };

@@ -1,6 +1,6 @@
 // A chord between sparse fixes is shorter than the road. The turns at its ends show by how much.
-import { computeDistanceMeters } from '../../domain/geo';
-import type { Distance, TrackPoint } from '../../domain/trackerState';
+import { computeDistanceMeters } from '../../domain/places/geo';
+import type { Distance, TrackPoint } from '../../domain/records/trackerState';
 import { MOVING_SPEED_MPS } from '../detector/thresholds';
 import { computeElapsedSeconds, computeImpliedSpeedMps, computeTurnRadians } from './kinematics';
 

@@ -1,8 +1,8 @@
 // Sums a path in constant time per point. The live miles, the reminder and the saved leg all use it,
 // so they agree.
 import Big from 'big.js';
-import { METERS_PER_MILE } from '../../domain/geo';
-import type { Distance, Odometer, TrackPoint } from '../../domain/trackerState';
+import { METERS_PER_MILE } from '../../domain/places/geo';
+import type { Distance, Odometer, TrackPoint } from '../../domain/records/trackerState';
 import { measureSegment } from './measureSegment';
 
 export const EMPTY_ODOMETER: Odometer = {

@@ -1,7 +1,11 @@
 import simplify from 'simplify-js';
 import { getItemAt } from '../../domain/arrays';
-import { METERS_PER_LATITUDE_DEGREE, type Position, RADIANS_PER_DEGREE } from '../../domain/geo';
-import type { Route } from '../../domain/route';
+import {
+  METERS_PER_LATITUDE_DEGREE,
+  type Position,
+  RADIANS_PER_DEGREE,
+} from '../../domain/places/geo';
+import type { Route } from '../../domain/records/route';
 
 /** About the width of a street, which is under one pixel in the drawing of a typical leg. */
 const INITIAL_TOLERANCE_METERS = 8;

@@ -1,8 +1,8 @@
 import { getItemAt } from '../../domain/arrays';
-import { autoClassifyTrip } from '../../domain/autoClassify';
-import { formatMiles } from '../../domain/formatNumber';
-import type { TrackerState, TripDraft } from '../../domain/trackerState';
-import { getTripMiles, type Trip } from '../../domain/trip';
+import { formatMiles } from '../../domain/numbers/formatNumber';
+import type { TrackerState, TripDraft } from '../../domain/records/trackerState';
+import { getTripMiles, type Trip } from '../../domain/records/trip';
+import { autoClassifyTrip } from '../../domain/trips/autoClassify';
 import { LATE_DELIVERY_GRACE_MS, RESUME_TIMEOUT_MS } from '../detector/thresholds';
 import {
   createRecordedTrip,

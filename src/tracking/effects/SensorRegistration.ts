@@ -1,4 +1,4 @@
-import type { TrackerState } from '../../domain/trackerState';
+import type { TrackerState } from '../../domain/records/trackerState';
 import type { LocationConfiguration } from '../../services/LocationProvider';
 import type { TrackerDependencies } from '../TrackerDependencies';
 

@@ -1,5 +1,5 @@
-import { DAY_MS } from '../../domain/localDate';
-import type { TrackerState } from '../../domain/trackerState';
+import { DAY_MS } from '../../domain/dates/localDate';
+import type { TrackerState } from '../../domain/records/trackerState';
 import { SILENCE_TIMEOUT_DAYS } from '../../domain/trackingHealth';
 import { PARKED_WRITE_INTERVAL_MS } from '../detector/thresholds';
 import type { TrackerDependencies } from '../TrackerDependencies';

@@ -1,7 +1,11 @@
-import { computeDistanceMeters, type Position, SAME_SPOT_RADIUS_METERS } from '../../domain/geo';
 import { MAX_LABEL_LENGTH } from '../../domain/limits';
-import type { Stop } from '../../domain/stop';
-import type { Trip } from '../../domain/trip';
+import {
+  computeDistanceMeters,
+  type Position,
+  SAME_SPOT_RADIUS_METERS,
+} from '../../domain/places/geo';
+import type { Stop } from '../../domain/records/stop';
+import type { Trip } from '../../domain/records/trip';
 import { GeocoderError } from '../../services/Geocoder';
 import type { TrackerDependencies } from '../TrackerDependencies';
 

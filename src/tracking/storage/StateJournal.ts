@@ -2,7 +2,7 @@ import {
   INITIAL_TRACKER_STATE,
   type TrackerState,
   type TripDraft,
-} from '../../domain/trackerState';
+} from '../../domain/records/trackerState';
 import type { TrackerDependencies } from '../TrackerDependencies';
 import { applyPendingWrite } from './applyPendingWrite';
 

@@ -3,7 +3,7 @@ import {
   type LegSnapshot,
   type PendingWrite,
   type TrackerState,
-} from '../../domain/trackerState';
+} from '../../domain/records/trackerState';
 import { getDraftTripId, meetsMinimumDistance } from '../recordedTrip';
 import type { TrackerDependencies } from '../TrackerDependencies';
 import { saveLeg } from './saveLeg';

@@ -1,5 +1,5 @@
 import { getItemAt } from '../../domain/arrays';
-import type { LegSnapshot, TrackPoint, TripDraft } from '../../domain/trackerState';
+import type { LegSnapshot, TrackPoint, TripDraft } from '../../domain/records/trackerState';
 import { getPosition } from '../distance/kinematics';
 import { advanceOdometer, EMPTY_ODOMETER, readOdometer } from '../distance/odometer';
 import { simplifyRoute } from '../distance/simplifyRoute';

@@ -1,9 +1,9 @@
 // The tracker's writes to trips. Each decides inside `replaceTrips`, so no edit by the user can fall
 // between its check and its write.
-import { autoClassifyTrip, NO_CLASSIFICATION } from '../../domain/autoClassify';
-import { summarizeLegs } from '../../domain/createTrip';
-import type { TripDraft } from '../../domain/trackerState';
-import type { Trip } from '../../domain/trip';
+import type { TripDraft } from '../../domain/records/trackerState';
+import type { Trip } from '../../domain/records/trip';
+import { autoClassifyTrip, NO_CLASSIFICATION } from '../../domain/trips/autoClassify';
+import { summarizeLegs } from '../../domain/trips/createTrip';
 import { createRecordedTrip, getDraftTripId } from '../recordedTrip';
 import type { TrackerDependencies } from '../TrackerDependencies';
 

@@ -1,0 +1,67 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import Clock from 'lucide-react-native/icons/clock';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useServices } from '../../app/AppContext';
+import { formatDate, formatTimeOfDay } from '../../domain/dates/formatDate';
+import { getToday } from '../../operations/currentTime';
+import type { DateTimePickerProps } from '../../services/DateTimePicker';
+import { PickerRow } from './PickerRow';
+
+const DEFAULT_TIME = '12:00';
+
+export interface DateTimeRowProps extends Pick<
+  DateTimePickerProps,
+  'mode' | 'minimumDate' | 'maximumDate'
+> {
+  label: string;
+  /** A `LocalDate` in `date` mode and a `TimeOfDay` in `time` mode. */
+  value: string | null;
+  placeholder?: string;
+  errorMessage?: string;
+  onChange: (value: string) => void;
+}
+
+/** A form row that opens the system date or time picker. */
+export function DateTimeRow({
+  label,
+  value,
+  placeholder,
+  errorMessage,
+  onChange,
+  ...pickerProps
+}: DateTimeRowProps) {
+  const { DateTimePicker, clock } = useServices();
+  const [isOpen, setIsOpen] = useState(false);
+  const isDate = pickerProps.mode === 'date';
+  const formatValue = isDate ? formatDate : formatTimeOfDay;
+  return (
+    <>
+      <PickerRow
+        label={label}
+        value={value === null ? null : formatValue(value)}
+        placeholder={placeholder}
+        icon={isDate ? Calendar : Clock}
+        errorMessage={errorMessage}
+        onPress={() => {
+          Keyboard.dismiss();
+          setIsOpen(true);
+        }}
+      />
+      {isOpen && (
+        <DateTimePicker
+          {...pickerProps}
+          title={label}
+          value={value ?? (isDate ? getToday(clock) : DEFAULT_TIME)}
+          onConfirm={(pickedValue) => {
+            setIsOpen(false);
+            onChange(pickedValue);
+          }}
+          onCancel={() => {
+            setIsOpen(false);
+          }}
+        />
+      )}
+    </>
+  );
+}
