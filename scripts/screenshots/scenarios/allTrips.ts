@@ -1,4 +1,4 @@
-import type { Page } from 'playwright-core';
+import { pressButtons } from '../pageActions';
 import type { Scenario } from '../Scenario';
 
 const route = { name: 'AllTrips' } as const;
@@ -31,10 +31,6 @@ const trips: Scenario['trips'] = [
   { date: '2026-10-29', stops: ['office', 'signShop'], status: 'business' },
 ];
 
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 export const scenarios: Scenario[] = [
   { name: 'list', route, trips },
   { name: 'empty', route },
@@ -55,7 +51,7 @@ export const scenarios: Scenario[] = [
     name: 'date-range',
     route,
     trips,
-    preparePage: (page) => pressButton(page, 'Date range, 2026'),
+    preparePage: pressButtons('Date range, 2026'),
   },
   {
     name: 'custom-range',
@@ -66,14 +62,14 @@ export const scenarios: Scenario[] = [
     name: 'unreimbursed',
     route,
     hasSampleYear: true,
-    preparePage: (page) => pressButton(page, 'Unreimbursed'),
+    preparePage: pressButtons('Unreimbursed'),
   },
   {
     name: 'selection',
     route,
     trips,
     async preparePage(page) {
-      await pressButton(page, 'Select');
+      await pressButtons('Select')(page);
       await page.getByRole('checkbox').nth(0).click();
       await page.getByRole('checkbox').nth(2).click();
     },
@@ -88,7 +84,7 @@ export const scenarios: Scenario[] = [
           throw new Error('disk I/O error');
         };
       });
-      await pressButton(page, 'Business');
+      await pressButtons('Business')(page);
     },
   },
 ];

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import type { Page } from 'playwright-core';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT } from '../../../src/domain/limits';
+import { pressButton } from '../pageActions';
 import type { Scenario } from '../Scenario';
 
 const route = { name: 'Import' } as const;
@@ -13,10 +14,6 @@ const REFUSED_FILES = {
   size: Buffer.alloc(MAX_IMPORT_BYTES + 1),
   'row-count': Buffer.from(`Date,Miles\n${'3/4/26,5\n'.repeat(MAX_IMPORT_ROW_COUNT + 1)}`),
 };
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name }).click();
-}
 
 async function chooseFile(
   page: Page,

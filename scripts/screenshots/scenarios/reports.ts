@@ -1,6 +1,6 @@
-import type { Page } from 'playwright-core';
 import { getYearRange } from '../../../src/domain/dates/localDate';
 import { createReportCriteria } from '../../../src/domain/reports/reportCriteria';
+import { pressButton } from '../pageActions';
 import type { Scenario } from '../Scenario';
 
 const criteria = createReportCriteria(getYearRange(2026));
@@ -15,10 +15,6 @@ const longTrips = Array.from({ length: 168 }, (_, index) => ({
   tollsAmount: '80',
   clientName: LONG_CLIENT_NAME,
 }));
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name }).click();
-}
 
 export const scenarios: Scenario[] = [
   { ...sampleYearReport, name: 'year' },

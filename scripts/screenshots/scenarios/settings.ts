@@ -1,6 +1,6 @@
-import type { Page } from 'playwright-core';
 import { SAMPLE_LOCATIONS } from '../../../dev/sample/sampleLocations';
 import { getVehicleYear, type Vehicle } from '../../../src/domain/records/vehicle';
+import { pressButton } from '../pageActions';
 import type { Scenario } from '../Scenario';
 
 const JANUARY_2027 = '2027-01-09T15:00:00-06:00';
@@ -36,10 +36,6 @@ const PURPOSES = [
   { id: 'appraisal', label: 'Appraisal', builtIn: false, isArchived: false, sort: 10 },
 ];
 
-function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).click();
-}
-
 export const scenarios: Scenario[] = [
   {
     name: 'main',
@@ -63,7 +59,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'minimum-trip',
     route: { name: 'Settings' },
-    preparePage: (page) => clickButton(page, 'Minimum trip'),
+    preparePage: (page) => pressButton(page, 'Minimum trip'),
   },
   { name: 'work-hours', route: { name: 'WorkHours' } },
   {
@@ -94,7 +90,7 @@ export const scenarios: Scenario[] = [
     isFullHeight: true,
     async preparePage(page) {
       await page.getByRole('textbox', { name: 'Name' }).fill('Gym');
-      await clickButton(page, 'Use my current position');
+      await pressButton(page, 'Use my current position');
       await page.getByRole('radio', { name: 'Personal' }).click();
     },
   },
@@ -107,7 +103,7 @@ export const scenarios: Scenario[] = [
       });
       await page.getByRole('textbox', { name: 'Name' }).fill('Office');
       await page.getByRole('textbox', { name: 'Address' }).fill('100 Main Street');
-      await clickButton(page, 'Save');
+      await pressButton(page, 'Save');
       await page.getByText('needs the internet').waitFor();
     },
   },
@@ -116,7 +112,7 @@ export const scenarios: Scenario[] = [
     name: 'purpose-edit',
     route: { name: 'Purposes' },
     purposes: PURPOSES,
-    preparePage: (page) => clickButton(page, 'Appraisal'),
+    preparePage: (page) => pressButton(page, 'Appraisal'),
   },
   { name: 'rates', route: { name: 'Rates' }, fixedTime: JANUARY_2027 },
   {
@@ -128,7 +124,7 @@ export const scenarios: Scenario[] = [
     route: { name: 'RateForm' },
     async preparePage(page) {
       await page.getByRole('textbox', { name: 'Cents a mile' }).fill('0.725');
-      await clickButton(page, 'Save');
+      await pressButton(page, 'Save');
     },
   },
   {
