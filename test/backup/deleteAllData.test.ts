@@ -9,7 +9,7 @@ import { buildNamedLocation } from '../helpers/buildNamedLocation';
 import { buildTrip } from '../helpers/buildTrip';
 import { buildVehicle } from '../helpers/buildVehicle';
 import { createCoreWithData } from '../helpers/createTestCore';
-import { hasStoredText } from '../helpers/sqlStatements';
+import { failNextStatement, hasStoredText } from '../helpers/sqlStatements';
 import { readTrips } from '../helpers/storedData';
 import { restoreFile, saveBackup } from './backupHelpers';
 
@@ -56,6 +56,15 @@ test('leaves no name or coordinate in the database file or its WAL', async () =>
   await deleteAllData(core);
 
   expect(findStoredTexts()).toEqual([]);
+});
+
+test('leaves no client name in the database file if VACUUM fails', async () => {
+  const { core, services } = await createPopulatedCore();
+  failNextStatement(services, /^VACUUM/);
+
+  await expect(deleteAllData(core)).rejects.toThrow('disk is full');
+
+  expect(hasStoredText(services.sqlite.databasePath, 'Sample Buyer')).toBe(false);
 });
 
 test('removes exported files and the Undo copy', async () => {

@@ -106,7 +106,9 @@ export class DatabaseFiles {
   }
 
   /** Returns free pages to the file system and empties the WAL. */
-  compactDatabase(): Promise<void> {
-    return this.connection.execAsync('VACUUM main; PRAGMA main.wal_checkpoint(TRUNCATE)');
+  async compactDatabase(): Promise<void> {
+    // `VACUUM` can fail on a full disk, so a checkpoint overwrites the deleted pages first.
+    await this.connection.execAsync('PRAGMA main.wal_checkpoint(TRUNCATE)');
+    await this.connection.execAsync('VACUUM main; PRAGMA main.wal_checkpoint(TRUNCATE)');
   }
 }
