@@ -56,3 +56,20 @@ test('saves the name and brokerage', async () => {
     brokerageName: 'Sample Realty',
   });
 });
+
+test.each([
+  [null, /No backup yet/],
+  ['2026-03-02T03:00:00.000Z', /Last backup Mar 1, 2026/],
+])('with lastBackupAt %s, the Back up row matches %s', async (lastBackupAt, expectedName) => {
+  await renderApp({ route: 'Settings', settings: { lastBackupAt } });
+
+  expect(await findButton(expectedName)).toBeOnTheScreen();
+});
+
+test('About credits the town data', async () => {
+  const { user } = await renderApp({ route: 'Settings' });
+
+  await pressButton(user, 'About and privacy');
+
+  expect(await screen.findByText(/GeoNames, CC BY 4.0/)).toBeOnTheScreen();
+});
