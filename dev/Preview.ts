@@ -53,7 +53,7 @@ export class Preview {
     const trips = [...log.trips, ...tour.trips].filter((trip) => !storedDates.has(trip.localDate));
     const legIds = new Set(trips.flatMap((trip) => trip.legs.map((leg) => leg.id)));
     const routes = [...log.routes, ...tour.routes].filter(({ id }) => legIds.has(id));
-    await permissions.grantAll();
+    await permissions.grantAllPermissions();
     await this.storeData({ ...log, trips, routes });
     return trips.length;
   }

@@ -56,10 +56,10 @@ export class BrowserPermissions implements Permissions {
       message: 'A phone opens its Settings app here.',
       actions: [{ label: 'Allow everything', value: true }],
     });
-    if (isAllowed) await this.grantAll();
+    if (isAllowed) await this.grantAllPermissions();
   }
 
-  grantAll(): Promise<void> {
+  grantAllPermissions(): Promise<void> {
     return this.updateSnapshot(createSnapshot('granted'));
   }
 

@@ -46,7 +46,7 @@ export async function prepareScenario(
   await page.goto(`/?${parameters.toString()}`);
   await page.evaluate(async () => {
     await preview.runtime.getCore();
-    await preview.services.permissions.grantAll();
+    await preview.services.permissions.grantAllPermissions();
   });
   if (scenario.hasSampleYear) await page.evaluate(() => preview.loadSampleYear());
   await page.evaluate(

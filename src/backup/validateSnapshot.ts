@@ -15,7 +15,7 @@ import { type BackupManifest, backupManifestSchema, computeChecksum } from './ba
 import { InvalidBackupError } from './InvalidBackupError';
 import { summarizeTrip, type TripSummary } from './tripSummary';
 
-/** SQLite's messages for damaged content. A full disk, for one, is not the file's fault. */
+/** SQLite's messages for a corrupt file. Other errors, such as a full disk, must not match. */
 const SQLITE_CORRUPTION_PATTERN =
   /malformed|not a database|unsupported file format|unable to open database:|text encoding|no such (table|column)|unknown function|JSON path/;
 

@@ -32,7 +32,7 @@ test('splits a row with business and personal miles, and counts its parking once
   ]);
 });
 
-test('leaves an unknown classification open, and keeps its text as the purpose', async () => {
+test('reads an unknown classification as null, and keeps its text as the purpose', async () => {
   const { records } = await readRecords('Date,Miles,Type\n3/4/26,5,Business\n3/5/26,6,Rental');
 
   expect(records[1].details).toMatchObject({ category: null, purposeLabel: 'Rental' });

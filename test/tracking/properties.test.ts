@@ -52,23 +52,23 @@ const FAULTS = {
 /** `run.decisions` maps the id of each trip that the user changed to its trips: one or none. */
 const ACTIONS = {
   none: async () => {},
-  foreground: (run) => run.core.services.lifecycle.enterForeground(),
-  geofenceExit: (run) => run.core.tracker.handleGeofenceExit(),
-  automotive: (run) => run.core.services.motion.reportAutomotiveActivity(),
-  start: (run) => run.core.tracker.startRecording(),
-  stop: (run) => run.core.tracker.stopRecording(),
-  async restart(run) {
+  enterForeground: (run) => run.core.services.lifecycle.enterForeground(),
+  exitGeofence: (run) => run.core.tracker.handleGeofenceExit(),
+  reportAutomotiveActivity: (run) => run.core.services.motion.reportAutomotiveActivity(),
+  startRecording: (run) => run.core.tracker.startRecording(),
+  stopRecording: (run) => run.core.tracker.stopRecording(),
+  async restartRuntime(run) {
     run.core = await restartCore(run.core);
   },
-  async toggle(run) {
+  async toggleAutoTracking(run) {
     await updateSettings(run.core, { autoTracking: false });
     await updateSettings(run.core, { autoTracking: true });
   },
-  async classify({ core, decisions }) {
+  async classifyLastTrip({ core, decisions }) {
     const trip = (await readTrips(core)).at(-1);
     if (trip) decisions.set(trip.id, (await classifyTrips(core, [trip.id], 'personal')).nextTrips);
   },
-  async delete({ core, decisions }) {
+  async deleteLastTrip({ core, decisions }) {
     const trip = (await readTrips(core)).at(-1);
     if (!trip) return;
     await deleteTrips(core, [trip.id]);
@@ -126,16 +126,19 @@ test('no sequence of events leaves a duplicate, overlapping or hidden trip', () 
   }));
 
 test('no sequence of events overwrites a decision of the user', () =>
-  assertProperty([...Object.keys(ACTIONS), 'classify', 'classify', 'delete'], async (scenario) => {
-    const { trips, decisions } = await runScenario(scenario);
+  assertProperty(
+    [...Object.keys(ACTIONS), 'classifyLastTrip', 'classifyLastTrip', 'deleteLastTrip'],
+    async (scenario) => {
+      const { trips, decisions } = await runScenario(scenario);
 
-    for (const [tripId, expectedTrips] of decisions) {
-      expect(trips.filter((trip) => trip.id === tripId)).toEqual(expectedTrips);
-    }
-  }));
+      for (const [tripId, expectedTrips] of decisions) {
+        expect(trips.filter((trip) => trip.id === tripId)).toEqual(expectedTrips);
+      }
+    },
+  ));
 
 test('launches and returns to the foreground do not change the legs', () =>
-  assertProperty(['none', 'foreground', 'restart'], async (scenario) => {
+  assertProperty(['none', 'enterForeground', 'restartRuntime'], async (scenario) => {
     const deliveries = scenario.deliveries.map((delivery) => ({ ...delivery, actionName: 'none' }));
     const expected = await runScenario({ ...scenario, deliveries });
 

@@ -32,7 +32,7 @@ async function findLabels(core) {
 }
 
 /** Opens the app, and resolves to the function that answers the first geocoder request. */
-async function holdFirstRequest(core, reverse) {
+async function deferFirstRequest(core, reverse) {
   const request = Promise.withResolvers();
   reverse.mockImplementationOnce(() => new Promise((resolve) => request.resolve({ resolve })));
   await openAppAfterMinutes(core, 0);
@@ -98,7 +98,7 @@ test('names stops at the next foreground of a later runtime, with one request pe
 
 test('a pending request blocks further requests but not recording', async () => {
   const { core, reverse } = await recordInBackground(ONE_TRIP, true);
-  await holdFirstRequest(core, reverse);
+  await deferFirstRequest(core, reverse);
 
   await deliverSteps(core, [stopForMinutes(8), driveTo(2_000)], 1_000);
 
@@ -108,7 +108,7 @@ test('a pending request blocks further requests but not recording', async () => 
 
 test('keeps a label that the user types during a request', async () => {
   const { core, reverse } = await recordInBackground(ONE_TRIP, true);
-  const resolveRequest = await holdFirstRequest(core, reverse);
+  const resolveRequest = await deferFirstRequest(core, reverse);
   const [
     {
       id,
@@ -126,7 +126,7 @@ test('keeps a label that the user types during a request', async () => {
 
 test('sends no further request after consent is withdrawn', async () => {
   const { core, reverse } = await recordInBackground(ONE_TRIP, true);
-  const resolveRequest = await holdFirstRequest(core, reverse);
+  const resolveRequest = await deferFirstRequest(core, reverse);
   await updateSettings(core, { autoNameStops: false });
 
   resolveRequest('Address 1');

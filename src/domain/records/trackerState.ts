@@ -40,7 +40,7 @@ const activeLegSchema = z.object({
   carSpeedSampleCount: z.int(),
   /** True if Start now, automotive activity or a gap at car speed shows that this is a drive. */
   isConfirmedDrive: z.boolean(),
-  /** A doubtful jump, until the next fix confirms or contradicts it. */
+  /** A possible outlier, until the next fix confirms or contradicts it. */
   unconfirmedPoint: trackPointSchema.nullable(),
 });
 

@@ -55,7 +55,7 @@ test('a range includes both of its ends and nothing beyond', async () => {
   ]);
 });
 
-test('a search passes over months without a match', async () => {
+test('a search skips months without a match', async () => {
   expect(
     getYearMonths(await loadTripPage(core, { ...ALL_TRIPS, searchText: '2025-01-05' })),
   ).toEqual(['2025-01']);

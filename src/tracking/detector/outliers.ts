@@ -12,7 +12,7 @@ function hasSamePosition(left: TrackPoint, right: TrackPoint): boolean {
   return left.lat === right.lat && left.lng === right.lng;
 }
 
-/** Returns true if `point` is out of a car's reach, or reports a speed at a frozen position. */
+/** Returns true if `point` implies over `MAX_SPEED_MPS`, or has a speed at an unchanged position. */
 export function isOutlier(lastSample: TrackPoint, point: TrackPoint): boolean {
   if (point.timestamp - lastSample.timestamp > MAX_GAP_MS) return false;
   return hasSamePosition(lastSample, point) ? isMoving(point) : !isReachable(lastSample, point);

@@ -34,7 +34,7 @@ export function applyResumeTimeout(state: TrackerState): TrackerState {
   return lastFixAt - trip.lastMovingAt >= RESUME_TIMEOUT_MS ? finalizeTrip(state) : state;
 }
 
-/** Forgets where the phone and the car were, because tracking has not been continuous. */
+/** Ends the trip and clears every stored position, because tracking has not been continuous. */
 export function resetDetection(state: TrackerState, context: EventContext): TrackerState {
   return {
     ...endTrip(state, context),
