@@ -53,6 +53,8 @@ export async function openDatabase(services: CoreServices, storage?: Storage): P
     await seedDatabase(repositories);
     const files = new DatabaseFiles(connection, client, services);
     await files.deleteAllSnapshots();
+    // `deleteAllData` resets `onboarded`. A kill before its checkpoint leaves the deleted pages.
+    if (!(await repositories.settings.getSettings()).onboarded) await files.checkpointWal();
     return {
       ...repositories,
       ...createImportWriter(files, repositories),
@@ -60,7 +62,7 @@ export async function openDatabase(services: CoreServices, storage?: Storage): P
       purgeDeletedRecords: () =>
         client.runExclusive(async () => {
           await client.deleteTombstones();
-          await connection.execAsync('PRAGMA main.wal_checkpoint(TRUNCATE)');
+          await files.checkpointWal();
         }),
       close: closeDatabase,
     };

@@ -1,4 +1,4 @@
-import { readdirSync } from 'node:fs';
+import { cpSync, readdirSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { deleteAllData } from '../../src/backup/deleteAllData';
 import { canUndoRestore } from '../../src/backup/restoreBackup';
@@ -8,7 +8,12 @@ import { DEFAULT_SETTINGS } from '../../src/domain/records/settings';
 import { buildNamedLocation } from '../helpers/buildNamedLocation';
 import { buildTrip } from '../helpers/buildTrip';
 import { buildVehicle } from '../helpers/buildVehicle';
-import { createCoreWithData } from '../helpers/createTestCore';
+import {
+  closeTestCore,
+  createCoreWithData,
+  createTestCore,
+  createTestServices,
+} from '../helpers/createTestCore';
 import { failNextStatement, hasStoredText } from '../helpers/sqlStatements';
 import { readTrips } from '../helpers/storedData';
 import { restoreFile, saveBackup } from './backupHelpers';
@@ -65,6 +70,21 @@ test('leaves no client name in the database file if VACUUM fails', async () => {
   await expect(deleteAllData(core)).rejects.toThrow('disk is full');
 
   expect(hasStoredText(services.sqlite.databasePath, 'Sample Buyer')).toBe(false);
+});
+
+test('leaves no client name after a launch that follows a kill before the checkpoint', async () => {
+  const { core, services } = await createPopulatedCore();
+  failNextStatement(services, /wal_checkpoint/);
+  await expect(deleteAllData(core)).rejects.toThrow();
+  // Closing the connection would checkpoint, so the next launch opens a copy of the files.
+  const nextServices = createTestServices();
+  const { databasePath } = nextServices.sqlite;
+  cpSync(dirname(services.sqlite.databasePath), dirname(databasePath), { recursive: true });
+  await closeTestCore(core);
+
+  await createTestCore(nextServices);
+
+  expect(hasStoredText(databasePath, 'Sample Buyer')).toBe(false);
 });
 
 test('removes exported files and the Undo copy', async () => {

@@ -108,7 +108,13 @@ export class DatabaseFiles {
   /** Returns free pages to the file system and empties the WAL. */
   async compactDatabase(): Promise<void> {
     // `VACUUM` can fail on a full disk, so a checkpoint overwrites the deleted pages first.
-    await this.connection.execAsync('PRAGMA main.wal_checkpoint(TRUNCATE)');
-    await this.connection.execAsync('VACUUM main; PRAGMA main.wal_checkpoint(TRUNCATE)');
+    await this.checkpointWal();
+    await this.connection.execAsync('VACUUM main');
+    await this.checkpointWal();
+  }
+
+  /** Writes the WAL's pages over their old versions in the database file, and empties the WAL. */
+  checkpointWal(): Promise<void> {
+    return this.connection.execAsync('PRAGMA main.wal_checkpoint(TRUNCATE)');
   }
 }
