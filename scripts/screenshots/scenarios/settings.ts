@@ -1,3 +1,4 @@
+import type { Page } from 'playwright-core';
 import { SAMPLE_LOCATIONS } from '../../../dev/sample/sampleLocations';
 import { getVehicleYear, type Vehicle } from '../../../src/domain/records/vehicle';
 import { pressButton } from '../pageActions';
@@ -35,6 +36,13 @@ const VEHICLES: Vehicle[] = [
 const PURPOSES = [
   { id: 'appraisal', label: 'Appraisal', builtIn: false, isArchived: false, sort: 10 },
 ];
+
+async function submitAddress(page: Page, address: string, expectedError: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'Name' }).fill('Office');
+  await page.getByRole('textbox', { name: 'Address' }).fill(address);
+  await pressButton(page, 'Save');
+  await page.getByText(expectedError).waitFor();
+}
 
 export const scenarios: Scenario[] = [
   {
@@ -101,11 +109,22 @@ export const scenarios: Scenario[] = [
       await page.evaluate(() => {
         preview.setGeocoderFailure('unavailable');
       });
-      await page.getByRole('textbox', { name: 'Name' }).fill('Office');
-      await page.getByRole('textbox', { name: 'Address' }).fill('100 Main Street');
-      await pressButton(page, 'Save');
-      await page.getByText('needs the internet').waitFor();
+      await submitAddress(page, '100 Main Street', 'needs the internet');
     },
+  },
+  {
+    name: 'location-no-permission',
+    route: { name: 'NamedLocationForm' },
+    permissions: { foregroundLocation: 'denied', backgroundLocation: 'denied' },
+    async preparePage(page) {
+      await pressButton(page, 'Use my current position');
+      await page.getByRole('alertdialog').waitFor();
+    },
+  },
+  {
+    name: 'location-no-match',
+    route: { name: 'NamedLocationForm' },
+    preparePage: (page) => submitAddress(page, '1 Unlisted Road', 'No match'),
   },
   { name: 'purposes', route: { name: 'Purposes' }, purposes: PURPOSES },
   {
