@@ -37,28 +37,31 @@ export function OnboardingScreen(props: ScreenProps<'Onboarding'>) {
     </View>
   );
   return (
-    <ScreenFrame>
-      <View style={[styles.statusBar, { height: insets.top }]} />
-      <ScrollView key={stepId} bounces={false}>
-        <OnboardingHero>
-          <step.Illustration />
-        </OnboardingHero>
-        {!isFirstStep && (
-          <View style={styles.backButton}>
-            <IconButton
-              icon={ChevronLeft}
-              label="Back"
-              color="headerText"
-              background="headerRaised"
-              onPress={showPreviousStep}
-            />
-          </View>
-        )}
-        <StepDescription step={step} />
-        {isLargeText && footer}
-      </ScrollView>
+    <>
+      <ScreenFrame>
+        <View style={[styles.statusBar, { height: insets.top }]} />
+        <ScrollView key={stepId} bounces={false}>
+          <OnboardingHero>
+            <step.Illustration />
+          </OnboardingHero>
+          {!isFirstStep && (
+            <View style={styles.backButton}>
+              <IconButton
+                icon={ChevronLeft}
+                label="Back"
+                color="headerText"
+                background="headerRaised"
+                onPress={showPreviousStep}
+              />
+            </View>
+          )}
+          <StepDescription step={step} />
+          {isLargeText && footer}
+        </ScrollView>
+      </ScreenFrame>
+      {/* Outside the frame, so that a snackbar appears above the buttons. */}
       {!isLargeText && footer}
-    </ScreenFrame>
+    </>
   );
 }
 
