@@ -1,9 +1,8 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
-import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { useServices } from '../../app/AppContext';
 import { formatDate, formatTimeOfDay } from '../../domain/dates/formatDate';
+import { useDateTimePicker } from '../../hooks/useDateTimePicker';
 import { getToday } from '../../operations/currentTime';
 import type { DateTimePickerProps } from '../../services/DateTimePicker';
 import { PickerRow } from './PickerRow';
@@ -31,10 +30,15 @@ export function DateTimeRow({
   onChange,
   ...pickerProps
 }: DateTimeRowProps) {
-  const { DateTimePicker, clock } = useServices();
-  const [isOpen, setIsOpen] = useState(false);
+  const { clock } = useServices();
   const isDate = pickerProps.mode === 'date';
   const formatValue = isDate ? formatDate : formatTimeOfDay;
+  const { picker, openPicker } = useDateTimePicker({
+    ...pickerProps,
+    title: label,
+    value: value ?? (isDate ? getToday(clock) : DEFAULT_TIME),
+    onConfirm: onChange,
+  });
   return (
     <>
       <PickerRow
@@ -43,25 +47,9 @@ export function DateTimeRow({
         placeholder={placeholder}
         icon={isDate ? Calendar : Clock}
         errorMessage={errorMessage}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsOpen(true);
-        }}
+        onPress={openPicker}
       />
-      {isOpen && (
-        <DateTimePicker
-          {...pickerProps}
-          title={label}
-          value={value ?? (isDate ? getToday(clock) : DEFAULT_TIME)}
-          onConfirm={(pickedValue) => {
-            setIsOpen(false);
-            onChange(pickedValue);
-          }}
-          onCancel={() => {
-            setIsOpen(false);
-          }}
-        />
-      )}
+      {picker}
     </>
   );
 }

@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import { View } from 'react-native';
-import { useServices } from '../../app/AppContext';
 import { AppText } from '../../components/content/AppText';
 import { Touchable } from '../../components/controls/Touchable';
 import { formatTimeOfDay } from '../../domain/dates/formatDate';
 import type { TimeOfDay } from '../../domain/dates/localDate';
+import { useDateTimePicker } from '../../hooks/useDateTimePicker';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/metrics';
 
@@ -16,38 +15,23 @@ interface TimeButtonProps {
 
 export function TimeButton({ label, value, onChange }: TimeButtonProps) {
   const styles = useStyles();
-  const { DateTimePicker } = useServices();
-  const [isOpen, setIsOpen] = useState(false);
+  const { picker, openPicker } = useDateTimePicker({
+    mode: 'time',
+    title: label,
+    value,
+    onConfirm: onChange,
+  });
   const timeText = formatTimeOfDay(value);
   return (
     <>
-      <Touchable
-        aria-label={`${label}, ${timeText}`}
-        style={styles.target}
-        onPress={() => {
-          setIsOpen(true);
-        }}
-      >
+      <Touchable aria-label={`${label}, ${timeText}`} style={styles.target} onPress={openPicker}>
         <View style={styles.time}>
           <AppText variant="label" isTabular>
             {timeText}
           </AppText>
         </View>
       </Touchable>
-      {isOpen && (
-        <DateTimePicker
-          mode="time"
-          title={label}
-          value={value}
-          onConfirm={(time) => {
-            setIsOpen(false);
-            onChange(time);
-          }}
-          onCancel={() => {
-            setIsOpen(false);
-          }}
-        />
-      )}
+      {picker}
     </>
   );
 }
