@@ -1,3 +1,5 @@
+import { foldText } from '../domain/textKey';
+
 const REDACTION_TEXT = '[client]';
 const ADJACENT_REDACTIONS_PATTERN = /\[client\](\s*\[client\])+/g;
 
@@ -14,13 +16,6 @@ const STREET = String.raw`\d+ (?:[\w.'’]+ ){1,4}?(?:${STREET_TYPES})\b`;
 const CITY_AND_STATE = String.raw`\.?,[a-z. ]+, [a-z]{2}(?= \d{5}|$)`;
 const ADDRESS_PATTERN = new RegExp(`(${STREET}(?:${CITY_AND_STATE})?)`, 'i');
 
-function normalizeWord(word: string): string {
-  return word
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
-
 /**
  * Returns a function that replaces each word of `clientNames`, and its plural, with `[client]`.
  * It keeps street addresses, because many streets and towns have a person's name.
@@ -29,14 +24,14 @@ export function createClientRedactor(clientNames: readonly string[]): (text: str
   const nameWords = new Set(
     clientNames
       .flatMap((name) => name.match(WORD_PATTERN) ?? [])
-      .map(normalizeWord)
+      .map(foldText)
       .filter((word) => !GENERIC_WORD_PATTERN.test(word))
       .flatMap((word) => [word, `${word}s`, `${word}es`]),
   );
 
   function redactWords(text: string): string {
     return text
-      .replace(WORD_PATTERN, (word) => (nameWords.has(normalizeWord(word)) ? REDACTION_TEXT : word))
+      .replace(WORD_PATTERN, (word) => (nameWords.has(foldText(word)) ? REDACTION_TEXT : word))
       .replace(ADJACENT_REDACTIONS_PATTERN, REDACTION_TEXT);
   }
 

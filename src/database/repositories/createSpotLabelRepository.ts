@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import {
-  computeDistanceMeters,
   findNearest,
+  isSameSpot,
   type Position,
   SAME_SPOT_RADIUS_METERS,
 } from '../../domain/places/geo';
@@ -17,9 +17,7 @@ export function createSpotLabelRepository(store: RecordStore<SpotLabel>): SpotLa
     const candidates = await store.findRecords({
       selector: buildAreaSelector(position, SAME_SPOT_RADIUS_METERS),
     });
-    return candidates.filter(
-      (candidate) => computeDistanceMeters(candidate.position, position) <= SAME_SPOT_RADIUS_METERS,
-    );
+    return candidates.filter((candidate) => isSameSpot(candidate.position, position));
   }
 
   return {

@@ -21,6 +21,10 @@ export function computeDistanceMeters(from: Position, to: Position): number {
   return 2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 
+export function isSameSpot(first: Position, second: Position): boolean {
+  return computeDistanceMeters(first, second) <= SAME_SPOT_RADIUS_METERS;
+}
+
 /** Returns the item nearest to `position` among those within their own radius of it. */
 export function findNearest<Item extends { position: Position }>(
   items: readonly Item[],

@@ -1,7 +1,7 @@
 import type { Stop } from '../records/stop';
 import type { Leg, Trip } from '../records/trip';
 import { areLegsConnected } from '../trips/tripLegs';
-import { computeDistanceMeters, SAME_SPOT_RADIUS_METERS } from './geo';
+import { isSameSpot } from './geo';
 
 export interface TripStop {
   trip: Trip;
@@ -21,7 +21,7 @@ function isSharingLabel(candidate: Stop, stop: Stop): boolean {
     (candidate.label === null || candidate.label === stop.label) &&
     candidate.position !== null &&
     stop.position !== null &&
-    computeDistanceMeters(candidate.position, stop.position) <= SAME_SPOT_RADIUS_METERS
+    isSameSpot(candidate.position, stop.position)
   );
 }
 

@@ -1,16 +1,12 @@
 import { getExportLabel } from '../records/stop';
 import { getStops, type Trip } from '../records/trip';
+import { foldText } from '../textKey';
 
-const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
 /** iOS types a curly apostrophe, and files have a straight one. */
 const APOSTROPHE_PATTERN = /['’]/g;
 
 function normalizeSearchText(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(COMBINING_MARK_PATTERN, '')
-    .replace(APOSTROPHE_PATTERN, '');
+  return foldText(text).replace(APOSTROPHE_PATTERN, '');
 }
 
 function getSearchableText(trip: Trip): string {

@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import type { Core } from '../../app/Core';
-import { getLocalDate } from '../../domain/dates/localDate';
+import { getLocalDateIn } from '../../domain/dates/localDate';
 import type { TrackingConditions } from '../../domain/trackingHealth';
 
 /** Reads observable state, some of which changes at each location fix. */
@@ -22,6 +22,6 @@ export function getTrackingConditions(core: Core): TrackingConditions {
 function getSignalAgeDays({ deviceStore, services, trackerStore }: Core): number | null {
   const { lastSignalAt } = trackerStore;
   if (lastSignalAt === null) return null;
-  const signalDate = getLocalDate(lastSignalAt, services.clock.getUtcOffsetMinutes(lastSignalAt));
+  const signalDate = getLocalDateIn(services.clock, lastSignalAt);
   return differenceInCalendarDays(parseISO(deviceStore.today), parseISO(signalDate));
 }

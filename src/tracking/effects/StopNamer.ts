@@ -1,9 +1,5 @@
 import { MAX_LABEL_LENGTH } from '../../domain/limits';
-import {
-  computeDistanceMeters,
-  type Position,
-  SAME_SPOT_RADIUS_METERS,
-} from '../../domain/places/geo';
+import { isSameSpot, type Position } from '../../domain/places/geo';
 import type { Stop } from '../../domain/records/stop';
 import type { Trip } from '../../domain/records/trip';
 import { GeocoderError } from '../../services/Geocoder';
@@ -21,9 +17,7 @@ interface UnnamedTripQueue {
 }
 
 function findResult(results: readonly LookupResult[], position: Position) {
-  return results.find(
-    (result) => computeDistanceMeters(result.position, position) <= SAME_SPOT_RADIUS_METERS,
-  );
+  return results.find((result) => isSameSpot(result.position, position));
 }
 
 function applyResults(trip: Trip, results: readonly LookupResult[]): Trip {
